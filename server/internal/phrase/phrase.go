@@ -1,0 +1,125 @@
+// Package phrase finds the phrases of a lexicon in text, ignoring case and punctuation.
+package phrase
+
+import (
+	"fmt"
+	"strings"
+	"unicode"
+
+	"go.yaml.in/yaml/v3"
+)
+
+// IsSeparator reports whether char is neither a letter nor a digit.
+func IsSeparator(char rune) bool {
+	return !unicode.IsLetter(char) && !unicode.IsDigit(char)
+}
+
+// Tokenize returns the runs of letters and the runs of digits in text, in lower case.
+func Tokenize(text string) []string {
+	var tokens []string
+	for word := range strings.FieldsFuncSeq(strings.ToLower(text), IsSeparator) {
+		start, wasDigit := 0, false
+		for offset, char := range word {
+			isDigit := unicode.IsDigit(char)
+			if offset > 0 && isDigit != wasDigit {
+				tokens = append(tokens, word[start:offset])
+				start = offset
+			}
+			wasDigit = isDigit
+		}
+		tokens = append(tokens, word[start:])
+	}
+	return tokens
+}
+
+// Index is a trie from phrases to labels.
+type Index[Label ~string] struct {
+	label    Label
+	children map[string]*Index[Label]
+}
+
+// Match is an occurrence of a phrase at tokens[Start:End].
+type Match[Label ~string] struct {
+	Label      Label
+	Start, End int
+}
+
+// MustParseIndex builds an index from a YAML map of labels to comma-separated phrases.
+// It panics on invalid YAML and on a phrase with two labels.
+func MustParseIndex[Label ~string](source []byte) *Index[Label] {
+	var phrasesByLabel map[Label]string
+	if err := yaml.Unmarshal(source, &phrasesByLabel); err != nil {
+		panic(fmt.Errorf("parse lexicon: %w", err))
+	}
+	index := &Index[Label]{}
+	for label, phrases := range phrasesByLabel {
+		for text := range strings.SplitSeq(phrases, ",") {
+			index.addPhrase(text, label)
+		}
+	}
+	return index
+}
+
+func (index *Index[Label]) addPhrase(text string, label Label) {
+	node := index
+	for _, token := range Tokenize(text) {
+		if node.children == nil {
+			node.children = map[string]*Index[Label]{}
+		}
+		if node.children[token] == nil {
+			node.children[token] = &Index[Label]{}
+		}
+		node = node.children[token]
+	}
+	if node.label != "" && node.label != label {
+		panic(fmt.Errorf("phrase %q has labels %q and %q", text, node.label, label))
+	}
+	node.label = label
+}
+
+// MatchPrefix returns the label and token count of the longest phrase that starts tokens,
+// or zero values.
+func (index *Index[Label]) MatchPrefix(tokens []string) (label Label, tokenCount int) {
+	node := index
+	for offset, token := range tokens {
+		if node = node.children[token]; node == nil {
+			break
+		}
+		if node.label != "" {
+			label, tokenCount = node.label, offset+1
+		}
+	}
+	return label, tokenCount
+}
+
+// GetLabel returns the label of the phrase that equals text, or "".
+func (index *Index[Label]) GetLabel(text string) Label {
+	tokens := Tokenize(text)
+	if label, tokenCount := index.MatchPrefix(tokens); tokenCount == len(tokens) {
+		return label
+	}
+	return ""
+}
+
+// FindMatches returns the leftmost-longest, non-overlapping phrases in tokens.
+func (index *Index[Label]) FindMatches(tokens []string) []Match[Label] {
+	var matches []Match[Label]
+	for start := 0; start < len(tokens); {
+		label, tokenCount := index.MatchPrefix(tokens[start:])
+		if tokenCount > 0 {
+			matches = append(matches, Match[Label]{Label: label, Start: start, End: start + tokenCount})
+		}
+		start += max(tokenCount, 1)
+	}
+	return matches
+}
+
+// HasLabel reports whether one of the matches in tokens has label.
+func (index *Index[Label]) HasLabel(tokens []string, label Label) bool {
+	for _, match := range index.FindMatches(tokens) {
+		if match.Label == label {
+			return true
+		}
+	}
+	return false
+}
