@@ -938,7 +938,7 @@ components:
         isDuplicate: { type: boolean }
     SkipReason:
       type: string
-      enum: [unreadable, pending]
+      enum: [unreadable, pending, excluded]
     SkippedRow:
       type: object
       required: [reason, text]
@@ -957,7 +957,7 @@ components:
       enum: [matched, mismatched, unavailable]
     StatementPreview:
       type: object
-      required: [statement, question, bankAccountName, columns, mapping, newCount, duplicateCount, unreadableCount, pendingCount, moneyInMinor, moneyOutMinor, reconciliation, differenceMinor, sampleRows, skippedRows, mergeOffers]
+      required: [statement, question, bankAccountName, columns, mapping, newCount, duplicateCount, unreadableCount, pendingCount, excludedCount, moneyInMinor, moneyOutMinor, reconciliation, differenceMinor, sampleRows, skippedRows, mergeOffers]
       properties:
         statement: { $ref: '#/components/schemas/Statement' }
         question: { $ref: '#/components/schemas/StatementQuestion' }
@@ -969,6 +969,8 @@ components:
         duplicateCount: { type: integer }
         unreadableCount: { type: integer }
         pendingCount: { type: integer }
+        # Failed, cancelled, reward-point and foreign-currency rows.
+        excludedCount: { type: integer }
         moneyInMinor: { type: integer, x-go-type: int64 }
         # Zero or positive.
         moneyOutMinor: { type: integer, x-go-type: int64 }
