@@ -13,6 +13,9 @@ const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
 const DATE_FORMAT = 'YYYY-MM-DD';
 
+/** Sorts after every date. */
+export const NO_DATE_SORT_KEY = '9999-99-99';
+
 /** UTC offsets in minutes at the start of a UTC day. An Intl lookup is slow on Hermes. */
 const dayOffsetCache = new Map<string, number>();
 
@@ -66,6 +69,12 @@ export function toLocalTime(instant: string, timeZone: string): string {
 /** A time in a DST gap moves forward by the gap. A time that occurs twice means the first. */
 export function toInstant(date: string, time: string, timeZone: string): string {
   return dayjs.tz(`${date}T${time}`, timeZone).toISOString();
+}
+
+/** A sort comparator for dates, months or times. It avoids the collation cost of localeCompare. */
+export function compareDates(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 export function addDays(date: string, dayCount: number): string {
