@@ -1,0 +1,96 @@
+// Package amount recognizes rupiah amounts.
+package amount
+
+import (
+	"math"
+	"strings"
+
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+const (
+	minorUnitsPerRupiah = 100
+	// maxRupiah keeps the minor units within the integer range of JavaScript.
+	maxRupiah = 1e13
+	// A number without a currency, scale or separator is an amount only as a multiple of the smallest common coin.
+	bareAmountStep = 500
+	minBareAmount  = 1000
+)
+
+// Recognize replaces each amount phrase with one Amount token. It reuses the storage of tokens.
+func Recognize(tokens token.List) token.List {
+	result := tokens[:0]
+	for index := 0; index < len(tokens); {
+		rupiah, end := readAmount(tokens, index)
+		if rupiah < 1 || rupiah > maxRupiah || isOtherNumber(result, tokens[index:], end-index) {
+			result = append(result, tokens[index])
+			index++
+			continue
+		}
+		result = append(result, tokens[index:end].Collapse(token.Amount, int64(math.Round(rupiah*minorUnitsPerRupiah))))
+		index = end
+	}
+	return result
+}
+
+// readAmount returns zero rupiah when no amount starts at index.
+func readAmount(tokens token.List, index int) (rupiah float64, end int) {
+	if slang, length := tokens.Lookup(index, lexicon.SlangAmount); length > 0 {
+		return float64(slang.Number), index + length
+	}
+	start := index + tokens.Match(index, lexicon.Currency)
+	rupiah, end = readScaledNumber(tokens, start)
+	if end == start {
+		rupiah, end = tokens.ReadDecimal(start)
+		if start == index && !tokens.Is(end, lexicon.Currency) && !isBareAmount(tokens.At(start), rupiah) {
+			return 0, index
+		}
+	}
+	if tokens.At(end).IsSymbol(",.") && tokens.At(end+1).IsSymbol("-") {
+		end += 2
+	}
+	return rupiah, end + tokens.Match(end, lexicon.AmountSuffix)
+}
+
+// readScaledNumber sums terms of descending scale: "1 juta 250 ribu".
+func readScaledNumber(tokens token.List, index int) (total float64, end int) {
+	end = index
+	for previousScale := math.MaxInt; ; {
+		count, countEnd := tokens.ReadDecimal(end)
+		scale, length := tokens.Lookup(countEnd, lexicon.Scale)
+		if countEnd == end {
+			count = 1
+			scale, length = tokens.Lookup(end, lexicon.SingleScale)
+		}
+		if length == 0 && total > 0 && tokens.Is(end, lexicon.Fraction) && !tokens.Is(countEnd, lexicon.Unit) && tokens.At(countEnd).Kind != token.Number {
+			return total + count*float64(previousScale), countEnd // "dua juta setengah"
+		}
+		if length == 0 || scale.Number >= previousScale {
+			return total, end
+		}
+		total, end, previousScale = total+count*float64(scale.Number), countEnd+length, scale.Number
+	}
+}
+
+func isBareAmount(number *token.Token, value float64) bool {
+	if number.Kind != token.Number || number.Text[0] == '0' || value < minBareAmount {
+		return false
+	}
+	return strings.ContainsAny(number.Text, ".,") || math.Mod(value, bareAmountStep) == 0
+}
+
+// isOtherNumber reports whether the first length tokens of rest are a count, identifier or distance:
+// "10.000 langkah", "nomor 1500", "lari 5k".
+func isOtherNumber(preceding, rest token.List, length int) bool {
+	const maxRaceKilometers = 42
+	if rest.Is(length, lexicon.CountedNoun) {
+		return true
+	}
+	if length == 1 && rest[0].Kind == token.Number {
+		return rest.Is(length, lexicon.Unit) || preceding.MatchSuffix(lexicon.NumberLabel) > 0 && !strings.ContainsAny(rest[0].Text, ".,")
+	}
+	count, _ := rest.ReadInteger(0)
+	return rest.At(1).Normal == "k" && count <= maxRaceKilometers &&
+		(preceding.MatchSuffix(lexicon.MeasuredInK) > 0 || rest.Is(length, lexicon.MeasuredInK))
+}

@@ -1,0 +1,125 @@
+package parser
+
+import (
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/temporal"
+	"beres/server/internal/parser/token"
+)
+
+// buildItems returns at least one item for c, each with a title that fits the limit.
+func (m *message) buildItems(c *clause) []Item {
+	items := m.classifyClause(c)
+	for index := range items {
+		item := &items[index]
+		if item.Title == "" && item.Type != TypeReceivable {
+			item.Title = c.tokens.String()
+		}
+		item.Title, item.Notes = splitTitle(item.Title)
+	}
+	return items
+}
+
+// classifyClause tries the item types from the most to the least specific.
+func (m *message) classifyClause(c *clause) []Item {
+	if item, ok := readMemory(c); ok {
+		return []Item{item}
+	}
+	if isRoutine(c) {
+		return m.buildScheduledItems(c, TypeRoutine)
+	}
+	if item, ok := m.readSavings(c); ok {
+		return []Item{item}
+	}
+	if item, ok := m.readGoal(c); ok {
+		return []Item{item}
+	}
+	if item, ok := m.readMoney(c); ok {
+		return []Item{item}
+	}
+	if items := m.readGroceries(c); len(items) > 0 {
+		return items
+	}
+	if !m.sharedDate.IsPast {
+		c.schedule.InheritDate(&m.sharedDate)
+	}
+	if isAppointment(c) {
+		return m.buildScheduledItems(c, TypeAppointment)
+	}
+	return m.buildScheduledItems(c, TypeTask)
+}
+
+// buildScheduledItems returns one task, appointment or routine for each schedule of c.
+func (m *message) buildScheduledItems(c *clause, itemType ItemType) []Item {
+	const defaultRoutineHour = 9
+	words := c.words
+	switch {
+	case itemType == TypeAppointment:
+		words = trimScheduleVerb(words)
+	case itemType == TypeRoutine && c.listType == TypeGrocery:
+		// Each run parses the title again, so it needs its "to my shopping list".
+		words = trimSymbols(removeTemporalTokens(c.tokens))
+	}
+	title := words.String()
+	items := make([]Item, 0, 1+len(c.otherSchedules))
+	for _, schedule := range append([]temporal.Expression{c.schedule}, c.otherSchedules...) {
+		if itemType == TypeRoutine {
+			schedule.SetDefaultHour(defaultRoutineHour)
+		}
+		item := Item{Type: itemType, Title: title}
+		// Only an appointment can store the end of a time range.
+		if occurrence := m.applySchedule(&item, c, &schedule); !occurrence.End.IsZero() && itemType != TypeRoutine {
+			item.Type, item.EndAt = TypeAppointment, occurrence.End
+		}
+		items = append(items, item)
+	}
+	return items
+}
+
+func isRoutine(c *clause) bool {
+	if c.schedule.Repeat() == "" || c.schedule.IsUnsupportedRepeat {
+		return false
+	}
+	return addsToShoppingList(c) || c.words.Is(0, lexicon.ReportVerb) && !c.isRequest ||
+		c.words.Is(0, lexicon.ReportVerb, lexicon.LookupVerb) && isOnlyTopic(c.words)
+}
+
+// addsToShoppingList reports whether c tells the assistant to add groceries, as opposed to telling the user to buy them.
+func addsToShoppingList(c *clause) bool {
+	return c.listType == TypeGrocery && c.isRequest || c.words.Is(0, lexicon.AddVerb) && c.words.Is(0, lexicon.BuyVerb)
+}
+
+func isAppointment(c *clause) bool {
+	if c.schedule.IsEmpty() || c.listType == TypeAppointment {
+		return !c.schedule.IsEmpty()
+	}
+	words := trimScheduleVerb(c.words)
+	if !c.schedule.HasClock() {
+		return hasEvent(words, lexicon.NounEvent)
+	}
+	return hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) ||
+		words.Contains(lexicon.Companion) && (!startsWithVerb(words) || words.Is(0, lexicon.SocialActivity)) ||
+		words.Is(0, lexicon.SocialActivity) && words.Contains(lexicon.Venue)
+}
+
+// hasEvent reports whether words is about attending an event of classes, and not about preparing for one.
+func hasEvent(words token.List, classes ...lexicon.Class) bool {
+	start, end := words.Find(classes...)
+	switch {
+	case start < 0, words.Match(start, lexicon.TaskNoun, lexicon.Verb) > end-start:
+		return false
+	case start == 0, words.Is(0, lexicon.AttendVerb):
+		return true
+	}
+	return !startsWithVerb(words) && !words[:start].Contains(lexicon.TaskNoun)
+}
+
+// trimScheduleVerb turns "schedule a meeting" into "meeting".
+func trimScheduleVerb(words token.List) token.List {
+	length := words.Match(0, lexicon.ScheduleVerb)
+	rest := words[words.Skip(length, lexicon.Determiner):]
+	const maxModifierCount = 1
+	if start, _ := rest.Find(lexicon.NounEvent, lexicon.SocialActivity, lexicon.ScheduledNoun); length > 0 && start >= 0 && start <= maxModifierCount && !rest.Is(0, lexicon.TaskNoun) {
+		return rest
+	}
+	return words
+}

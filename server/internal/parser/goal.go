@@ -1,0 +1,57 @@
+package parser
+
+import (
+	"slices"
+
+	"cloud.google.com/go/civil"
+
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+// readSavings reads "target nabung 20jt buat umroh" and "nabung 500rb buat umroh".
+func (m *message) readSavings(c *clause) (Item, bool) {
+	amountIndex := c.words.FindKind(token.Amount)
+	if amountIndex < 0 {
+		return Item{}, false
+	}
+	isTarget := c.listType == TypeSavingsGoal || c.listType == TypeGoal || c.words.Contains(lexicon.GoalMarker, lexicon.SavingsTarget)
+	isSavings := c.listType == TypeSavingsGoal || c.words.Contains(lexicon.SavingsWord, lexicon.SavingsPurpose) ||
+		isTarget && (c.words.Is(amountIndex+1, lexicon.Purpose) || c.words.Contains(lexicon.BuyVerb))
+	if !isSavings || !isTarget && (c.isRequest || c.schedule.Repeat() != "" || c.words.Contains(lexicon.Withdrawal)) {
+		return Item{}, false
+	}
+	purpose := trimPhrases(removeAmount(removeTemporalTokens(c.words)), lexicon.SavingsWord, lexicon.SavingsFiller, lexicon.GoalMarker,
+		lexicon.Purpose, lexicon.Determiner, lexicon.Intent, lexicon.Self, lexicon.DonePrefix, lexicon.TrailingFiller)
+	item := Item{Type: TypeSavingsGoal, Title: purpose.String(), AmountMinor: c.getAmountMinor()}
+	m.applyDeadline(&item, c)
+	isFuture := item.DueDate.After(civil.DateOf(m.now))
+	switch {
+	case isTarget:
+	case isFuture && (c.opensWithSchedule || item.DueDate.DaysSince(civil.DateOf(m.now)) <= maxPlannedDepositDays):
+		return Item{}, false
+	case !isFuture && !c.isPlanned:
+		item.Type, item.DueDate = TypeSavingsDeposit, civil.Date{}
+	}
+	return item, true
+}
+
+// A date within maxPlannedDepositDays is the day on which to deposit, which makes a task. A later one is a deadline.
+const maxPlannedDepositDays = 7
+
+// readGoal reads "resolusi: berhenti merokok". Times and repeats describe the goal, so they stay in the title.
+func (m *message) readGoal(c *clause) (Item, bool) {
+	if c.listType != TypeGoal && !c.words.Is(0, lexicon.GoalMarker) && (c.words.At(0).Kind != token.Temporal || !c.words.Is(1, lexicon.GoalMarker)) {
+		return Item{}, false
+	}
+	words := slices.DeleteFunc(slices.Clone(c.tokens), func(t token.Token) bool {
+		return t.Kind == token.Temporal && c.schedule.Repeat() == "" && m.expressions[t.Value].HasDate()
+	})
+	if _, end := words.Find(lexicon.GoalMarker); end >= 0 && c.listType != TypeGoal {
+		words = words[end:]
+	}
+	words = trimPhrases(words, lexicon.Self, lexicon.Intent, lexicon.Copula, lexicon.Purpose, lexicon.RequestLink, lexicon.TrailingFiller)
+	item := Item{Type: TypeGoal, Title: words.String()}
+	m.applyDeadline(&item, c)
+	return item, true
+}

@@ -1,0 +1,61 @@
+// Package lexicon holds the parser's vocabulary: phrases by class, loaded from data/*.txt.
+package lexicon
+
+// Value is the text left of "=" on a lexicon line. Number is set when that text is an integer.
+type Value struct {
+	Label  string
+	Number int
+}
+
+// Node is a node of the phrase trie. Each edge is one normalized word.
+type Node struct {
+	children map[string]*Node
+	entries  []entry
+	// reachable has one bit for each class with a phrase that ends at or below this node.
+	reachable [maxClassCount / 64]uint64
+}
+
+type entry struct {
+	class Class
+	value Value
+}
+
+// Lookup returns the node for phrases that start with word, or nil.
+func Lookup(word string) *Node {
+	return getVocabulary().root.children[word]
+}
+
+// GetChild returns the node reached by appending word, or nil.
+func (n *Node) GetChild(word string) *Node {
+	return n.children[word]
+}
+
+// CanReach reports whether a phrase of class ends at or below n. It is false for a nil node.
+func (n *Node) CanReach(class Class) bool {
+	return n != nil && n.reachable[class/64]&(1<<(class%64)) != 0
+}
+
+// GetValue returns the value of the phrase of class that ends at n.
+func (n *Node) GetValue(class Class) (Value, bool) {
+	for _, candidate := range n.entries {
+		if candidate.class == class {
+			return candidate.value, true
+		}
+	}
+	return Value{}, false
+}
+
+func (n *Node) insertPhrase(words []string, class Class, value Value) {
+	node := n
+	for _, word := range words {
+		if node.children == nil {
+			node.children = map[string]*Node{}
+		}
+		if node.children[word] == nil {
+			node.children[word] = &Node{}
+		}
+		node = node.children[word]
+		node.reachable[class/64] |= 1 << (class % 64)
+	}
+	node.entries = append(node.entries, entry{class, value})
+}

@@ -1,0 +1,70 @@
+package lexicon
+
+import (
+	"slices"
+	"strings"
+)
+
+const (
+	// In a shorter word, one typo too often spells another real word.
+	minTypoWordLength = 7
+	minStemLength     = 3
+)
+
+// inflections pairs a possessive or plural suffix with its replacement.
+var inflections = [][2]string{{"nya", ""}, {"ku", ""}, {"mu", ""}, {"lah", ""}, {"2", ""}, {"s", ""}, {"es", ""}, {"ies", "y"}}
+
+// nasalPrefixes maps a root's first letter to its form after the Indonesian meN- prefix.
+var nasalPrefixes = map[byte]string{
+	'b': "mb", 'f': "mf", 'p': "m", 'c': "nc", 'd': "nd", 'j': "nj", 't': "n", 's': "ny", 'k': "ng",
+	'g': "ngg", 'h': "ngh", 'a': "nga", 'e': "nge", 'i': "ngi", 'o': "ngo", 'u': "ngu",
+}
+
+// Normalize returns the form of text that the lexicon lists, or text in lower case when there is none.
+func Normalize(text string) string {
+	word := strings.ToLower(text)
+	word = strings.ReplaceAll(strings.ReplaceAll(word, "'", ""), "’", "")
+	normalForms := getVocabulary().normalForms
+	if normalForm, exists := normalForms[word]; exists {
+		return normalForm
+	}
+	for _, inflection := range inflections {
+		if stem, hasSuffix := strings.CutSuffix(word, inflection[0]); hasSuffix && len(stem) >= minStemLength {
+			if normalForm, exists := normalForms[stem+inflection[1]]; exists {
+				return normalForm
+			}
+		}
+	}
+	// Chat repeats letters for emphasis: "besoook".
+	if normalForm, exists := normalForms[string(slices.Compact([]byte(word)))]; exists {
+		return normalForm
+	}
+	return word
+}
+
+// listAffixedForms returns the formal and colloquial forms of an Indonesian verb root.
+func listAffixedForms(root string) []string {
+	nasal := root
+	if prefix, exists := nasalPrefixes[root[0]]; exists {
+		nasal = prefix + root[1:]
+	}
+	var forms []string
+	for _, stem := range []string{root, nasal, "me" + nasal, "mem" + root, "nge" + root, "menge" + root, "di" + root, "ber" + root} {
+		forms = append(forms, stem, stem+"kan", stem+"in")
+	}
+	return append(forms, "me"+nasal+"i")
+}
+
+// listTypos returns word with one inner letter deleted or swapped with the next letter.
+func listTypos(word string) []string {
+	if len(word) < minTypoWordLength {
+		return nil
+	}
+	var typos []string
+	for index := 2; index < len(word)-1; index++ {
+		swapped := []byte(word)
+		swapped[index], swapped[index+1] = swapped[index+1], swapped[index]
+		typos = append(typos, word[:index]+word[index+1:], string(swapped))
+	}
+	return typos
+}

@@ -1,0 +1,91 @@
+package parser
+
+import (
+	"cmp"
+
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+// maxHeadingWordCount separates a heading from a sentence that contains a colon.
+const maxHeadingWordCount = 5
+
+// splitLines returns the non-empty lines of tokens.
+func splitLines(tokens token.List) []token.List {
+	var lines []token.List
+	for len(tokens) > 0 {
+		end := tokens.FindKind(token.LineBreak)
+		if end < 0 {
+			return append(lines, tokens)
+		}
+		if end > 0 {
+			lines = append(lines, tokens[:end])
+		}
+		tokens = tokens[end+1:]
+	}
+	return lines
+}
+
+// interpretLines applies a heading on its own line to the following lines, and any other heading to its line.
+func (m *message) interpretLines(lines []token.List) {
+	var blockHeading clause
+	for index, line := range lines {
+		heading, body := m.readHeading(line, index < len(lines)-1)
+		switch {
+		case heading == nil:
+			heading = &blockHeading
+		case len(body) == 0:
+			blockHeading = *heading
+		}
+		for _, c := range m.splitClauses(body, heading.listType) {
+			c.listType = cmp.Or(c.listType, heading.listType)
+			if heading.listType == TypeGrocery {
+				c.schedule.InheritDate(&heading.schedule)
+			}
+			m.interpretClause(c)
+		}
+	}
+}
+
+// readHeading separates "belanja:" or "to do hari ini" from the rest of line. heading is nil when there is none.
+func (m *message) readHeading(line token.List, hasNextLine bool) (heading *clause, body token.List) {
+	end := line.FindSymbol(":")
+	hasColon := end >= 0
+	if hasColon {
+		body = line[end+1:]
+	} else {
+		end = len(line)
+	}
+	if len(trimSymbols(body)) == 0 {
+		body = nil
+	}
+	if body == nil && !hasNextLine {
+		return nil, line
+	}
+	heading = m.newClause(line[:end])
+	start, nameEnd := heading.words.Find(lexicon.Heading)
+	if start >= 0 {
+		name, _ := heading.words.Lookup(start, lexicon.Heading)
+		heading.listType = ItemType(name.Label)
+	}
+	isOnlyName := start == 0 && (nameEnd == len(heading.words) || heading.words[nameEnd].Kind != token.Word)
+	isNamed := isOnlyName || hasColon && start == 0 && heading.listType != TypeTask && len(heading.words) <= maxHeadingWordCount
+	isBlockLabel := body == nil && (hasColon || len(heading.words) == 0)
+	if heading.hasAmount() || heading.schedule.HasClock() || !isNamed && !isBlockLabel {
+		return nil, line
+	}
+	if !heading.schedule.IsEmpty() {
+		m.sharedDate = heading.schedule
+	}
+	return heading, body
+}
+
+// matchListNumber returns the token count of "1." or "2)" at index.
+func matchListNumber(tokens token.List, index int) int {
+	const maxDigitCount = 2
+	number := tokens.At(index)
+	if number.Kind == token.Number && len(number.Text) <= maxDigitCount && tokens.At(index+1).IsSymbol(".)") && index+2 < len(tokens) {
+		return 2
+	}
+	return 0
+}

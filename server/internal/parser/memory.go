@@ -1,0 +1,70 @@
+package parser
+
+import (
+	"strings"
+
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+// readMemory reads "ingat, Rina alergi kacang". A date is part of the fact, so it works on c.tokens.
+func readMemory(c *clause) (Item, bool) {
+	if !isMemory(c) {
+		return Item{}, false
+	}
+	typed := clause{words: c.tokens}
+	typed.trimWords()
+	words := trimPhrases(typed.words[typed.words.Match(0, lexicon.NoteVerb):], lexicon.TrailingFiller)
+	words = words[words.Match(0, lexicon.Determiner):]
+	start, end := findSubject(words)
+	facts := trimSymbols(words.RemoveRange(start, end+words.Match(end, lexicon.Self)))
+	facts = trimSymbols(facts[facts.Match(0, lexicon.Copula):])
+	if len(facts) == 0 {
+		return Item{}, false
+	}
+	subject := trimPhrases(words[start:end], lexicon.Self)
+	return Item{Type: TypeMemory, Title: trimPossessive(subject.String()), Facts: facts.String()}, true
+}
+
+// isMemory separates a fact from a reminder that uses the same marker: "ingat bayar listrik besok".
+func isMemory(c *clause) bool {
+	words := trimPhrases(c.words[c.words.Match(0, lexicon.NoteVerb):], lexicon.TrailingFiller)
+	if c.listType != TypeMemory && len(words) == len(c.words) {
+		return words.Is(1, lexicon.PersonalTrait) && !startsWithVerb(words) && c.schedule.IsEmpty() && !c.hasAmount() && !words.Is(0, lexicon.Product)
+	}
+	statesFact := words.Contains(lexicon.Attribute, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
+	isAction := c.isPlanned || startsWithAction(words) && !words.Is(0, lexicon.Attribute) && !words.Is(1, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
+	return !isAction && (statesFact || c.listType == TypeMemory && !c.schedule.IsRelative() && !c.schedule.HasClock())
+}
+
+// findSubject returns the bounds of the person or thing that a fact is about.
+func findSubject(words token.List) (start, end int) {
+	limit := 1
+	for limit < len(words) && !startsFact(words, limit) {
+		limit++
+	}
+	for index := range min(limit, len(words)-1) {
+		isName := words[index].IsTitleCase() && !words.Is(index, lexicon.Attribute, lexicon.DurableGood) && (index > 0 || limit <= maxNameWordCount)
+		if isName || words.Is(index, lexicon.Relative, lexicon.Honorific) {
+			return index, index + measureName(words[index:min(limit, len(words)-1)])
+		}
+	}
+	switch {
+	case !words.Is(0, lexicon.Attribute, lexicon.DurableGood) && (limit >= len(words) || words.Is(1, lexicon.Attribute) && !words.Is(limit, lexicon.Copula)):
+		return 0, min(1, len(words))
+	case limit >= len(words):
+		return 0, len(words) - 1
+	}
+	return 0, limit
+}
+
+// startsFact reports whether the token at index is a predicate or looks like a value: "is", "suka", "B 1234".
+func startsFact(words token.List, index int) bool {
+	current := words.At(index)
+	isCode := current.IsCapitalized() && len(current.Text) <= 2 && words.At(index+1).Kind == token.Number && !words.Is(index, lexicon.DurableGood, lexicon.Attribute)
+	return current.Kind != token.Word || current.HasDigit() || isCode || words.Is(index, lexicon.Copula, lexicon.Predicate, lexicon.PersonalTrait)
+}
+
+func trimPossessive(name string) string {
+	return strings.TrimSuffix(strings.TrimSuffix(name, "'s"), "’s")
+}

@@ -1,0 +1,63 @@
+package parser
+
+import (
+	"cloud.google.com/go/civil"
+
+	"beres/server/internal/parser/lexicon"
+)
+
+// readMoney reads a receivable, bill or expense. Any other clause with an amount is a task.
+func (m *message) readMoney(c *clause) (Item, bool) {
+	if !c.hasAmount() {
+		return Item{}, false
+	}
+	if c.words.Contains(lexicon.BorrowVerb, lexicon.LendVerb) && !c.words.Is(c.words.Skip(0, lexicon.DonePrefix), lexicon.PayVerb) {
+		return m.readReceivable(c)
+	}
+	words := trimPhrases(removeAmount(c.words), lexicon.TrailingFiller, lexicon.Purpose)
+	words = trimSymbols(words[words.Skip(0, lexicon.MoneyPrefix, lexicon.DonePrefix, lexicon.Purpose):])
+	item := Item{Title: words.String(), AmountMinor: c.getAmountMinor()}
+	schedule := c.schedule
+	schedule.InheritDate(&m.sharedDate)
+	if Repeat(schedule.Repeat()) == RepeatMonthly || isImpliedBill(c) {
+		item.Type, item.DueDay = TypeBill, schedule.DayOfMonth()
+		return item, true
+	}
+	date, isPossible := schedule.ResolvePastDate(m.now)
+	if isSpent(c) && date.After(civil.DateOf(m.now)) {
+		date, isPossible = c.schedule.ResolvePastDate(m.now)
+	}
+	if schedule.Repeat() != "" || schedule.IsUnsupportedRepeat || date.After(civil.DateOf(m.now)) || !isSpent(c) && m.isPaymentPlanned(c) {
+		return Item{}, false
+	}
+	item.Type, item.TransactionDate = TypeExpense, date
+	if !isPossible {
+		item.TransactionDate, item.Warnings = civil.DateOf(m.now), []Warning{WarningImpossibleDate}
+	}
+	return item, true
+}
+
+// isImpliedBill reports whether a heading or an adjective ("iuran bulanan") makes the payment monthly.
+func isImpliedBill(c *clause) bool {
+	return c.schedule.Repeat() == "" && !isSpent(c) &&
+		(c.listType == TypeBill || c.words.Contains(lexicon.MonthlyWord) && c.schedule.DayOfMonth() > 0)
+}
+
+// isSpent reports whether the wording puts the payment in the past.
+func isSpent(c *clause) bool {
+	return c.schedule.IsPast || c.listType == TypeExpense || c.words.Is(0, lexicon.DonePrefix) || c.words.Contains(lexicon.SpentVerb)
+}
+
+// isPaymentPlanned decides for a payment whose wording has no tense.
+func (m *message) isPaymentPlanned(c *clause) bool {
+	if c.isPlanned || c.listType == TypeTask || c.words.Is(0, lexicon.PlannedPaymentVerb) || c.words.Contains(lexicon.UnpaidWord) {
+		return true
+	}
+	occurrence := c.schedule.Resolve(m.now, findImpliedHour(c.words))
+	if c.schedule.HasClock() || occurrence.Start.After(m.now) && getDate(occurrence) == civil.DateOf(m.now) {
+		return true
+	}
+	// With "Jumat" or "tanggal 5", an obligation lies ahead and a purchase lies behind.
+	hasOtherDay := getDate(occurrence).After(civil.DateOf(m.now)) || c.schedule.IsEmpty() && m.sharedDate.HasDate() && !m.sharedDate.IsPast && !m.sharedDate.IsRelative()
+	return hasOtherDay && (c.words.Is(0, lexicon.PayVerb, lexicon.BuyVerb, lexicon.BillNoun) || hasEvent(c.words, lexicon.NounEvent))
+}

@@ -1,0 +1,56 @@
+package parser
+
+import (
+	"time"
+
+	"beres/server/internal/parser/amount"
+	"beres/server/internal/parser/temporal"
+	"beres/server/internal/parser/token"
+)
+
+// message holds the state that the stages share while one text is parsed.
+type message struct {
+	now time.Time
+	// expressions is indexed by the Value of a Temporal token.
+	expressions []temporal.Expression
+	// sharedDate opened the message or a line, and applies to the following clauses that have no date.
+	sharedDate temporal.Expression
+	result     Result
+}
+
+// Parse returns the meaning of text. now is the time at which it was typed, in the user's location.
+func Parse(text string, now time.Time) Result {
+	tokens := token.Tokenize(text)
+	smallTalk := classifySmallTalk(tokens)
+	tokens = amount.Recognize(trimGreeting(tokens))
+	tokens, expressions := temporal.Recognize(tokens)
+
+	m := message{now: now, expressions: expressions, result: Result{Items: []Item{}}}
+	m.interpretLines(splitLines(tokens))
+	if len(m.result.Items) == 0 && len(m.result.Updates) == 0 && m.result.Report == nil {
+		m.result.SmallTalk = smallTalk
+	}
+	return m.result
+}
+
+// interpretClause adds the question, update or items of c to the result.
+func (m *message) interpretClause(c *clause) {
+	if isSmallTalk(c) {
+		return
+	}
+	if report := m.readReport(c); report != nil {
+		if m.result.Report == nil {
+			m.result.Report = report
+		}
+		return
+	}
+	if update, ok := m.readUpdate(c); ok {
+		update.Fallback = &m.buildItems(c)[0]
+		m.result.Updates = append(m.result.Updates, update)
+		return
+	}
+	if c.opensWithSchedule && (c.schedule.HasDate() || c.schedule.Repeat() != "") {
+		m.sharedDate = c.schedule
+	}
+	m.result.Items = append(m.result.Items, m.buildItems(c)...)
+}

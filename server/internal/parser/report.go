@@ -1,0 +1,106 @@
+package parser
+
+import (
+	"slices"
+
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/temporal"
+	"beres/server/internal/parser/token"
+)
+
+// topicPriority orders the topics for a question that names several: "tagihan" outranks "telat".
+var topicPriority = []ReportKind{
+	ReportReceivables, ReportUnpaidBills, ReportOverdue, ReportSavings, ReportSpending, ReportGoals, ReportGroceries, ReportMemory, ReportAgenda,
+}
+
+// readReport reads a question or a request for a report. It returns nil for any other clause.
+func (m *message) readReport(c *clause) *Report {
+	if !isQuestion(c) && !isReportRequest(c) {
+		return nil
+	}
+	var period temporal.Expression
+	m.mergeExpressions(&period, c.tokens)
+	subject := findReportSubject(c.words)
+	report := &Report{Kind: findTopic(c.words), Subject: trimPossessive(subject.String())}
+	if report.Kind == ReportUnknown {
+		report.Kind = inferTopic(c, subject, period.HasDate())
+	}
+	if report.Kind == ReportUnknown {
+		return &Report{Kind: ReportUnknown}
+	}
+	report.From, report.To = period.ResolveRange(m.now, report.Kind == ReportSpending)
+	return report
+}
+
+func isQuestion(c *clause) bool {
+	switch {
+	case c.isRequest || c.listType == TypeMemory && !c.endsWithSymbol("?"):
+		return false
+	case c.words.Is(0, lexicon.QuestionOpener):
+		return true
+	case c.endsWithSymbol("?"):
+		return !c.tokens.Contains(lexicon.PoliteQuestion)
+	}
+	// In "tanya Budi kapan rapat" the question is the object of a task.
+	if startsWithVerb(c.words) && !c.words.Is(0, lexicon.Topic) || c.words.Contains(lexicon.AskVerb) {
+		return false
+	}
+	return c.words.Contains(lexicon.QuestionWord) || c.words.MatchSuffix(lexicon.QuestionTag) > 0
+}
+
+// isReportRequest recognizes "list unpaid bills" and "jadwal besok".
+func isReportRequest(c *clause) bool {
+	if c.isRequest || c.listType != "" || c.schedule.Repeat() != "" || c.schedule.IsUnsupportedRepeat || c.schedule.HasClock() || c.hasAmount() {
+		return false
+	}
+	if c.words.Is(0, lexicon.ReportVerb) {
+		topic := findTopic(c.words)
+		return topic != ReportUnknown && (!c.opensWithSchedule || topic == ReportAgenda)
+	}
+	return (c.words.Is(0, lexicon.LookupVerb) || !startsWithAction(c.words)) && !c.isPlanned && isOnlyTopic(c.words)
+}
+
+// isOnlyTopic reports whether words names a report and nothing else.
+func isOnlyTopic(words token.List) bool {
+	return words.Contains(lexicon.Topic) && len(findReportSubject(words)) == 0
+}
+
+func findTopic(words token.List) ReportKind {
+	var topics []ReportKind
+	for index := 0; index < len(words); {
+		topic, length := words.Lookup(index, lexicon.Topic)
+		topics = append(topics, ReportKind(topic.Label))
+		index += max(1, length)
+	}
+	for _, kind := range topicPriority {
+		if slices.Contains(topics, kind) {
+			return kind
+		}
+	}
+	return ReportUnknown
+}
+
+// inferTopic decides for a question that has no topic word.
+func inferTopic(c *clause, subject token.List, hasDate bool) ReportKind {
+	switch {
+	case c.words.Contains(lexicon.PayVerb, lexicon.PaidSuffix) && c.words.Contains(lexicon.BillNoun):
+		return ReportUnpaidBills
+	case c.words.Contains(lexicon.RepayVerb, lexicon.PaidSuffix):
+		return ReportReceivables
+	case !hasDate && c.words.Contains(lexicon.Attribute, lexicon.PersonalTrait):
+		return ReportMemory
+	case len(subject) == 0 && !c.schedule.IsEmpty(), len(subject) == 0 && hasDate, c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent):
+		return ReportAgenda
+	case !hasDate && len(subject) > 0 && c.words.Contains(lexicon.Relative, lexicon.DurableGood):
+		return ReportMemory
+	}
+	return ReportUnknown
+}
+
+// findReportSubject returns the words that narrow a report: "food" in "how much did I spend on food".
+func findReportSubject(words token.List) token.List {
+	subject := words.RemovePhrases(lexicon.Topic, lexicon.StopWord, lexicon.QuestionOpener, lexicon.QuestionWord, lexicon.QuestionTag,
+		lexicon.ReportVerb, lexicon.LookupVerb, lexicon.Self, lexicon.Determiner, lexicon.Preposition, lexicon.Auxiliary,
+		lexicon.Copula, lexicon.TrailingFiller, lexicon.Intent, lexicon.PayVerb, lexicon.PaidSuffix)
+	return slices.DeleteFunc(subject, func(t token.Token) bool { return !t.IsAlphanumeric() })
+}

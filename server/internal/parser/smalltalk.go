@@ -1,0 +1,43 @@
+package parser
+
+import (
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+// classifySmallTalk returns the kind to report if the message turns out to hold nothing else.
+func classifySmallTalk(tokens token.List) SmallTalk {
+	switch {
+	case tokens.Contains(lexicon.Thanks):
+		return SmallTalkThanks
+	case tokens.Contains(lexicon.Greeting, lexicon.ShortGreeting):
+		return SmallTalkGreeting
+	case tokens.FindKind(token.Word) >= 0, tokens.FindKind(token.Emoji) >= 0:
+		return SmallTalkThanks // An acknowledgement such as "oke".
+	}
+	return ""
+}
+
+// trimGreeting removes a leading "Pagi," or "malam kak" before it can be read as a time.
+func trimGreeting(tokens token.List) token.List {
+	start := tokens.Skip(0, lexicon.Greeting)
+	end := tokens.Skip(start+1, lexicon.TrailingFiller)
+	if tokens.Is(start, lexicon.ShortGreeting) && !tokens.At(end).IsAlphanumeric() && !tokens.At(end).IsSymbol(":") {
+		return tokens[end:]
+	}
+	return tokens
+}
+
+// isSmallTalk reports whether c is only filler, or a greeting or thanks with no action in it.
+func isSmallTalk(c *clause) bool {
+	if c.isRequest || c.listType != "" || c.hasAmount() || c.schedule.HasClock() {
+		return false
+	}
+	isPolite := c.tokens.Is(c.tokens.Skip(0, lexicon.LeadingFiller), lexicon.Greeting, lexicon.Thanks)
+	if len(c.words) == 0 {
+		return isPolite || c.schedule.IsEmpty()
+	}
+	const maxUnknownWordCount = 1 // A name: "halo Beres".
+	return isPolite && !startsWithAction(c.words) && !isOnlyTopic(c.words) && !c.words.Contains(lexicon.QuestionWord, lexicon.Product) &&
+		len(trimSymbols(c.words.RemovePhrases(lexicon.Pleasantry, lexicon.StopWord, lexicon.TrailingFiller))) <= maxUnknownWordCount
+}

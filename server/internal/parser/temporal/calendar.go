@@ -1,0 +1,198 @@
+package temporal
+
+import (
+	"strconv"
+	"strings"
+	"time"
+
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+const (
+	minYear = 2000
+	maxYear = 2099
+)
+
+// readCalendarDate reads "tgl 25", "the 25th", "17 Agustus 2028", "March 5" and "5/3".
+func (s scanner) readCalendarDate(index int) (Expression, int) {
+	start := index + s.Match(index, lexicon.DayMarker)
+	hasMarker := start > index
+	if expression, end := s.readNumericDate(start, hasMarker); end > 0 {
+		return expression, end
+	}
+	if expression, end := s.readMonthAndDay(start); end > 0 {
+		return expression, end
+	}
+	day, end, isOrdinal := s.readDayNumber(start)
+	if end == start {
+		return Expression{}, 0
+	}
+	expression := Expression{fields: fieldDay, day: day}
+	if length := s.Match(end, lexicon.RangeWord); length > 0 {
+		if lastDay, rangeEnd, _ := s.readDayNumber(end + length); lastDay > day {
+			expression.IsDateRange, end = true, rangeEnd
+		}
+	}
+	if monthEnd := s.readMonth(end+s.Match(end, lexicon.MonthPrefix), &expression); monthEnd > 0 {
+		return expression, s.readYear(monthEnd, &expression)
+	}
+	// "the 2nd floor" and "the first draft" are not dates.
+	modifiesNoun := s.Is(end, lexicon.RankedNoun) ||
+		s.At(start).Kind == token.Word && s.At(end).Kind == token.Word && !s.Is(end, lexicon.TemporalPrefix, lexicon.Preposition, lexicon.Conjunction, lexicon.Every)
+	if hasMarker || isOrdinal && !modifiesNoun && (s.hasPrefix || s.followsPhrase) {
+		return expression, end
+	}
+	return Expression{}, 0
+}
+
+func (s scanner) readMonthAndDay(index int) (Expression, int) {
+	expression := Expression{fields: fieldDay}
+	dayStart := s.readMonth(index, &expression)
+	if dayStart == 0 || s.Is(index-1, lexicon.Honorific) {
+		return Expression{}, 0
+	}
+	if s.At(dayStart).Normal == "the" {
+		dayStart++
+	}
+	day, end, _ := s.readDayNumber(dayStart)
+	if end == dayStart || s.Is(end, lexicon.Meridiem, lexicon.Unit) {
+		return Expression{}, 0
+	}
+	expression.day = day
+	return expression, s.readYear(end, &expression)
+}
+
+// readDayNumber accepts two digits, so that "tanggal 32" is reported as impossible. end equals index without a match.
+func (s scanner) readDayNumber(index int) (day, end int, isOrdinal bool) {
+	day, end = s.ReadOrdinal(index)
+	isOrdinal = end > index
+	if !isOrdinal {
+		day, end = s.ReadInteger(index)
+	}
+	if day < 1 || day > 99 {
+		return 0, index, false
+	}
+	return day, end, isOrdinal
+}
+
+func (s scanner) readMonth(index int, expression *Expression) int {
+	month, length := s.Lookup(index, lexicon.Month)
+	if length == 0 {
+		return 0
+	}
+	expression.fields |= fieldMonth
+	expression.month = time.Month(month.Number)
+	return index + length
+}
+
+// readYear reads an optional "2028" or "dua ribu dua puluh delapan", and returns index when there is none.
+func (s scanner) readYear(index int, expression *Expression) int {
+	start := index
+	if s.At(start).IsSymbol(",") || s.At(start).Normal == "tahun" {
+		start++
+	}
+	year, end := s.ReadInteger(start)
+	if next := s.At(start); next.Kind == token.Amount && next.Value == minYear*100 && !next.HasDigit() || next.Normal == "twenty" {
+		// The amount stage has read "dua ribu" as Rp2.000.
+		if rest, restEnd := s.ReadInteger(start + 1); rest > 0 {
+			year, end = minYear+rest, restEnd
+		}
+	}
+	if year < minYear || year > maxYear {
+		return index
+	}
+	expression.fields |= fieldYear
+	expression.year = year
+	return end
+}
+
+// readNumericDate reads "5/3", "5/3/28", "5-3-2028" and "2028-03-05".
+func (s scanner) readNumericDate(index int, hasMarker bool) (Expression, int) {
+	if s.At(index).Kind != token.Number {
+		return Expression{}, 0
+	}
+	text, end := s.At(index).Text, index+1
+	if s.At(index+1).IsSymbol("-") && s.At(index+3).IsSymbol("-") && s.At(index+4).Kind == token.Number {
+		text, end = text+"/"+s.At(index+2).Text+"/"+s.At(index+4).Text, index+5
+	}
+	isFraction := s.Is(index, lexicon.CommonFraction) && (s.Is(end, lexicon.Product) || s.List[:index].MatchSuffix(lexicon.Product) > 0)
+	if !strings.Contains(text, "/") || !hasMarker && (isFraction || s.Is(end, lexicon.Unit)) {
+		return Expression{}, 0
+	}
+	var numbers []int
+	for part := range strings.SplitSeq(text, "/") {
+		number, err := strconv.Atoi(part)
+		if err != nil {
+			return Expression{}, 0
+		}
+		numbers = append(numbers, number)
+	}
+	expression := Expression{fields: fieldDay | fieldMonth, day: numbers[0], month: time.Month(numbers[1]), year: minYear}
+	if len(numbers) == 3 {
+		expression.fields |= fieldYear
+		expression.year = numbers[2]
+		if numbers[0] >= minYear {
+			expression.year, expression.day = numbers[0], numbers[2]
+		} else if expression.year < 100 {
+			expression.year += minYear
+		}
+	}
+	if len(numbers) > 3 || expression.day < 1 || expression.day > maxDayOfMonth || expression.month < time.January ||
+		expression.month > time.December || expression.year < minYear || expression.year > maxYear {
+		return Expression{}, 0
+	}
+	return expression, end
+}
+
+// readNamedPeriod reads "bulan Maret", "by December", "Juni 2028" and "tahun 2029". A bare "April" may be a person.
+func (s scanner) readNamedPeriod(index int) (Expression, int) {
+	var expression Expression
+	start := index + s.Match(index, lexicon.MonthPrefix)
+	monthEnd := s.readMonth(start, &expression)
+	end := s.readYear(max(monthEnd, index), &expression)
+	hasContext := s.Is(index-1, lexicon.PeriodPrefix) || s.Is(index, lexicon.TimeUnit)
+	if expression.IsEmpty() || !hasContext && expression.fields != fieldMonth|fieldYear {
+		return Expression{}, 0
+	}
+	return expression, end
+}
+
+// readPeriodEdge reads "akhir bulan", "awal Maret" and "end of next year".
+func (s scanner) readPeriodEdge(index int) (Expression, int) {
+	edge, length := s.Lookup(index, lexicon.PeriodEdge)
+	if length == 0 {
+		return Expression{}, 0
+	}
+	start := index + length
+	expression, end := s.readRelativePeriod(start)
+	if end == 0 {
+		monthEnd := s.readMonth(start+s.Match(start, lexicon.MonthPrefix), &expression)
+		end = s.readYear(max(monthEnd, start), &expression)
+	}
+	unit, unitLength := s.Lookup(start, lexicon.TimeUnit)
+	repeat, repeatLength := s.Lookup(start, lexicon.RepeatPhrase)
+	switch {
+	case expression.has(fieldMonth | fieldMonthOffset), unit.Label == unitMonth:
+	case repeat.Label == repeatMonthly:
+		expression, end = Expression{fields: fieldRepeat, repeat: repeatMonthly}, start+repeatLength
+	case expression.has(fieldYear | fieldYearOffset), unit.Label == unitYear:
+		expression.fields |= fieldMonth
+		expression.month = getEdgeMonth(edge.Number)
+	default:
+		return Expression{}, 0
+	}
+	expression.fields |= fieldDay
+	expression.day = edge.Number
+	return expression, max(end, start+unitLength)
+}
+
+func getEdgeMonth(edgeDay int) time.Month {
+	switch edgeDay {
+	case 1:
+		return time.January
+	case lastDayOfMonth:
+		return time.December
+	}
+	return time.June
+}

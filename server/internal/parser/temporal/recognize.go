@@ -1,0 +1,99 @@
+package temporal
+
+import (
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+// maxPrefixCount bounds the prepositions before a phrase: "due by the 5th".
+const maxPrefixCount = 3
+
+// scanner holds the context in which the grammar rules read one phrase.
+type scanner struct {
+	token.List
+	// followsPhrase is true directly after another temporal phrase.
+	followsPhrase bool
+	// hasPrefix is true after a preposition such as "on" or "pada".
+	hasPrefix bool
+}
+
+// Recognize replaces each temporal phrase with one Temporal token, whose Value indexes the returned expressions.
+func Recognize(tokens token.List) (token.List, []Expression) {
+	result := make(token.List, 0, len(tokens))
+	var expressions []Expression
+	for index := 0; index < len(tokens); {
+		if length := tokens.Match(index, lexicon.FixedPhrase); length > 0 {
+			result = append(result, tokens[index:index+length]...)
+			index += length
+			continue
+		}
+		s := scanner{List: tokens, followsPhrase: result.At(len(result)-1).Kind == token.Temporal}
+		expression, end := s.readPrefixedPhrase(index)
+		if end == 0 {
+			result = append(result, tokens[index])
+			index++
+			continue
+		}
+		result = append(result, tokens[index:end].Collapse(token.Temporal, int64(len(expressions))))
+		expressions = append(expressions, expression)
+		index = end
+	}
+	return result, expressions
+}
+
+// readPrefixedPhrase, like every grammar rule, returns the index after its phrase, or zero when it does not match.
+func (s scanner) readPrefixedPhrase(index int) (Expression, int) {
+	for range maxPrefixCount + 1 {
+		if expression, end := s.readPhrase(index); end > 0 {
+			return expression, end
+		}
+		length := s.Match(index, lexicon.TemporalPrefix)
+		if length == 0 || s.Is(index+length, lexicon.FixedPhrase) {
+			break
+		}
+		index += length
+		s.hasPrefix = true
+	}
+	return Expression{}, 0
+}
+
+// rules are in priority order.
+var rules = []func(scanner, int) (Expression, int){
+	scanner.readRepeat,
+	scanner.readOffset,
+	scanner.readDuration,
+	scanner.readPeriodEdge,
+	scanner.readCalendarDate,
+	scanner.readClockRange,
+	scanner.readRelativeDay,
+	scanner.readWeekday,
+	scanner.readRelativePeriod,
+	scanner.readNamedPeriod,
+	scanner.readDayPart,
+}
+
+func (s scanner) readPhrase(index int) (Expression, int) {
+	if !s.canStartPhrase(index) {
+		return Expression{}, 0
+	}
+	for _, rule := range rules {
+		if expression, end := rule(s, index); end > 0 {
+			return expression, end
+		}
+	}
+	return Expression{}, 0
+}
+
+// canStartPhrase rejects words that no rule starts with, and numbers that identify something: "lantai 3".
+func (s scanner) canStartPhrase(index int) bool {
+	if s.At(index).Kind == token.Number || s.Is(index, lexicon.Cardinal) {
+		return !s.Is(index-1, lexicon.NumberLabel) || s.Is(index+1, lexicon.Meridiem)
+	}
+	return s.Is(index,
+		lexicon.Every, lexicon.RepeatPhrase, lexicon.RepeatAdjective, lexicon.UnsupportedRepeat, lexicon.PluralWeekday,
+		lexicon.OffsetPrefix, lexicon.SingleTimeUnit, lexicon.Fraction, lexicon.DurationPrefix, lexicon.PeriodEdge,
+		lexicon.DayMarker, lexicon.Ordinal, lexicon.Month, lexicon.HourMarker, lexicon.MinuteWord, lexicon.NamedHour,
+		lexicon.RelativeDay, lexicon.PastDay, lexicon.PartOfToday, lexicon.Weekday, lexicon.ShortWeekday,
+		lexicon.WeekPrefix, lexicon.RelativeWeek, lexicon.RelativeMonth, lexicon.RelativeYear, lexicon.TimeUnit,
+		lexicon.DayPart, lexicon.DependentDayPart)
+}

@@ -1,0 +1,89 @@
+package temporal
+
+import (
+	"time"
+
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+// readRepeat reads "tiap hari", "monthly" and "on Mondays". In "tiap Senin" it reads only "tiap".
+func (s scanner) readRepeat(index int) (Expression, int) {
+	if end := s.readUnsupportedRepeat(index); end > 0 {
+		return Expression{IsUnsupportedRepeat: true}, end
+	}
+	if weekday, length := s.Lookup(index, lexicon.PluralWeekday); length > 0 {
+		return Expression{fields: fieldRepeat | fieldWeekday, repeat: repeatWeekly, weekday: time.Weekday(weekday.Number)}, index + length
+	}
+	next := index + s.Match(index, lexicon.Every)
+	isSunday := s.At(next).Normal == "minggu" && (s.At(next).IsTitleCase() || s.Is(next+1, lexicon.DayPart))
+	isWeekday := s.At(next).Normal == "hari" && s.Is(next+1, lexicon.Weekday)
+	if interval, length := s.Lookup(index, lexicon.RepeatPhrase); length > 2 || length > 0 && !isSunday && !isWeekday {
+		return newRepeat(interval.Label), index + length
+	}
+	if interval, length := s.Lookup(index, lexicon.RepeatAdjective); length > 0 && !s.modifiesNoun(index+length) {
+		return newRepeat(interval.Label), index + length
+	}
+	if next > index {
+		if interval := s.inferInterval(next); interval != "" {
+			return newRepeat(interval), next
+		}
+	}
+	return Expression{}, 0
+}
+
+// modifiesNoun reports whether the adjective before index belongs to the title: "weekly report".
+func (s scanner) modifiesNoun(index int) bool {
+	return s.At(index).Kind == token.Word && !s.Is(index, lexicon.TemporalPrefix, lexicon.Preposition, lexicon.HourMarker,
+		lexicon.DayMarker, lexicon.Conjunction, lexicon.TrailingFiller, lexicon.Every, lexicon.RecordNoun)
+}
+
+// inferInterval returns the interval at which the phrase at index recurs, or "".
+func (s scanner) inferInterval(index int) string {
+	s.followsPhrase = true
+	if _, end := s.readWeekday(index); end > 0 || s.Is(index, lexicon.PluralWeekday) {
+		return repeatWeekly
+	}
+	date, end := s.readCalendarDate(index + s.Match(index, lexicon.Determiner))
+	if end == 0 {
+		date, end = s.readPeriodEdge(index)
+	}
+	switch {
+	case date.has(fieldMonth):
+		return repeatYearly
+	case end > 0:
+		return repeatMonthly
+	}
+	if _, end := s.readClockRange(index); end > 0 || s.Is(index, lexicon.DayPart, lexicon.DependentDayPart) {
+		return repeatDaily
+	}
+	return ""
+}
+
+// readUnsupportedRepeat reads "every 2 weeks", "3 bulan sekali", "every other Friday" and "tiap Senin pertama".
+func (s scanner) readUnsupportedRepeat(index int) int {
+	if length := s.Match(index, lexicon.UnsupportedRepeat); length > 0 {
+		return index + length
+	}
+	start := index + s.Match(index, lexicon.Every)
+	if count, unit, end := s.readTimeSpan(start); end > 0 && (count != 1 || unit == unitMinute) {
+		if length := s.Match(end, lexicon.Once); length > 0 || start > index {
+			return end + length
+		}
+	}
+	if start == index {
+		return 0
+	}
+	_, ordinalEnd := s.ReadOrdinal(start)
+	unitStart := max(ordinalEnd, start+s.Match(start, lexicon.Alternate))
+	if _, end := s.readWeekday(unitStart); end > 0 {
+		if length := s.Match(end, lexicon.Ordinal, lexicon.Alternate); length > 0 || unitStart > start {
+			return end + length + s.Match(end+length, lexicon.OfTheMonth)
+		}
+	}
+	return 0
+}
+
+func newRepeat(interval string) Expression {
+	return Expression{fields: fieldRepeat, repeat: interval}
+}

@@ -1,0 +1,76 @@
+package parser
+
+import (
+	"slices"
+	"strings"
+	"unicode/utf16"
+
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+// maxTitleLength is in UTF-16 code units, which is how the app counts characters.
+const maxTitleLength = 200
+
+// trimSymbols removes emoji and separating punctuation from both ends, and brackets left empty at the end.
+func trimSymbols(words token.List) token.List {
+	const symbols = ",.;:!?-–—*•·>~=|+&/…_[]"
+	for len(words) > 0 {
+		last := len(words) - 1
+		switch {
+		case words[0].Kind == token.Emoji || words[0].IsSymbol(symbols):
+			words = words[1:]
+		case words[last].Kind == token.Emoji || words[last].IsSymbol(symbols) || words[last].IsSymbol("("),
+			words[last].IsSymbol(")") && words.At(last-1).Kind == token.Punctuation:
+			words = words[:last]
+		default:
+			return words
+		}
+	}
+	return words
+}
+
+// trimPhrases removes symbols and phrases of classes from both ends.
+func trimPhrases(words token.List, classes ...lexicon.Class) token.List {
+	for {
+		count := len(words)
+		words = trimSymbols(words)
+		words = words[words.Skip(0, classes...):]
+		words = words[:len(words)-words.MatchSuffix(classes...)]
+		if len(words) == count {
+			return words
+		}
+	}
+}
+
+// removeAmount removes the first amount and the words that introduce it: "sebesar Rp50.000".
+func removeAmount(words token.List) token.List {
+	index := words.FindKind(token.Amount)
+	if index < 0 {
+		return words
+	}
+	start := index
+	for words[:start].MatchSuffix(lexicon.AmountPrefix) > 0 {
+		start -= words[:start].MatchSuffix(lexicon.AmountPrefix)
+	}
+	return trimSymbols(words.RemoveRange(start, index+1))
+}
+
+func removeTemporalTokens(words token.List) token.List {
+	return slices.DeleteFunc(slices.Clone(words), func(t token.Token) bool { return t.Kind == token.Temporal })
+}
+
+// splitTitle cuts text at the last space within maxTitleLength, and returns the rest as overflow.
+func splitTitle(text string) (title, overflow string) {
+	length := 0
+	for offset, character := range text {
+		if length += utf16.RuneLen(character); length <= maxTitleLength {
+			continue
+		}
+		if space := strings.LastIndexByte(text[:offset+1], ' '); space > 0 {
+			return text[:space], text[space+1:]
+		}
+		return text[:offset], text[offset:]
+	}
+	return text, ""
+}

@@ -1,0 +1,65 @@
+// Package token splits a message into tokens and matches them against the lexicon.
+package token
+
+import (
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"beres/server/internal/parser/lexicon"
+)
+
+// Kind is the lexical category of a Token.
+type Kind uint8
+
+// The token kinds. Amount and Temporal tokens replace a recognized phrase in a later stage.
+const (
+	None Kind = iota
+	Word
+	Number
+	Punctuation
+	Emoji
+	LineBreak
+	Amount
+	Temporal
+)
+
+// Token is a word, number, symbol or recognized phrase.
+type Token struct {
+	Kind Kind
+	// Separator precedes Text in the message: a space, a hyphen inside a compound word, or zero.
+	Separator byte
+	// Text is as typed.
+	Text string
+	// Normal is the form that the lexicon lists.
+	Normal string
+	// Value is the minor units of an Amount, or the index of a Temporal token's expression.
+	Value int64
+	node  *lexicon.Node
+}
+
+// IsCapitalized reports whether the token is a word that starts with an upper-case letter.
+func (t *Token) IsCapitalized() bool {
+	first, _ := utf8.DecodeRuneInString(t.Text)
+	return t.Kind == Word && unicode.IsUpper(first)
+}
+
+// IsTitleCase reports whether the token is capitalized and is neither an acronym nor a code.
+func (t *Token) IsTitleCase() bool {
+	return t.IsCapitalized() && strings.ContainsFunc(t.Text, unicode.IsLower) && !t.HasDigit()
+}
+
+// HasDigit reports whether Text contains a digit.
+func (t *Token) HasDigit() bool {
+	return strings.ContainsFunc(t.Text, isDigit)
+}
+
+// IsAlphanumeric reports whether the token is a Word or a Number.
+func (t *Token) IsAlphanumeric() bool {
+	return t.Kind == Word || t.Kind == Number
+}
+
+// IsSymbol reports whether the token is one of the punctuation characters in symbols.
+func (t *Token) IsSymbol(symbols string) bool {
+	return t.Kind == Punctuation && strings.Contains(symbols, t.Text)
+}

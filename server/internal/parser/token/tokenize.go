@@ -1,0 +1,109 @@
+package token
+
+import (
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"beres/server/internal/parser/lexicon"
+)
+
+const (
+	zeroWidthJoiner      = '\u200d'
+	estimatedTokenLength = 4
+)
+
+// Tokenize splits text into normalized tokens. Invalid UTF-8 and control characters count as spaces.
+func Tokenize(text string) List {
+	text = strings.ToValidUTF8(text, " ")
+	tokens := make(List, 0, len(text)/estimatedTokenLength+2)
+	var separator byte
+	for text != "" {
+		first, size := utf8.DecodeRuneInString(text)
+		switch {
+		case first != '\n' && (unicode.IsSpace(first) || !unicode.IsGraphic(first)):
+			separator = ' '
+		case first == '-' && separator == 0 && tokens.At(len(tokens)-1).Kind == Word && startsWith(text[size:], unicode.IsLetter):
+			separator = '-'
+		default:
+			next := readToken(text)
+			next.Separator, next.node = separator, lexicon.Lookup(next.Normal)
+			tokens = append(tokens, next)
+			separator, size = 0, len(next.Text)
+			if strings.HasPrefix(text[size:], ".") && tokens.Is(len(tokens)-1, lexicon.Abbreviation) {
+				size++
+				tokens[len(tokens)-1].Text = text[:size]
+			}
+		}
+		text = text[size:]
+	}
+	return tokens
+}
+
+func readToken(text string) Token {
+	first, size := utf8.DecodeRuneInString(text)
+	kind := Punctuation
+	switch {
+	case first == '\n':
+		kind = LineBreak
+	case unicode.IsLetter(first):
+		return readWord(text)
+	case isEmoji(first), startsWith(text[size:], isEmojiModifier):
+		kind, size = Emoji, size+measureRun(text[size:], isEmoji, "")
+	case isDigit(first):
+		kind, size = Number, measureRun(text, isDigit, ".,:/")
+	}
+	return Token{Kind: kind, Text: text[:size], Normal: text[:size]}
+}
+
+// readWord keeps digits inside a code ("A3", "v2.10") but not after a marker ("jam9", "Rp5.000").
+func readWord(text string) Token {
+	size := measureRun(text, isLetter, "'’")
+	normal := lexicon.Normalize(text[:size])
+	isCode := startsWith(text[size:], isDigit) && !lexicon.Lookup(normal).CanReach(lexicon.NumberPrefix)
+	isAddress := size+1 < len(text) && strings.Contains(".@_", text[size:size+1]) &&
+		startsWith(text[size+1:], unicode.IsLower) && !lexicon.Lookup(normal).CanReach(lexicon.Abbreviation)
+	switch {
+	case strings.HasPrefix(text[size:], "://"):
+		size = measureRun(text, func(r rune) bool { return unicode.IsGraphic(r) && !unicode.IsSpace(r) }, "")
+	case isCode, isAddress:
+		size = measureRun(text, func(r rune) bool { return isLetter(r) || isDigit(r) }, ".@_'’")
+	default:
+		return Token{Kind: Word, Text: text[:size], Normal: normal}
+	}
+	return Token{Kind: Word, Text: text[:size], Normal: lexicon.Normalize(text[:size])}
+}
+
+// measureRun returns the byte length of the leading members of text. A joiner between two members is included.
+func measureRun(text string, isMember func(rune) bool, joiners string) int {
+	for offset, current := range text {
+		if isMember(current) {
+			continue
+		}
+		if !strings.ContainsRune(joiners, current) || !startsWith(text[offset+utf8.RuneLen(current):], isMember) {
+			return offset
+		}
+	}
+	return len(text)
+}
+
+func startsWith(text string, predicate func(rune) bool) bool {
+	first, size := utf8.DecodeRuneInString(text)
+	return size > 0 && predicate(first)
+}
+
+func isDigit(r rune) bool {
+	return '0' <= r && r <= '9'
+}
+
+func isLetter(r rune) bool {
+	return unicode.IsLetter(r) || r > unicode.MaxLatin1 && unicode.IsMark(r)
+}
+
+func isEmoji(r rune) bool {
+	return r > unicode.MaxLatin1 && (unicode.In(r, unicode.So, unicode.Sk) || r == zeroWidthJoiner || isEmojiModifier(r))
+}
+
+func isEmojiModifier(r rune) bool {
+	return r > unicode.MaxLatin1 && unicode.In(r, unicode.Variation_Selector, unicode.Me)
+}

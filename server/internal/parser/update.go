@@ -1,0 +1,112 @@
+package parser
+
+import (
+	"cloud.google.com/go/civil"
+
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/temporal"
+	"beres/server/internal/parser/token"
+)
+
+// readUpdate reads an edit to an existing record.
+func (m *message) readUpdate(c *clause) (Update, bool) {
+	if c.isRequest || c.listType != "" || c.schedule.Repeat() != "" {
+		return Update{}, false
+	}
+	for _, read := range []func(*clause) Update{m.readReschedule, readCancellation, m.readRepayment, readCompletion} {
+		if update := read(c); update.Subject != "" {
+			return update, true
+		}
+	}
+	return Update{}, false
+}
+
+// readReschedule reads "pindahin dokter ke Jumat" and "rapat diundur jadi jam 3".
+func (m *message) readReschedule(c *clause) Update {
+	verbStart, verbEnd := c.tokens.Find(lexicon.MoveVerb, lexicon.PostponeVerb)
+	if verbStart < 0 {
+		return Update{}
+	}
+	targetStart := -1
+	if c.tokens.Is(verbStart, lexicon.PostponeVerb) && !c.words.Is(0, lexicon.PostponeVerb) {
+		targetStart = verbEnd
+	}
+	for index := verbEnd; index < len(c.tokens); index++ {
+		if c.tokens[index].Kind == token.Temporal && c.tokens.Is(index-1, lexicon.MoveTarget) {
+			targetStart = index
+		}
+	}
+	if targetStart < 0 {
+		return Update{}
+	}
+	var target temporal.Expression
+	m.mergeExpressions(&target, c.tokens[targetStart:])
+	occurrence := target.Resolve(m.now, findImpliedHour(c.words))
+	if getDate(occurrence).IsZero() {
+		return Update{}
+	}
+	update := Update{Action: ActionReschedule, Subject: formatSubject(c.words, lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.MoveTarget)}
+	if target.HasDate() || target.IsRelative() {
+		update.Date = getDate(occurrence)
+	} else {
+		// The record's date is unknown here, so the hour must not depend on the current time.
+		occurrence = target.Resolve(civil.DateOf(m.now).In(m.now.Location()), findImpliedHour(c.words))
+	}
+	if target.HasTime() {
+		update.Time = new(civil.TimeOf(occurrence.Start))
+	}
+	return update
+}
+
+// readCancellation reads "batalin rapat" and "futsal gak jadi". "cancel the free trial" names no record and is a task.
+func readCancellation(c *clause) Update {
+	namesRecord := c.words.Is(0, lexicon.CancelVerb) && c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity, lexicon.RecordNoun)
+	if c.isPlanned || !namesRecord && c.words.MatchSuffix(lexicon.Cancelled) == 0 && !c.words.Is(0, lexicon.Cancelled) {
+		return Update{}
+	}
+	return Update{Action: ActionCancel, Subject: formatSubject(c.words, lexicon.CancelVerb, lexicon.Cancelled)}
+}
+
+// readRepayment reads "Budi bayar 100rb" and "Budi udah lunas".
+func (m *message) readRepayment(c *clause) Update {
+	start, end := c.words.Find(lexicon.RepayVerb)
+	if start < 0 || c.isSelfSubject || c.isPlanned || getDate(c.schedule.Resolve(m.now, 0)).After(civil.DateOf(m.now)) {
+		return Update{}
+	}
+	name := trimPhrases(c.words[:start], lexicon.Auxiliary, lexicon.DonePrefix, lexicon.BorrowVerb)
+	rest := trimPhrases(removeAmount(c.words[end:]), lexicon.LoanFiller, lexicon.BorrowVerb, lexicon.RepayVerb, lexicon.Self, lexicon.TrailingFiller)
+	if !isPersonName(name) || name.Contains(lexicon.BillNoun, lexicon.UnpaidWord, lexicon.Product) || len(rest) > 0 {
+		return Update{}
+	}
+	return Update{Action: ActionRepay, Subject: name.String(), AmountMinor: c.getAmountMinor()}
+}
+
+// readCompletion reads "udah bayar listrik" and "laporan udah selesai". With an amount the clause is an expense.
+func readCompletion(c *clause) Update {
+	isDone := c.words.Is(0, lexicon.DonePrefix, lexicon.DoneVerb, lexicon.SpentVerb) || c.schedule.IsPast && c.words.Is(0, lexicon.PayVerb)
+	if length := c.words.MatchSuffix(lexicon.DoneSuffix, lexicon.PaidSuffix); length > 0 && !isDone {
+		// "laporan harus selesai Jumat" is still to be done.
+		isDone = (c.schedule.IsEmpty() || c.schedule.IsPast || c.words.Contains(lexicon.DonePrefix)) && !c.words.Contains(lexicon.UnpaidWord, lexicon.GoalMarker)
+	}
+	if start, end := c.words.Find(lexicon.DonePrefix); start > 0 && end == len(c.words)-1 && !startsWithVerb(c.words) {
+		isDone = isDone || startsWithVerb(c.words[end:]) // "paket udah dikirim"
+	}
+	switch {
+	case !isDone || c.isPlanned || c.hasAmount():
+		return Update{}
+	case c.words.Contains(lexicon.PayVerb, lexicon.PaidSuffix):
+		return Update{Action: ActionPayBill, Subject: formatSubject(c.words, lexicon.PayVerb, lexicon.PaidSuffix, lexicon.DoneVerb, lexicon.DoneSuffix)}
+	}
+	return Update{Action: ActionComplete, Subject: formatSubject(c.words, lexicon.DoneVerb, lexicon.DoneSuffix, lexicon.BuyVerb, lexicon.SpentVerb)}
+}
+
+// formatSubject returns the words that identify a record, without the verbs of verbClasses.
+func formatSubject(words token.List, verbClasses ...lexicon.Class) string {
+	words = removeTemporalTokens(words).RemovePhrases(lexicon.DonePrefix)
+	classes := append([]lexicon.Class{lexicon.Determiner, lexicon.Copula, lexicon.Auxiliary, lexicon.Preposition, lexicon.Self, lexicon.TrailingFiller}, verbClasses...)
+	words = trimPhrases(words, classes...)
+	if named := trimPhrases(words, append(classes, lexicon.RecordNoun)...); len(named) > 0 {
+		return named.String()
+	}
+	return words.String()
+}
