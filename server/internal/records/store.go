@@ -1,0 +1,121 @@
+// Package records reads and writes a user's synced records. Every write is validated, encrypted
+// and given a revision here, whether it comes from a device or from the server.
+package records
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"beres/server/internal/domain"
+	"beres/server/internal/encryption"
+	"beres/server/internal/events"
+	"beres/server/internal/postgres"
+)
+
+// deletedContentRetention is how long a deleted record can still be restored.
+const deletedContentRetention = 30 * 24 * time.Hour
+
+// Store opens transactions on one user's records.
+type Store struct {
+	// Queries runs outside any transaction. Inside Read or Write, use Tx.Queries.
+	Queries *postgres.Queries
+	// Now is the server's clock.
+	Now func() time.Time
+
+	pool            *pgxpool.Pool
+	keyring         *encryption.Keyring
+	publisher       *events.Publisher
+	beforeSaveHooks map[domain.Entity][]beforeSaveHook
+	afterSaveHooks  map[domain.Entity][]afterSaveHook
+}
+
+// NewStore returns a Store with no hooks.
+func NewStore(pool *pgxpool.Pool, keyring *encryption.Keyring, publisher *events.Publisher, now func() time.Time) *Store {
+	return &Store{
+		Queries:         postgres.New(pool),
+		Now:             now,
+		pool:            pool,
+		keyring:         keyring,
+		publisher:       publisher,
+		beforeSaveHooks: map[domain.Entity][]beforeSaveHook{},
+		afterSaveHooks:  map[domain.Entity][]afterSaveHook{},
+	}
+}
+
+// Read calls run with a read-only snapshot of the records of userID.
+func (s *Store) Read(ctx context.Context, userID uuid.UUID, run func(tx *Tx) error) error {
+	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
+	return pgx.BeginTxFunc(ctx, s.pool, options, func(databaseTx pgx.Tx) error {
+		tx, err := s.openTx(ctx, databaseTx, userID, postgres.New(databaseTx).GetUser)
+		if err != nil {
+			return err
+		}
+		return run(tx)
+	})
+}
+
+// Write calls run under the row lock of userID and commits unless it fails. The lock serializes
+// the user's writes, so revisions follow commit order.
+func (s *Store) Write(ctx context.Context, userID uuid.UUID, run func(tx *Tx) error) error {
+	var tx *Tx
+	err := pgx.BeginFunc(ctx, s.pool, func(databaseTx pgx.Tx) (err error) {
+		if tx, err = s.openTx(ctx, databaseTx, userID, postgres.New(databaseTx).LockUser); err != nil {
+			return err
+		}
+		if err := run(tx); err != nil {
+			return err
+		}
+		return tx.prepareCommit(ctx)
+	})
+	if err != nil {
+		return err
+	}
+	for _, callback := range tx.commitCallbacks {
+		callback()
+	}
+	return nil
+}
+
+// EraseDeletedContent erases the records that were deleted more than 30 days ago. Their rows
+// stay, so that a late create cannot bring them back.
+func (s *Store) EraseDeletedContent(ctx context.Context) error {
+	for entity, definition := range definitions {
+		if err := s.Queries.EraseDeletedRecords(ctx, definition.table, s.Now().Add(-deletedContentRetention)); err != nil {
+			return fmt.Errorf("erase deleted %s records: %w", entity, err)
+		}
+	}
+	return nil
+}
+
+type userQuery func(ctx context.Context, userID uuid.UUID) (postgres.User, error)
+
+func (s *Store) openTx(ctx context.Context, databaseTx pgx.Tx, userID uuid.UUID, queryUser userQuery) (*Tx, error) {
+	user, err := queryUser(ctx, userID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil, domain.Errorf(domain.ErrorCodeAccountDeleted, "user %s is deleted", userID)
+	}
+	if err != nil {
+		return nil, fmt.Errorf("load user %s: %w", userID, err)
+	}
+	key, err := s.keyring.UnwrapDataKey(userID, encryption.WrappedKey{Ciphertext: user.WrappedKey, MasterKeyVersion: user.MasterKeyVersion})
+	if err != nil {
+		return nil, err
+	}
+	return &Tx{
+		UserID:         userID,
+		Now:            s.Now(),
+		Queries:        postgres.New(databaseTx),
+		Key:            key,
+		LastMutationID: user.LastMutationID,
+		store:          s,
+		databaseTx:     databaseTx,
+		revision:       user.Revision,
+		entries:        map[domain.RecordKey]*entry{},
+	}, nil
+}

@@ -1,0 +1,126 @@
+package records
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
+
+	"beres/server/internal/domain"
+	"beres/server/internal/encryption"
+	"beres/server/internal/postgres"
+)
+
+// Tx is a transaction on one user's records. Saved records are buffered until Flush or commit.
+type Tx struct {
+	UserID  uuid.UUID
+	Now     time.Time
+	Queries *postgres.Queries
+	Key     *encryption.DataKey
+	// LastMutationID identifies the user's last write before this transaction.
+	LastMutationID uuid.UUID
+
+	store           *Store
+	databaseTx      pgx.Tx
+	revision        int64
+	entries         map[domain.RecordKey]*entry
+	savedEntries    []*entry
+	flushedCount    int
+	mutationIDs     []uuid.UUID
+	commitCallbacks []func()
+}
+
+// entry is the transaction's view of one record.
+type entry struct {
+	key domain.RecordKey
+	// exists is also true for a deleted or erased record.
+	exists bool
+	// content is nil for a missing or erased record.
+	content      json.RawMessage
+	stamps       fieldStamps
+	plainColumns json.RawMessage
+	// hookedContent is the content for which the after-save hooks last ran.
+	hookedContent json.RawMessage
+}
+
+// AfterCommit registers callback to run once the transaction has committed.
+func (tx *Tx) AfterCommit(callback func()) {
+	tx.commitCallbacks = append(tx.commitCallbacks, callback)
+}
+
+// Publish sends eventType to the user's devices after the commit. Saving a record already
+// publishes EventTypeChanged.
+func (tx *Tx) Publish(eventType domain.EventType) {
+	tx.AfterCommit(func() { tx.store.publisher.Publish(tx.UserID, eventType) })
+}
+
+// Flush writes the buffered records, which a query needs before it can reference them.
+func (tx *Tx) Flush(ctx context.Context) error {
+	batch, err := tx.buildBatch()
+	if err != nil {
+		return err
+	}
+	return batch.Send(ctx, tx.databaseTx)
+}
+
+// CollectRecords returns the current state of the saved records and of the loaded ones among keys.
+func (tx *Tx) CollectRecords(keys []domain.RecordKey) domain.RecordSet {
+	records := domain.RecordSet{}
+	for _, entry := range lo.Union(tx.savedEntries, lo.Values(lo.PickByKeys(tx.entries, keys))) {
+		if entry.content != nil {
+			records[entry.key.Entity] = append(records[entry.key.Entity], entry.content)
+		}
+	}
+	return records
+}
+
+func (tx *Tx) prepareCommit(ctx context.Context) error {
+	if len(tx.savedEntries) == 0 && len(tx.mutationIDs) == 0 {
+		return nil
+	}
+	if err := tx.runAfterSaveHooks(ctx); err != nil {
+		return err
+	}
+	batch, err := tx.buildBatch()
+	if err != nil {
+		return err
+	}
+	if len(tx.mutationIDs) == 0 {
+		// A write by the server needs an id too, for cursors to name.
+		tx.mutationIDs = []uuid.UUID{uuid.New()}
+	}
+	batch.AdvanceRevision(tx.revision, tx.mutationIDs, tx.Now)
+	tx.Publish(domain.EventTypeChanged)
+	return batch.Send(ctx, tx.databaseTx)
+}
+
+// buildBatch assigns a revision to each record saved since the last flush.
+func (tx *Tx) buildBatch() (*postgres.RecordBatch, error) {
+	writes := map[domain.Entity][]postgres.RecordWrite{}
+	for _, entry := range lo.Uniq(tx.savedEntries[tx.flushedCount:]) {
+		stamps, err := json.Marshal(entry.stamps)
+		if err != nil {
+			return nil, fmt.Errorf("encode field stamps of %s %s: %w", entry.key.Entity, entry.key.ID, err)
+		}
+		tx.revision++
+		row := postgres.RecordRow{ID: entry.key.ID, Content: tx.Key.Encrypt(string(entry.key.Entity), entry.key.ID, entry.content)}
+		writes[entry.key.Entity] = append(writes[entry.key.Entity], postgres.RecordWrite{
+			VersionedRow: postgres.VersionedRow{RecordRow: row, FieldStamps: stamps},
+			PlainColumns: entry.plainColumns,
+			Revision:     tx.revision,
+		})
+	}
+	tx.flushedCount = len(tx.savedEntries)
+
+	batch := &postgres.RecordBatch{UserID: tx.UserID}
+	for _, entity := range Entities {
+		if len(writes[entity]) > 0 {
+			batch.UpsertRecords(definitions[entity].table, string(entity), writes[entity])
+		}
+	}
+	return batch, nil
+}

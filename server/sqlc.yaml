@@ -1,0 +1,25 @@
+version: '2'
+sql:
+  - engine: postgresql
+    schema: migrations
+    queries: internal/postgres/queries
+    gen:
+      go:
+        package: postgres
+        out: internal/postgres
+        sql_package: pgx/v5
+        omit_unused_structs: true
+        emit_pointers_for_null_types: true
+        output_db_file_name: db.gen.go
+        output_models_file_name: models.gen.go
+        output_copyfrom_file_name: copyfrom.gen.go
+        overrides:
+          - { db_type: uuid, go_type: github.com/google/uuid.UUID }
+          - db_type: uuid
+            nullable: true
+            go_type: { import: github.com/google/uuid, type: UUID, pointer: true }
+          - { db_type: timestamptz, go_type: time.Time }
+          - db_type: timestamptz
+            nullable: true
+            go_type: { import: time, type: Time, pointer: true }
+          - { db_type: pg_catalog.int4, go_type: int }
