@@ -1,0 +1,104 @@
+package datasync
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"beres/server/internal/auth"
+	"beres/server/internal/domain"
+	"beres/server/internal/postgres"
+	"beres/server/internal/records"
+)
+
+// Push applies the request's mutations in order. An invalid mutation is rejected alone.
+func (s *Service) Push(ctx context.Context, session auth.Session, request domain.PushRequest) (domain.PushResponse, error) {
+	receivedAt := s.store.Now()
+	response := domain.PushResponse{Rejections: []domain.Rejection{}}
+	mutations := lo.UniqBy(request.Mutations, func(mutation domain.Mutation) uuid.UUID { return mutation.ID })
+	err := s.store.Write(ctx, session.UserID, func(tx *records.Tx) error {
+		appliedIDs, err := tx.Queries.ListAppliedMutationIDs(ctx, postgres.ListAppliedMutationIDsParams{
+			UserID: tx.UserID,
+			Ids:    lo.Map(mutations, func(mutation domain.Mutation, _ int) uuid.UUID { return mutation.ID }),
+		})
+		if err != nil {
+			return fmt.Errorf("list applied mutations: %w", err)
+		}
+		var keys []domain.RecordKey
+		for _, mutation := range mutations {
+			// Only the edit's age is taken from the device, whose clock may be wrong.
+			age := max(request.SentAt.Sub(mutation.ChangedAt), 0)
+			edit, err := buildEdit(mutation, records.Stamp{ChangedAt: receivedAt.Add(-age), SessionID: session.ID}, tx.Now)
+			if err == nil && !slices.Contains(appliedIDs, mutation.ID) {
+				err = applyEdit(ctx, tx, edit)
+			}
+			if rejection, ok := errors.AsType[*domain.APIError](err); ok {
+				response.Rejections = append(response.Rejections, domain.Rejection{MutationID: mutation.ID, Error: *rejection})
+				continue
+			}
+			if err != nil {
+				return fmt.Errorf("apply mutation %s: %w", mutation.ID, err)
+			}
+			keys = append(keys, edit.Key)
+		}
+		// The after-save hooks add records, such as a message's cards, up to the commit.
+		tx.AfterCommit(func() { response.Records = tx.CollectRecords(keys) })
+		// A replayed mutation has not loaded its record, which the device still needs.
+		_, err = tx.LoadJSON(ctx, keys)
+		return err
+	})
+	return response, err
+}
+
+func buildEdit(mutation domain.Mutation, stamp records.Stamp, now time.Time) (records.Edit, error) {
+	record, err := records.Decode(mutation.Entity, mutation.Record)
+	if err != nil {
+		return records.Edit{}, err
+	}
+	if mutation.ID == uuid.Nil || record.Key().ID == uuid.Nil || !mutation.Operation.Valid() {
+		return records.Edit{}, domain.Errorf(domain.ErrorCodeInvalidRecord, "mutation needs id, operation and record.id")
+	}
+	if err := checkPermission(mutation, record); err != nil {
+		return records.Edit{}, err
+	}
+	// Encoding the typed record again drops unknown keys and other spellings of known ones.
+	content, err := json.Marshal(record)
+	if err != nil {
+		return records.Edit{}, domain.Errorf(domain.ErrorCodeInvalidRecord, "encode %s: %v", mutation.Entity, err)
+	}
+	values, err := domain.ParseFields(content)
+	if err != nil {
+		return records.Edit{}, err
+	}
+	for _, field := range permissions[mutation.Entity].serverFields {
+		delete(values, field)
+	}
+	// The server's clock starts the 30 days in which a deletion can be undone.
+	isDeletion := slices.Contains(mutation.Fields, records.DeletedAtField) && string(values[records.DeletedAtField]) != "null"
+	if values[records.DeletedAtField], err = json.Marshal(lo.Ternary(isDeletion, &now, nil)); err != nil {
+		return records.Edit{}, fmt.Errorf("encode deletedAt: %w", err)
+	}
+	return records.Edit{
+		MutationID:    mutation.ID,
+		Key:           record.Key(),
+		Operation:     mutation.Operation,
+		Values:        values,
+		ChangedFields: mutation.Fields,
+		Stamp:         stamp,
+	}, nil
+}
+
+func applyEdit(ctx context.Context, tx *records.Tx, edit records.Edit) error {
+	if permissions[edit.Key.Entity].isServerCreated {
+		if _, err := tx.GetJSON(ctx, edit.Key); err != nil {
+			return err
+		}
+	}
+	return tx.Merge(ctx, edit)
+}
