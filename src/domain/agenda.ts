@@ -42,7 +42,9 @@ function groupTasks(items: readonly Item[], date: string, timeZone: string): Age
   const tasks = items.filter((item) => {
     if (item.type === 'appointment' || item.deletedAt) return false;
     const isDoneOnDate =
-      item.status === 'done' && item.completedAt && toLocalDate(item.completedAt, timeZone) === date;
+      item.status === 'done' &&
+      item.completedAt &&
+      toLocalDate(item.completedAt, timeZone) === date;
     return (
       (isOpen(item) || isDoneOnDate) && (getDueDate(item, timeZone) ?? NO_DATE_SORT_KEY) <= date
     );

@@ -1,0 +1,29 @@
+import * as fc from 'fast-check';
+
+import { addMinutes, compareInstants, toLocalDate, toLocalTime } from './dates';
+
+test('instants compare by time, whatever their offset and fraction', () => {
+  expect(compareInstants('2027-01-11T10:00:00+07:00', '2027-01-11T03:00:00.000000Z')).toBe(0);
+  expect(compareInstants('2027-01-11T10:00:00+07:00', '2027-01-11T04:00:00Z')).toBeLessThan(0);
+});
+
+test.each([
+  ['Asia/Jakarta', '2027-01-11T00:00:00Z'],
+  ['America/New_York', '2027-03-14T07:00:00Z'],
+  ['Pacific/Auckland', '2027-04-03T14:00:00Z'],
+  ['Australia/Lord_Howe', '2027-10-02T15:30:00Z'],
+])('cached offsets agree with Intl in %s around %s', (timeZone, center) => {
+  const formatter = new Intl.DateTimeFormat('sv', {
+    timeZone,
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
+  fc.assert(
+    fc.property(fc.integer({ min: -3000, max: 3000 }), (minuteCount) => {
+      const instant = addMinutes(center, minuteCount);
+      const actual = `${toLocalDate(instant, timeZone)} ${toLocalTime(instant, timeZone)}`;
+      expect(actual).toBe(formatter.format(new Date(instant)));
+    }),
+    { seed: 1 },
+  );
+});
