@@ -111,3 +111,20 @@ func listRelations(entry domain.MemoryEntry) []string {
 		return lo.Ternary(len(terms) == 1, terms, nil)
 	})
 }
+
+// FindReceivables returns the receivables that subject refers to: by the debtor's name, else by a
+// person among entries, else by purpose.
+func FindReceivables(subject string, receivables []domain.Receivable, entries []domain.MemoryEntry) []domain.Receivable {
+	if named := FindBest(subject, receivables, func(receivable domain.Receivable) string { return receivable.PersonName }); len(named) > 0 {
+		return named
+	}
+	people := FindPeople(subject, entries)
+	if len(people) == 0 {
+		return FindBest(subject, receivables, func(receivable domain.Receivable) string { return receivable.Purpose })
+	}
+	return lo.Filter(receivables, func(receivable domain.Receivable, _ int) bool {
+		return lo.SomeBy(people, func(person domain.MemoryEntry) bool {
+			return lo.FromPtr(receivable.PersonID) == person.ID || strings.EqualFold(receivable.PersonName, person.Name)
+		})
+	})
+}

@@ -1,0 +1,74 @@
+// Package summary writes each user's morning summary, once for each local date.
+package summary
+
+import (
+	"context"
+	"fmt"
+
+	"cloud.google.com/go/civil"
+	"github.com/google/uuid"
+
+	"beres/server/internal/domain"
+	"beres/server/internal/parser"
+	"beres/server/internal/postgres"
+	"beres/server/internal/records"
+	"beres/server/internal/report"
+)
+
+// Service schedules and writes morning summaries.
+type Service struct {
+	store *records.Store
+}
+
+// NewService returns a Service, and registers the hook that keeps schedules in step with profiles.
+func NewService(store *records.Store) *Service {
+	records.AfterSave(store, updateSchedule)
+	return &Service{store: store}
+}
+
+// WriteIfDue writes the summary of userID if its time has come, so that a sync need not wait for the job.
+func (s *Service) WriteIfDue(ctx context.Context, userID uuid.UUID) error {
+	isDue, err := s.store.Queries.IsSummaryDue(ctx, postgres.IsSummaryDueParams{UserID: userID, DueBy: s.store.Now()})
+	if err != nil {
+		return fmt.Errorf("read summary schedule: %w", err)
+	}
+	if !isDue {
+		return nil
+	}
+	return s.writeAndReschedule(ctx, userID)
+}
+
+// writeAndReschedule is idempotent. It writes only today's summary, however many days were missed.
+func (s *Service) writeAndReschedule(ctx context.Context, userID uuid.UUID) error {
+	return s.store.Write(ctx, userID, func(tx *records.Tx) error {
+		profile, err := tx.GetProfile(ctx)
+		if err != nil {
+			return err
+		}
+		location, err := domain.LoadLocation(profile.TimeZone)
+		if err != nil {
+			return err
+		}
+		today := domain.ToLocalDate(tx.Now, location)
+		nextDate := findNextDate(profile, tx.Now, location)
+		if nextDate.After(today) {
+			if err := createSummary(ctx, tx, profile, today); err != nil {
+				return err
+			}
+		}
+		return saveSchedule(ctx, tx, domain.ToInstant(nextDate, profile.SummaryTime, location))
+	})
+}
+
+// createSummary does nothing if date has a summary. The user's row lock makes that check atomic.
+func createSummary(ctx context.Context, tx *records.Tx, profile domain.Profile, date civil.Date) error {
+	id := uuid.NewSHA1(tx.UserID, []byte("summary "+date.String()))
+	if _, err := records.Get[domain.Summary](ctx, tx, id); !domain.HasErrorCode(err, domain.ErrorCodeNotFound) {
+		return err
+	}
+	body, err := report.Build(ctx, tx, profile, parser.Report{Kind: parser.ReportAgenda})
+	if err != nil {
+		return err
+	}
+	return records.Save(ctx, tx, domain.Summary{ID: id, Date: date, Source: domain.SummarySourceApp, Body: body, CreatedAt: tx.Now})
+}
