@@ -1,0 +1,1 @@
+DROP TABLE routine_schedules, parse_requests, ai_keys;
