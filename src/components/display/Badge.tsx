@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import { Icon, Row, Text, type Tone } from '@/design-system';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+}
+
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+  return (
+    <Row
+      gap={4}
+      paddingX={8}
+      paddingY={4}
+      radius="full"
+      background={`${tone}Tint`}
+      style={{ flexShrink: 1 }}
+    >
+      {icon && <Icon icon={icon} size={12} strokeWidth={2.5} color={tone} />}
+      <Text variant="caption" weight="semibold" color={tone} numberOfLines={1}>
+        {label}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,80 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+
+import { Box, Icon, Row, Text, type Tone } from '@/design-system';
+import { useTranslation } from '@/i18n';
+
+import { IconButton } from '../controls/IconButton';
+import { PressableScale } from '../controls/PressableScale';
+import { touchTargetStyle } from '../controls/touchTarget';
+import type { Action } from '../controls/types';
+
+interface BannerProps {
+  title?: string;
+  message?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: Action;
+  onDismiss?: () => void;
+}
+
+export function Banner({
+  title,
+  message,
+  tone = 'info',
+  icon,
+  action,
+  onDismiss,
+}: BannerProps): ReactElement {
+  const { t } = useTranslation();
+  const isProblem = tone === 'danger' || tone === 'warning';
+  return (
+    <Row
+      role={isProblem ? 'alert' : 'status'}
+      aria-live="polite"
+      align="flex-start"
+      gap={0}
+      radius="card"
+      background={`${tone}Tint`}
+    >
+      <Row
+        flex={1}
+        align="flex-start"
+        gap={12}
+        paddingX={16}
+        paddingTop={12}
+        paddingBottom={action ? 0 : 12}
+      >
+        <Icon icon={icon ?? (isProblem ? CircleAlert : Info)} color={tone} />
+        <Box flex={1}>
+          {title ? (
+            <Text variant="small" weight="semibold">
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant="small" color={title ? 'textSecondary' : 'text'}>
+              {message}
+            </Text>
+          ) : null}
+          {action && (
+            <PressableScale
+              onPress={action.onPress}
+              style={[touchTargetStyle, { alignItems: 'flex-start' }]}
+            >
+              <Text variant="small" weight="bold" color={tone}>
+                {action.label}
+              </Text>
+            </PressableScale>
+          )}
+        </Box>
+      </Row>
+      {onDismiss && (
+        <IconButton icon={X} label={t('actions.dismiss')} variant="plain" onPress={onDismiss} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,170 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Box, GUTTER, Icon, radii, sizes, useColors } from '@/design-system';
+
+import { PressableScale } from '../controls/PressableScale';
+import { Divider } from './Divider';
+import { flattenSections, type ListSection, type LabelEntry, type ListEntry } from './listEntries';
+import { SectionLabel } from './SectionLabel';
+
+interface GroupedListProps<Item> {
+  sections: readonly ListSection<Item>[];
+  getItemKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** `rows` joins a section's items on one card. `cards` spaces items that draw their own. */
+  variant?: 'rows' | 'cards';
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** Shown under the header when no section has items. */
+  empty?: ReactElement;
+}
+
+/** A virtualized list of sections that fills the screen and includes the gutters. */
+export function GroupedList<Item>({
+  sections,
+  getItemKey,
+  renderItem,
+  variant = 'rows',
+  header,
+  footer,
+  empty,
+}: GroupedListProps<Item>): ReactElement {
+  const [expandedKeys, setExpandedKeys] = useState<readonly string[]>([]);
+
+  function toggleSection(key: string): void {
+    setExpandedKeys((keys) =>
+      keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
+    );
+  }
+
+  function renderEntry({ item: entry, index }: ListRenderItemInfo<ListEntry<Item>>): ReactElement {
+    if (entry.type === 'label') {
+      return (
+        <SectionHeader
+          entry={entry}
+          isAtTop={index === 0 && !header}
+          onToggle={() => toggleSection(entry.key)}
+        />
+      );
+    }
+    if (variant === 'cards')
+      return <Box paddingTop={entry.isFirst ? 0 : 12}>{renderItem(entry.item)}</Box>;
+    return (
+      <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
+        {renderItem(entry.item)}
+      </CardSegment>
+    );
+  }
+
+  return (
+    <FlashList
+      data={flattenSections(sections, expandedKeys, getItemKey)}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      ListEmptyComponent={empty}
+      // With scroll anchoring, a row inserted at the top would be outside the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+interface SectionHeaderProps {
+  entry: LabelEntry;
+  isAtTop: boolean;
+  onToggle: () => void;
+}
+
+function SectionHeader({
+  entry: { label, isExpanded },
+  isAtTop,
+  onToggle,
+}: SectionHeaderProps): ReactElement {
+  const { title } = label;
+  if (title === undefined) return <Box paddingTop={isAtTop ? 0 : 16} />;
+  if (isExpanded === undefined) {
+    return (
+      <Box paddingTop={isAtTop ? 4 : 20} paddingBottom={8}>
+        <SectionLabel {...label} title={title} />
+      </Box>
+    );
+  }
+  return (
+    <PressableScale aria-expanded={isExpanded} onPress={onToggle} style={styles.toggle}>
+      <SectionLabel
+        {...label}
+        title={title}
+        trailing={
+          <>
+            {label.trailing}
+            <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="textSecondary" />
+          </>
+        }
+      />
+    </PressableScale>
+  );
+}
+
+interface CardSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** Draws one row's part of the card outline, because virtualized rows share no parent view. */
+function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Box
+      background="surface"
+      style={[
+        styles.segment,
+        { borderColor: colors.border },
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
+    >
+      {children}
+      {!isFirst && (
+        <Box style={styles.divider}>
+          <Divider inset={GUTTER} />
+        </Box>
+      )}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: GUTTER,
+    paddingTop: 4,
+    paddingBottom: sizes.floatingButtonClearance,
+  },
+  footer: { paddingTop: 16 },
+  toggle: { minHeight: sizes.touchTarget, justifyContent: 'center', marginTop: 8 },
+  segment: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
+  // FlashList ignores a one-pixel height change, so the lines add no height to a recycled row.
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
+  first: {
+    marginTop: -1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  last: {
+    marginBottom: -1,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});

@@ -1,0 +1,107 @@
+import { useSelector, type AnyFormApi } from '@tanstack/react-form';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { playHaptic } from '@/design-system';
+import { useTranslation } from '@/i18n';
+
+import { Button, type ButtonVariant } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { Banner } from '../feedback/Banner';
+import { closeScreen } from './closeScreen';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { useLeaveGuard } from './useLeaveGuard';
+
+interface FormScreenProps {
+  /** The result of `useAppForm`. Its `onSubmit` saves and must not navigate. */
+  form: AnyFormApi;
+  title: string;
+  submitLabel?: string;
+  submitVariant?: ButtonVariant;
+  /** Navigates after a successful submit. The default closes the screen. */
+  onSaved?: () => void;
+  /** Adds a delete button. Returning false keeps the screen open. */
+  onDelete?: () => boolean | void | Promise<boolean | void>;
+  /** Navigates after a delete. The default closes the screen. */
+  onDeleted?: () => void;
+  children: ReactNode;
+}
+
+export function FormScreen({
+  form,
+  title,
+  submitLabel,
+  submitVariant,
+  onSaved = closeScreen,
+  onDelete,
+  onDeleted = closeScreen,
+  children,
+}: FormScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const hasChanges = useSelector(form.store, (state) => !state.isDefaultValue);
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
+  const disableLeaveGuard = useLeaveGuard(hasChanges);
+  const [status, setStatus] = useState<'editing' | 'failed' | 'closing'>('editing');
+  // The buttons stay on screen during the closing transition, where a press would save twice.
+  const isClosing = status === 'closing';
+
+  function leaveScreen(navigate: () => void): void {
+    setStatus('closing');
+    Keyboard.dismiss();
+    disableLeaveGuard();
+    navigate();
+  }
+
+  async function submitForm(): Promise<void> {
+    setStatus('editing');
+    await form.handleSubmit();
+    const { isSubmitSuccessful } = form.store.state;
+    playHaptic(isSubmitSuccessful ? 'success' : 'warning');
+    if (isSubmitSuccessful) leaveScreen(onSaved);
+  }
+
+  async function deleteRecord(): Promise<void> {
+    playHaptic('warning');
+    if ((await onDelete?.()) !== false) leaveScreen(onDeleted);
+  }
+
+  const showFailure = (): void => setStatus('failed');
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={title}
+          leading={<IconButton icon={X} label={t('actions.close')} onPress={closeScreen} />}
+        >
+          {onDelete && (
+            <IconButton
+              icon={Trash}
+              label={t('actions.delete')}
+              variant="danger"
+              disabled={isClosing}
+              onPress={() => deleteRecord().catch(showFailure)}
+            />
+          )}
+        </ScreenHeader>
+      }
+      footer={
+        <>
+          {status === 'failed' && <Banner tone="danger" message={t('form.saveFailed')} />}
+          <Button
+            label={submitLabel ?? t('actions.save')}
+            variant={submitVariant}
+            isLoading={isSubmitting}
+            disabled={isClosing}
+            onPress={() => submitForm().catch(showFailure)}
+          />
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from './colors';
+import { useColors } from './theme';
+import { fonts, textStyles } from './typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof textStyles;
+  weight?: keyof typeof fonts;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Gives every digit the same width, so that numbers align in a column. */
+  isTabular?: boolean;
+  flex?: number;
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  align,
+  isTabular,
+  flex,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...textProps}
+      style={[
+        textStyles[variant],
+        { color: colors[color], textAlign: align, flex, flexShrink: 1 },
+        weight && { fontFamily: fonts[weight] },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+    />
+  );
+}

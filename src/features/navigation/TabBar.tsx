@@ -1,0 +1,76 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { PressableScale } from '@/components';
+import { Box, CHROME_MAX_FONT_SCALE, Row, sizes, Text, useColors } from '@/design-system';
+
+export function TabBar({
+  state,
+  descriptors,
+  emitter,
+  navigateToTab,
+  insets,
+}: BottomTabBarProps): ReactElement | null {
+  const colors = useColors();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isKeyboardVisible) return null;
+
+  function selectTab(routeKey: string): void {
+    emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigateToTab(routeKey);
+  }
+
+  return (
+    <Box background="surface" style={{ paddingBottom: insets.bottom }}>
+      <Row
+        role="tablist"
+        gap={0}
+        align="stretch"
+        style={[styles.bar, { borderColor: colors.border }]}
+      >
+        {state.routes.map(({ key }, index) => {
+          const options = descriptors[key]?.options;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accent' : 'textSecondary';
+          return (
+            <PressableScale
+              key={key}
+              role="tab"
+              aria-selected={isSelected}
+              hasHaptic
+              onPress={() => selectTab(key)}
+              style={styles.tab}
+            >
+              <Box
+                align="center"
+                justify="center"
+                radius="full"
+                background={isSelected ? 'accentTint' : 'surface'}
+                style={styles.indicator}
+              >
+                {options?.tabBarIcon?.({ focused: isSelected, color: colors[color], size: 20 })}
+              </Box>
+              <Text
+                variant="caption"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+              >
+                {options?.title}
+              </Text>
+            </PressableScale>
+          );
+        })}
+      </Row>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: sizes.tabBar, borderTopWidth: StyleSheet.hairlineWidth },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  indicator: { width: 52, height: 30 },
+});

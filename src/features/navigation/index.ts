@@ -1,0 +1,2 @@
+export { formScreenOptions, stackScreenOptions } from './screenOptions';
+export { TabsLayout } from './TabsLayout';
