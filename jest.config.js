@@ -10,6 +10,7 @@ const TRANSPILED_PACKAGES = [
   'dinero.js',
   'fast-check',
   'pure-rand',
+  'uuid',
 ];
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';

@@ -7,6 +7,10 @@ export default defineConfig({
     '@hey-api/typescript',
     { name: '@hey-api/client-axios', throwOnError: true },
     { name: 'zod', dates: { offset: true }, requests: false },
-    { name: '@hey-api/sdk', validator: { response: true }, client: false },
+    {
+      name: '@hey-api/sdk',
+      validator: { response: true },
+      operations: { strategy: 'single', containerName: 'Api' },
+    },
   ],
 });
