@@ -1,10 +1,6 @@
 package application
 
 import (
-	"context"
-
-	"github.com/google/uuid"
-
 	"beres/server/internal/account"
 	"beres/server/internal/auth"
 	"beres/server/internal/config"
@@ -13,21 +9,24 @@ import (
 	"beres/server/internal/httpapi"
 	"beres/server/internal/jobs"
 	"beres/server/internal/ratelimit"
+	"beres/server/internal/summary"
 )
 
 func (a *Application) buildServices(settings config.Config, dependencies Dependencies) {
 	store := a.Store
 	limiter := ratelimit.NewLimiter(store.Queries, a.Keyring, store.Now)
+	summaries := summary.NewService(store)
 
 	a.Handlers = &httpapi.Handlers{
 		PingDatabase: a.Pool.Ping,
 		Auth:         auth.NewService(store, a.Keyring, limiter, dependencies.CodeSender, settings.SessionKey),
 		Account:      account.NewService(store),
-		Sync:         datasync.NewService(store, func(context.Context, uuid.UUID) error { return nil }),
+		Sync:         datasync.NewService(store, summaries.WriteIfDue),
 		Events:       events.NewHub(a.Pool),
 	}
 	a.workers = append(a.workers, a.Handlers.Events.Run)
 	a.Jobs = []jobs.Job{
+		{Name: "write morning summaries", Schedule: jobs.EveryMinute, Run: summaries.WriteAllDue},
 		{Name: "purge deleted accounts", Schedule: jobs.EveryMinute, Run: a.Handlers.Account.PurgeDeleted},
 		{Name: "erase deleted records", Schedule: jobs.Nightly, Run: store.EraseDeletedContent},
 		{Name: "delete old mutation ids", Schedule: jobs.Nightly, Run: a.Handlers.Sync.DeleteOldMutations},

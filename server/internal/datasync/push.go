@@ -80,7 +80,7 @@ func buildEdit(mutation domain.Mutation, stamp records.Stamp, now time.Time) (re
 		delete(values, field)
 	}
 	// The server's clock starts the 30 days in which a deletion can be undone.
-	isDeletion := slices.Contains(mutation.Fields, records.DeletedAtField) && string(values[records.DeletedAtField]) != "null"
+	isDeletion := string(values[records.DeletedAtField]) != "null" && !permissions[mutation.Entity].isServerCreated
 	if values[records.DeletedAtField], err = json.Marshal(lo.Ternary(isDeletion, &now, nil)); err != nil {
 		return records.Edit{}, fmt.Errorf("encode deletedAt: %w", err)
 	}
