@@ -1,0 +1,1 @@
+DROP TABLE oauth_tokens, oauth_grants, oauth_requests, oauth_clients;
