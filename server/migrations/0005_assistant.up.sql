@@ -20,6 +20,8 @@ CREATE TABLE parse_requests (
 CREATE TABLE routine_schedules (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     routine_id uuid NOT NULL,
+    -- The local date of next_run_at, which stays when the user's time zone changes.
+    next_run_date date NOT NULL,
     next_run_at timestamptz NOT NULL,
     leased_until timestamptz,
     PRIMARY KEY (user_id, routine_id),

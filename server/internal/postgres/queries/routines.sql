@@ -1,6 +1,8 @@
 -- name: UpsertRoutineSchedule :exec
-INSERT INTO routine_schedules (user_id, routine_id, next_run_at) VALUES (@user_id, @routine_id, @next_run_at)
-ON CONFLICT (user_id, routine_id) DO UPDATE SET next_run_at = excluded.next_run_at, leased_until = NULL;
+INSERT INTO routine_schedules (user_id, routine_id, next_run_date, next_run_at)
+VALUES (@user_id, @routine_id, @next_run_date, @next_run_at)
+ON CONFLICT (user_id, routine_id) DO UPDATE
+SET next_run_date = excluded.next_run_date, next_run_at = excluded.next_run_at, leased_until = NULL;
 
 -- name: DeleteRoutineSchedule :exec
 DELETE FROM routine_schedules WHERE user_id = @user_id AND routine_id = @routine_id;

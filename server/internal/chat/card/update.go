@@ -1,0 +1,117 @@
+package card
+
+import (
+	"fmt"
+
+	"beres/server/internal/domain"
+	"beres/server/internal/parser"
+	"beres/server/internal/textmatch"
+)
+
+// matcher adds the cards that apply update to one kind of record, and reports whether any record matched.
+type matcher func(update parser.Update) (bool, error)
+
+// addUpdate tries several kinds of record, because the words alone do not say whether "udah bayar
+// kos" is about a bill or a task.
+func (b *builder) addUpdate(update parser.Update) error {
+	for _, match := range b.listMatchers(update) {
+		if isMatched, err := match(update); isMatched || err != nil {
+			return err
+		}
+	}
+	if update.Fallback == nil {
+		b.addNotice("chat.noMatch", update.Subject)
+		return nil
+	}
+	b.addNotice("chat.noMatchNewItem", update.Subject)
+	return b.addItem(*update.Fallback)
+}
+
+func (b *builder) listMatchers(update parser.Update) []matcher {
+	switch {
+	case update.Action == parser.ActionPayBill:
+		return []matcher{b.payBill, b.completePaymentTask, b.repayReceivable}
+	case update.Action == parser.ActionRepay && update.AmountMinor > 0:
+		return []matcher{b.repayReceivable}
+	case update.Action == parser.ActionRepay:
+		return []matcher{b.repayReceivable, b.payBill, b.completePaymentTask}
+	case update.Action == parser.ActionComplete:
+		return []matcher{b.completeItem, b.achieveGoal, b.payBill}
+	case update.Action == parser.ActionReschedule:
+		return []matcher{b.moveItem, b.moveGoalDeadline}
+	default:
+		return []matcher{b.cancelItem}
+	}
+}
+
+func (b *builder) findItems(subject string) ([]domain.Item, error) {
+	items, err := b.listOpenItems()
+	matches := textmatch.FindBest(subject, items, func(item domain.Item) string { return item.Title })
+	domain.SortByDue(matches, b.location)
+	return matches, err
+}
+
+// addUpdateCard adds a card that applies edit to one of matches, and reports whether there are any.
+func addUpdateCard[R domain.Record](b *builder, matches []R, edit func(record R) R) bool {
+	addCard(b, matches, func(record R) option { return option{previous: record, record: edit(record)} })
+	return len(matches) > 0
+}
+
+func (b *builder) markDone(item domain.Item) domain.Item {
+	completed, _ := domain.CompleteItem(item, b.now, b.location)
+	return completed
+}
+
+func (b *builder) completeItem(update parser.Update) (bool, error) {
+	items, err := b.findItems(update.Subject)
+	return addUpdateCard(b, items, b.markDone), err
+}
+
+func (b *builder) moveItem(update parser.Update) (bool, error) {
+	var timeOfDay domain.TimeOfDay
+	if update.Time != nil {
+		timeOfDay = fmt.Sprintf("%02d:%02d", update.Time.Hour, update.Time.Minute)
+	}
+	items, err := b.findItems(update.Subject)
+	return addUpdateCard(b, items, func(item domain.Item) domain.Item {
+		return domain.MoveOccurrence(item, update.Date, timeOfDay, b.now, b.location)
+	}), err
+}
+
+// cancelItem skips one occurrence of a repeating item, and does not end its series.
+func (b *builder) cancelItem(update parser.Update) (bool, error) {
+	items, err := b.findItems(update.Subject)
+	return addUpdateCard(b, items, func(item domain.Item) domain.Item {
+		if next := domain.NewNextOccurrence(item.GetCurrentOccurrence(b.now, b.location), b.now, b.location); next != nil {
+			next.ID, next.CreatedAt = item.ID, item.CreatedAt
+			b.addNotice("chat.skipOccurrence", item.Title)
+			return *next
+		}
+		item.Status = domain.ItemStatusCancelled
+		return item
+	}), err
+}
+
+func (b *builder) findGoals(subject string) ([]domain.Goal, error) {
+	goals, err := b.listActiveGoals()
+	return textmatch.FindBest(subject, goals, func(goal domain.Goal) string { return goal.Title }), err
+}
+
+func (b *builder) achieveGoal(update parser.Update) (bool, error) {
+	goals, err := b.findGoals(update.Subject)
+	return addUpdateCard(b, goals, func(goal domain.Goal) domain.Goal {
+		goal.Status = domain.GoalStatusAchieved
+		return goal
+	}), err
+}
+
+func (b *builder) moveGoalDeadline(update parser.Update) (bool, error) {
+	if update.Date.IsZero() {
+		return false, nil
+	}
+	goals, err := b.findGoals(update.Subject)
+	return addUpdateCard(b, goals, func(goal domain.Goal) domain.Goal {
+		goal.Deadline = &update.Date
+		return goal
+	}), err
+}

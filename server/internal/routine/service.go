@@ -1,0 +1,96 @@
+// Package routine runs the user's recurring instructions. A run only reads or proposes.
+package routine
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"beres/server/internal/domain"
+	"beres/server/internal/postgres"
+	"beres/server/internal/records"
+	"beres/server/internal/routine/instruction"
+)
+
+// leaseDuration is the delay before a run that failed, or whose replica stopped, is retried.
+const leaseDuration = 5 * time.Minute
+
+// Service schedules and runs routines.
+type Service struct {
+	store *records.Store
+}
+
+// NewService returns a Service and registers its hooks.
+func NewService(store *records.Store) *Service {
+	records.BeforeSave(store, checkNewInstruction)
+	records.AfterSave(store, updateSchedule)
+	records.AfterSave(store, moveSchedulesToTimeZone)
+	return &Service{store: store}
+}
+
+// CheckInstruction returns ErrorCodeUnsupportedInstruction unless a run can carry out text.
+func (s *Service) CheckInstruction(text string) error {
+	_, err := instruction.Parse(text, s.store.Now())
+	return err
+}
+
+// checkNewInstruction skips a stored instruction, so that a routine can still be disabled or
+// deleted after a change to the parser.
+func checkNewInstruction(ctx context.Context, tx *records.Tx, routine *domain.Routine) error {
+	stored, err := records.Get[domain.Routine](ctx, tx, routine.ID)
+	if domain.HasErrorCode(err, domain.ErrorCodeNotFound) || err == nil && stored.Instruction != routine.Instruction {
+		// Validation comes first, because it bounds the length of the text.
+		if err = records.Validate(*routine); err == nil {
+			_, err = instruction.Parse(routine.Instruction, tx.Now)
+		}
+	}
+	return err
+}
+
+// RunNow runs a routine, also a disabled one, and leaves its schedule unchanged.
+func (s *Service) RunNow(ctx context.Context, userID, routineID uuid.UUID) error {
+	return s.store.Write(ctx, userID, func(tx *records.Tx) error {
+		routine, err := records.Get[domain.Routine](ctx, tx, routineID)
+		if err != nil {
+			return err
+		}
+		return runRoutine(ctx, tx, routine)
+	})
+}
+
+// RunAllDue runs each due routine once, however many runs it missed. Replicas share the work.
+func (s *Service) RunAllDue(ctx context.Context) error {
+	var failures error
+	for {
+		now := s.store.Now()
+		schedules, err := s.store.Queries.ClaimDueRoutines(ctx, postgres.ClaimDueRoutinesParams{Now: now, LeasedUntil: now.Add(leaseDuration)})
+		if err != nil || len(schedules) == 0 {
+			return errors.Join(failures, err)
+		}
+		for _, schedule := range schedules {
+			err := s.store.Write(ctx, schedule.UserID, func(tx *records.Tx) error { return runIfDue(ctx, tx, schedule.RoutineID) })
+			if err != nil && !domain.HasErrorCode(err, domain.ErrorCodeAccountDeleted) {
+				failures = errors.Join(failures, fmt.Errorf("run routine %s: %w", schedule.RoutineID, err))
+			}
+		}
+	}
+}
+
+// runIfDue checks again under the user's lock, because the routine may have changed since the claim.
+func runIfDue(ctx context.Context, tx *records.Tx, routineID uuid.UUID) error {
+	isDue, err := tx.Queries.IsRoutineDue(ctx, postgres.IsRoutineDueParams{UserID: tx.UserID, RoutineID: routineID, Now: tx.Now})
+	if err != nil || !isDue {
+		return err
+	}
+	routine, err := records.Get[domain.Routine](ctx, tx, routineID)
+	if err != nil {
+		return err
+	}
+	if err := runRoutine(ctx, tx, routine); err != nil {
+		return err
+	}
+	return scheduleNextRun(ctx, tx, routine)
+}
