@@ -1,7 +1,6 @@
 package parser
 
 import (
-	"cmp"
 	"strings"
 
 	"beres/server/internal/parser/lexicon"
@@ -14,9 +13,11 @@ func startsNewItem(left *openClause, right *clause, strength separator, listType
 	switch {
 	case len(right.words) == 0, isDetail(left, right):
 		return false
+	case right.hasDestination && !left.head.hasDestination && left.head.words.Is(0, lexicon.AddVerb) && !right.tokens.Is(0, lexicon.AddVerb):
+		return false // "put eggs and milk on the grocery list"
 	case strength >= separatorSequence, right.isRequest, right.listType == TypeMemory, right.words.Is(0, lexicon.GoalMarker):
 		return true
-	case cmp.Or(left.head.listType, listType) == TypeMemory:
+	case isMemory(left.head):
 		return startsWithAction(right.words) && (hasSchedule || right.words.Is(0, lexicon.BuyVerb))
 	case left.hasAmount && right.hasAmount(), left.hasSchedule && right.opensWithSchedule:
 		return true
@@ -27,7 +28,8 @@ func startsNewItem(left *openClause, right *clause, strength separator, listType
 	case right.opensWithSchedule, right.isPlanned, left.hasSchedule && hasSchedule && left.head.schedule.Overlaps(&right.schedule):
 		return true
 	case right.hasAmount():
-		return strength == separatorComma && !right.words.Is(0, lexicon.Product) || right.words.Contains(lexicon.BorrowVerb, lexicon.SavingsWord)
+		isOnlyName := len(left.head.words) == 1 && left.head.words[0].IsTitleCase()
+		return strength == separatorComma && !right.words.Is(0, lexicon.Product) || !isOnlyName && right.words.Contains(lexicon.BorrowVerb, lexicon.SavingsWord)
 	case strength == separatorComma && (isQuestion(right) || right.words.Contains(lexicon.DoneSuffix)):
 		return true
 	}
@@ -39,7 +41,11 @@ func isDetail(left *openClause, right *clause) bool {
 	if right.hasAmount() {
 		return !left.hasAmount && len(removeAmount(right.words)) == 0
 	}
-	if left.hasAmount && len(right.words.RemovePhrases(lexicon.RepaymentTerm)) == 0 {
+	if right.words.Match(0, lexicon.BuyVerb) == len(right.words) && left.last.words.MatchSuffix(lexicon.OutOfStock) > 0 {
+		return true // "gas habis, beli besok"
+	}
+	isPromise := right.words.Is(0, lexicon.Promise) && left.head.words.Contains(lexicon.BorrowVerb, lexicon.LendVerb)
+	if left.hasAmount && (isPromise || len(right.words.RemovePhrases(lexicon.RepaymentTerm)) == 0) {
 		return true
 	}
 	return right.words.Is(0, lexicon.Continuation) && !right.opensWithSchedule && !left.head.schedule.Overlaps(&right.schedule)
@@ -68,7 +74,9 @@ func isListEntry(left *openClause, right *clause, strength separator, listType I
 	case isPurchase || strength != separatorComma:
 		return false
 	}
-	return listType != "" || len(right.words) > 2 && startsWithVerb(right.words[1:])
+	// After a comma, several words that start with no known noun probably start with an unlisted verb.
+	startsWithNoun := right.words[0].Kind != token.Word || right.words[0].IsCapitalized() || lexicon.Lookup(right.words[0].Normal) != nil
+	return listType != "" || len(right.words) > 1 && (startsWithVerb(right.words[1:]) || !startsWithNoun && !left.head.words.Is(0, lexicon.EnumeratingVerb))
 }
 
 func startsWithAction(words token.List) bool {

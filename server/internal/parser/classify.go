@@ -1,6 +1,8 @@
 package parser
 
 import (
+	"strings"
+
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/temporal"
 	"beres/server/internal/parser/token"
@@ -14,7 +16,7 @@ func (m *message) buildItems(c *clause) []Item {
 		if item.Title == "" && item.Type != TypeReceivable {
 			item.Title = c.tokens.String()
 		}
-		item.Title, item.Notes = splitTitle(item.Title)
+		limitTitle(item)
 	}
 	return items
 }
@@ -85,7 +87,7 @@ func isRoutine(c *clause) bool {
 
 // addsToShoppingList reports whether c tells the assistant to add groceries, as opposed to telling the user to buy them.
 func addsToShoppingList(c *clause) bool {
-	return c.listType == TypeGrocery && c.isRequest || c.words.Is(0, lexicon.AddVerb) && c.words.Is(0, lexicon.BuyVerb)
+	return c.listType == TypeGrocery && c.hasDestination || c.words.Is(0, lexicon.AddVerb) && c.words.Is(0, lexicon.BuyVerb)
 }
 
 func isAppointment(c *clause) bool {
@@ -96,9 +98,11 @@ func isAppointment(c *clause) bool {
 	if !c.schedule.HasClock() {
 		return hasEvent(words, lexicon.NounEvent)
 	}
+	// An unlisted activity is an appointment when it is announced or has a companion or venue.
+	isActivity := words.Is(0, lexicon.SocialActivity) || !startsWithVerb(words) && !words.Contains(lexicon.TaskNoun)
+	isProcessNoun := strings.HasPrefix(words.At(0).Normal, "pe") && strings.HasSuffix(words[0].Normal, "an") // "penandatanganan"
 	return hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) ||
-		words.Contains(lexicon.Companion) && (!startsWithVerb(words) || words.Is(0, lexicon.SocialActivity)) ||
-		words.Is(0, lexicon.SocialActivity) && words.Contains(lexicon.Venue)
+		isActivity && (isProcessNoun || c.isAnnounced || len(words) < len(c.words) || words.Contains(lexicon.Companion, lexicon.Venue))
 }
 
 // hasEvent reports whether words is about attending an event of classes, and not about preparing for one.
@@ -110,7 +114,8 @@ func hasEvent(words token.List, classes ...lexicon.Class) bool {
 	case start == 0, words.Is(0, lexicon.AttendVerb):
 		return true
 	}
-	return !startsWithVerb(words) && !words[:start].Contains(lexicon.TaskNoun)
+	nounStart, _ := words.Find(lexicon.TaskNoun)
+	return !startsWithVerb(words) && (nounStart < 0 || nounStart > start)
 }
 
 // trimScheduleVerb turns "schedule a meeting" into "meeting".

@@ -17,9 +17,12 @@ type clause struct {
 	otherSchedules    []temporal.Expression
 	opensWithSchedule bool
 	// listType is the type that a heading, destination ("to my calendar") or marker ("ingat") asks for.
-	listType ItemType
+	listType       ItemType
+	hasDestination bool
 	// isRequest is set by "remind me to", and isPlanned also by "harus" or "need to".
 	isRequest, isPlanned bool
+	// isAnnounced is set by "ada" or "I have a".
+	isAnnounced bool
 	// isSelfSubject is set when a leading "aku" or "I" was removed from words.
 	isSelfSubject bool
 }
@@ -32,63 +35,12 @@ func (m *message) newClause(tokens token.List) *clause {
 		destination, _ := c.words.Lookup(start, lexicon.Destination)
 		c.words = c.words.RemoveRange(start, end)
 		c.words = c.words[c.words.Match(0, lexicon.AddVerb):]
-		c.listType, c.isRequest = ItemType(destination.Label), true
+		c.words = c.words[:len(c.words)-c.words.MatchSuffix(lexicon.AddVerb)]
+		c.listType, c.hasDestination = ItemType(destination.Label), true
+		c.isRequest, c.isPlanned = true, true
 		c.trimWords()
 	}
 	return c
-}
-
-// trimWords removes requests and filler from both ends of words, and records what they signal.
-func (c *clause) trimWords() {
-	for {
-		c.words = trimSymbols(c.words)
-		length := c.consumePrefix()
-		if length == 0 {
-			break
-		}
-		c.words = c.words[length:]
-	}
-	for {
-		length := c.words.MatchSuffix(lexicon.TrailingFiller, lexicon.Thanks, lexicon.TrailingRequest, lexicon.Conjunction)
-		if length == 0 {
-			break
-		}
-		c.isRequest = c.isRequest || c.words.Is(len(c.words)-length, lexicon.TrailingRequest)
-		c.words = trimSymbols(c.words[:len(c.words)-length])
-	}
-	c.isPlanned = c.isPlanned || c.isRequest
-}
-
-// consumePrefix returns the token count of the request, marker or filler that starts words.
-func (c *clause) consumePrefix() int {
-	words := c.words
-	length := words.Match(0, prefixClasses...)
-	switch {
-	case length == 0 && c.isPlanned:
-		return words.Match(0, lexicon.RequestLink)
-	case length == 0, words.Match(0, lexicon.QuestionOpener, lexicon.BuyVerb, lexicon.Heading, lexicon.NounEvent) > length:
-		return 0
-	case length == words.Match(0, lexicon.Request):
-		c.isRequest = true
-	case length == words.Match(0, lexicon.CalendarRequest):
-		c.isRequest, c.listType = true, TypeAppointment
-	case length == words.Match(0, lexicon.Intent):
-		c.isPlanned = true
-	case length == words.Match(0, lexicon.MemoryMarker):
-		c.listType = TypeMemory
-	case length == words.Match(0, lexicon.Self):
-		c.isSelfSubject = true
-		if words.Is(words.Skip(length, lexicon.Auxiliary), lexicon.BorrowVerb) {
-			return 0 // The subject of "aku utang Budi" says who owes.
-		}
-	}
-	c.isPlanned = c.isPlanned || c.isRequest
-	return length
-}
-
-var prefixClasses = []lexicon.Class{
-	lexicon.Request, lexicon.CalendarRequest, lexicon.Intent, lexicon.MemoryMarker, lexicon.Self,
-	lexicon.LeadingFiller, lexicon.Greeting, lexicon.Thanks,
 }
 
 func (c *clause) hasAmount() bool {

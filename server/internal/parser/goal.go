@@ -17,11 +17,11 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 	}
 	isTarget := c.listType == TypeSavingsGoal || c.listType == TypeGoal || c.words.Contains(lexicon.GoalMarker, lexicon.SavingsTarget)
 	isSavings := c.listType == TypeSavingsGoal || c.words.Contains(lexicon.SavingsWord, lexicon.SavingsPurpose) ||
-		isTarget && (c.words.Is(amountIndex+1, lexicon.Purpose) || c.words.Contains(lexicon.BuyVerb))
+		c.words.Is(amountIndex-1, lexicon.CollectVerb) || isTarget && (c.words.Is(amountIndex+1, lexicon.Purpose) || c.words.Contains(lexicon.BuyVerb))
 	if !isSavings || !isTarget && (c.isRequest || c.schedule.Repeat() != "" || c.words.Contains(lexicon.Withdrawal)) {
 		return Item{}, false
 	}
-	purpose := trimPhrases(removeAmount(removeTemporalTokens(c.words)), lexicon.SavingsWord, lexicon.SavingsFiller, lexicon.GoalMarker,
+	purpose := trimPhrases(removeAmount(removeTemporalTokens(c.words)), lexicon.SavingsWord, lexicon.CollectVerb, lexicon.SavingsFiller, lexicon.GoalMarker,
 		lexicon.Purpose, lexicon.Determiner, lexicon.Intent, lexicon.Self, lexicon.DonePrefix, lexicon.TrailingFiller)
 	item := Item{Type: TypeSavingsGoal, Title: purpose.String(), AmountMinor: c.getAmountMinor()}
 	m.applyDeadline(&item, c)
@@ -41,7 +41,7 @@ const maxPlannedDepositDays = 7
 
 // readGoal reads "resolusi: berhenti merokok". Times and repeats describe the goal, so they stay in the title.
 func (m *message) readGoal(c *clause) (Item, bool) {
-	if c.listType != TypeGoal && !c.words.Is(0, lexicon.GoalMarker) && (c.words.At(0).Kind != token.Temporal || !c.words.Is(1, lexicon.GoalMarker)) {
+	if c.listType != TypeGoal && !c.words.Is(0, lexicon.GoalMarker) && (c.words.At(0).Kind == token.Word || !c.words.Is(1, lexicon.GoalMarker)) {
 		return Item{}, false
 	}
 	words := slices.DeleteFunc(slices.Clone(c.tokens), func(t token.Token) bool {

@@ -2,139 +2,70 @@ package parser
 
 import (
 	"slices"
+	"strings"
+
+	"github.com/samber/lo"
 
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/token"
 )
 
-// purchaseKind says what the lexicon knows about one entry of a shopping list.
-type purchaseKind int
-
-const (
-	purchaseUnknown purchaseKind = iota
-	purchaseGrocery
-	purchaseDurable
-)
-
 // readGroceries returns one item for each entry of a shopping clause, or nil when no entry is a grocery.
 func (m *message) readGroceries(c *clause) []Item {
-	isList := c.listType == TypeGrocery
-	verb := c.words[:c.words.Match(0, lexicon.BuyVerb, lexicon.FetchVerb)]
-	products := trimPhrases(c.words[len(verb):], lexicon.OutOfStock)
-	hasBuyingCue := isList || c.words.Is(0, lexicon.BuyVerb)
-	if c.hasAmount() && !isList || len(verb) == 0 && startsWithAction(products) {
+	isList := c.listType == TypeGrocery || m.continuesProductList(c)
+	verbStart, verbEnd := findBuyingVerb(c.words)
+	products := trimPhrases(c.words[verbEnd:], lexicon.OutOfStock)
+	if !isList && (c.hasAmount() || !products.Contains(lexicon.Product, lexicon.Brand, lexicon.GroceryUnit)) ||
+		verbEnd == 0 && !c.hasDestination && startsWithAction(products) {
 		return nil
 	}
 	entries := splitEntries(products)
-	if !isList && !slices.ContainsFunc(entries, func(entry token.List) bool { return classifyPurchase(entry) == purchaseGrocery }) {
+	if !isList && !isShoppingList(c, entries) {
 		return nil
 	}
-	if !hasBuyingCue && !isProductName(entries[0], len(products) < len(c.words)) {
-		return nil
-	}
-	var template Item
+	template := Item{Type: TypeGrocery, Notes: c.words[:verbStart].String()}
 	m.applySchedule(&template, c, &c.schedule)
 	items := make([]Item, len(entries))
 	for index, entry := range entries {
 		items[index] = template
-		items[index].Type, items[index].Title = TypeGrocery, entry.String()
+		items[index].Title = entry.String()
 		if !isList && classifyPurchase(entry) == purchaseDurable {
 			items[index].Type = TypeTask
-			if len(verb) > 0 {
-				items[index].Title = verb.String() + " " + entry.String()
-			}
+			items[index].Title = strings.TrimSpace(c.words[verbStart:verbEnd].String() + " " + entry.String())
 		}
 	}
 	return items
 }
 
-// splitEntries splits at separators and, in a list typed without commas, between adjacent products.
-func splitEntries(words token.List) []token.List {
-	var entries []token.List
-	hasCommas := words.FindSymbol(",") >= 0
-	for index := 0; index < len(words); {
-		end, next, _ := findSeparator(words, index, false)
-		rest := trimPhrases(words[index:end], lexicon.EntryFiller, lexicon.TrailingFiller)
-		for len(rest) > 0 {
-			length := len(rest)
-			if !hasCommas {
-				length = measureFirstProduct(rest)
-			}
-			entries, rest = append(entries, rest[:length]), rest[length:]
-		}
-		index = next
-	}
-	return entries
+// continuesProductList reports whether c is a single unlisted word that follows a grocery.
+func (m *message) continuesProductList(c *clause) bool {
+	previous, _ := lo.Last(m.result.Items)
+	return previous.Type == TypeGrocery && c.schedule.IsEmpty() && !c.isPlanned && skipQuantity(c.words, 1) == len(c.words) &&
+		c.words[0].Kind == token.Word && lexicon.Lookup(c.words[0].Normal) == nil && !startsWithVerb(c.words)
 }
 
-// measureFirstProduct returns the token count of the first product with its quantity: 3 for "telur 1 kg susu".
-func measureFirstProduct(words token.List) int {
-	isQuantityFirst := skipQuantity(words, 0) > 0
-	for index := 0; index < len(words) && !words.Is(index, lexicon.Preposition); {
-		length := words.Match(index, lexicon.Product, lexicon.Brand)
-		if length == 0 {
-			index++
-			continue
-		}
-		isCompound := length == 1 && words.Is(index, lexicon.CompoundPrefix)
-		index = words.Skip(index+length, lexicon.Brand, lexicon.CompoundSuffix)
-		next := skipQuantity(words, index)
-		if words.Is(next, lexicon.Product) && words[next].Separator == ' ' && (!isCompound || next > index) {
-			if isQuantityFirst {
-				return index
-			}
-			return next
-		}
+// findBuyingVerb returns the bounds of the verb, which may follow a few words: "pulang kerja beli". Both are zero without one.
+func findBuyingVerb(words token.List) (start, end int) {
+	const maxLeadingWordCount = 4
+	start, end = words.Find(lexicon.BuyVerb)
+	if start > 0 && start <= maxLeadingWordCount && words.Is(0, lexicon.Errand) {
+		return start, end
 	}
-	return len(words)
+	return 0, words.Match(0, lexicon.BuyVerb, lexicon.FetchVerb)
 }
 
-// skipQuantity returns the index after "2 kg", "sebungkus" or "a bottle of", or index when there is none.
-func skipQuantity(words token.List, index int) int {
-	_, end := words.ReadDecimal(index)
-	if words.At(index).Kind == token.Number || words.At(index).Normal == "a" {
-		end = max(end, index+1)
+// isShoppingList decides for a clause that no heading or destination marks as a shopping list.
+func isShoppingList(c *clause, entries []token.List) bool {
+	words := c.words
+	if !slices.ContainsFunc(entries, func(entry token.List) bool { return classifyPurchase(entry) == purchaseGrocery }) {
+		return false
 	}
-	end += words.Match(end, lexicon.QuantityWord)
-	if end == index {
-		return index
+	if verbStart, _ := findBuyingVerb(words); verbStart > 0 {
+		// A trip to a named place for one thing is a task: "ke Pasar Minggu beli martabak".
+		return len(entries) > 1 || !words[verbStart-1].IsTitleCase()
 	}
-	end += words.Match(end, lexicon.Unit)
-	if words.At(end).Normal == "of" {
-		end++
-	}
-	return end
-}
-
-// classifyPurchase looks only before the first preposition: "kado buat tukang sayur" is not a vegetable.
-func classifyPurchase(entry token.List) purchaseKind {
-	kind := purchaseUnknown
-	for index := 0; index < len(entry) && !entry.Is(index, lexicon.Preposition); {
-		productLength := entry.Match(index, lexicon.Product, lexicon.Brand)
-		if quantityEnd := skipQuantity(entry, index); quantityEnd > index {
-			if entry[index:quantityEnd].Contains(lexicon.GroceryUnit) {
-				kind = purchaseGrocery
-			}
-			index = quantityEnd
-			continue
-		}
-		if entry.Match(index, lexicon.DurableGood) > productLength && (kind == purchaseUnknown || !entry.Is(index, lexicon.Unit)) {
-			return purchaseDurable
-		}
-		if productLength > 0 {
-			kind = purchaseGrocery
-		}
-		index += max(1, productLength)
-	}
-	return kind
-}
-
-// isProductName reports whether entry is a product and its quantity. Other words need allowsDetail.
-func isProductName(entry token.List, allowsDetail bool) bool {
-	start := skipQuantity(entry, entry.Match(0, lexicon.Determiner))
-	end := entry.Skip(start, lexicon.Product, lexicon.Brand, lexicon.CompoundSuffix)
-	if allowsDetail {
-		return end > start || entry.Is(start+1, lexicon.Product)
-	}
-	return end > start && skipQuantity(entry, end) == len(entry)
+	isNeeded := words.Is(0, lexicon.FetchVerb) || words.MatchSuffix(lexicon.OutOfStock) > 0
+	// "vitamin tiap pagi" is about taking the product.
+	isTimed := c.schedule.HasTime() || c.schedule.Repeat() != ""
+	return words.Is(0, lexicon.BuyVerb) || (isNeeded || !isTimed) && isProductName(entries[0], isNeeded)
 }

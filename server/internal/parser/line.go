@@ -2,6 +2,7 @@ package parser
 
 import (
 	"cmp"
+	"slices"
 
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/token"
@@ -10,20 +11,39 @@ import (
 // maxHeadingWordCount separates a heading from a sentence that contains a colon.
 const maxHeadingWordCount = 5
 
-// splitLines returns the non-empty lines of tokens.
+// splitLines returns the non-empty lines of tokens. A line of details is appended to the line that it describes.
 func splitLines(tokens token.List) []token.List {
 	var lines []token.List
 	for len(tokens) > 0 {
 		end := tokens.FindKind(token.LineBreak)
 		if end < 0 {
-			return append(lines, tokens)
+			end = len(tokens)
 		}
-		if end > 0 {
-			lines = append(lines, tokens[:end])
+		line := slices.Clip(tokens[:end])
+		tokens = tokens[min(end+1, len(tokens)):]
+		if details := readDetails(line, len(tokens) == 0); len(lines) > 0 && len(details) > 0 {
+			details[0].Separator = ' '
+			lines[len(lines)-1] = append(lines[len(lines)-1], details...)
+		} else if len(line) > 0 {
+			lines = append(lines, line)
 		}
-		tokens = tokens[end+1:]
 	}
 	return lines
+}
+
+// readDetails returns the content of "Pukul: 16.00", "Tempat: aula" or "besok jam 4", or nil for any other line.
+func readDetails(line token.List, isLastLine bool) token.List {
+	if length := line.Match(0, lexicon.DetailLabel); length > 0 && line.At(length).IsSymbol(":") {
+		if line.At(length+1).Kind == token.Temporal {
+			return line[length+1:]
+		}
+		return line
+	}
+	// Above another line, a date alone is a heading.
+	if isLastLine && !slices.ContainsFunc(line, func(t token.Token) bool { return t.Kind != token.Temporal && t.Kind != token.Punctuation }) {
+		return line
+	}
+	return nil
 }
 
 // interpretLines applies a heading on its own line to the following lines, and any other heading to its line.
@@ -70,6 +90,9 @@ func (m *message) readHeading(line token.List, hasNextLine bool) (heading *claus
 	}
 	isOnlyName := start == 0 && (nameEnd == len(heading.words) || heading.words[nameEnd].Kind != token.Word)
 	isNamed := isOnlyName || hasColon && start == 0 && heading.listType != TypeTask && len(heading.words) <= maxHeadingWordCount
+	if start < 0 && isStoreLabel(heading, body) {
+		heading.listType, isNamed = TypeGrocery, true
+	}
 	isBlockLabel := body == nil && (hasColon || len(heading.words) == 0)
 	if heading.hasAmount() || heading.schedule.HasClock() || !isNamed && !isBlockLabel {
 		return nil, line
@@ -78,6 +101,13 @@ func (m *message) readHeading(line token.List, hasNextLine bool) (heading *claus
 		m.sharedDate = heading.schedule
 	}
 	return heading, body
+}
+
+// isStoreLabel recognizes "Costco: paper towels, apples".
+func isStoreLabel(heading *clause, body token.List) bool {
+	end, next, _ := findSeparator(body, 0, false)
+	return len(heading.words) > 0 && len(heading.words) <= maxHeadingWordCount && heading.listType == "" &&
+		!startsWithVerb(heading.words) && next < len(body) && isProductName(body[:end], false)
 }
 
 // matchListNumber returns the token count of "1." or "2)" at index.

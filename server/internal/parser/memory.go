@@ -33,8 +33,9 @@ func isMemory(c *clause) bool {
 		return words.Is(1, lexicon.PersonalTrait) && !startsWithVerb(words) && c.schedule.IsEmpty() && !c.hasAmount() && !words.Is(0, lexicon.Product)
 	}
 	statesFact := words.Contains(lexicon.Attribute, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
-	isAction := c.isPlanned || startsWithAction(words) && !words.Is(0, lexicon.Attribute) && !words.Is(1, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
-	return !isAction && (statesFact || c.listType == TypeMemory && !c.schedule.IsRelative() && !c.schedule.HasClock())
+	isAction := c.isPlanned || startsWithVerb(words) && !words.Is(0, lexicon.Attribute) && !words.Is(1, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
+	isEvent := !c.schedule.IsEmpty() && hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) && !words.Contains(lexicon.Attribute)
+	return !isAction && !isEvent && (statesFact || c.listType == TypeMemory && !c.schedule.IsRelative() && !c.schedule.HasClock())
 }
 
 // findSubject returns the bounds of the person or thing that a fact is about.

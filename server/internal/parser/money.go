@@ -6,10 +6,16 @@ import (
 	"beres/server/internal/parser/lexicon"
 )
 
+// maxExpenseAgeDays is how far back a date is read as past when the wording has no tense.
+const maxExpenseAgeDays = 20
+
 // readMoney reads a receivable, bill or expense. Any other clause with an amount is a task.
 func (m *message) readMoney(c *clause) (Item, bool) {
-	if !c.hasAmount() {
+	if !c.hasAmount() || c.words.Is(c.words.Skip(0, lexicon.DonePrefix, lexicon.MoneyPrefix), lexicon.Income) {
 		return Item{}, false
+	}
+	if c.words.Is(0, lexicon.SavingsWord) {
+		return Item{}, false // A deposit that is planned or repeats.
 	}
 	if c.words.Contains(lexicon.BorrowVerb, lexicon.LendVerb) && !c.words.Is(c.words.Skip(0, lexicon.DonePrefix), lexicon.PayVerb) {
 		return m.readReceivable(c)
@@ -59,5 +65,7 @@ func (m *message) isPaymentPlanned(c *clause) bool {
 	}
 	// With "Jumat" or "tanggal 5", an obligation lies ahead and a purchase lies behind.
 	hasOtherDay := getDate(occurrence).After(civil.DateOf(m.now)) || c.schedule.IsEmpty() && m.sharedDate.HasDate() && !m.sharedDate.IsPast && !m.sharedDate.IsRelative()
-	return hasOtherDay && (c.words.Is(0, lexicon.PayVerb, lexicon.BuyVerb, lexicon.BillNoun) || hasEvent(c.words, lexicon.NounEvent))
+	pastDate, _ := c.schedule.ResolvePastDate(m.now)
+	return hasOtherDay && (civil.DateOf(m.now).DaysSince(pastDate) > maxExpenseAgeDays ||
+		c.words.Is(0, lexicon.PayVerb, lexicon.BillNoun) || hasEvent(c.words, lexicon.NounEvent))
 }

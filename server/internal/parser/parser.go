@@ -46,7 +46,7 @@ func (m *message) interpretClause(c *clause) {
 	}
 	if update, ok := m.readUpdate(c); ok {
 		update.Fallback = &m.buildItems(c)[0]
-		m.result.Updates = append(m.result.Updates, update)
+		m.result.Updates = append(m.result.Updates, splitByProduct(update)...)
 		return
 	}
 	if c.opensWithSchedule && (c.schedule.HasDate() || c.schedule.Repeat() != "") {

@@ -19,7 +19,7 @@ func (m *message) readReceivable(c *clause) (Item, bool) {
 		name, rest = findBorrower(words[end:])
 		rest = slices.Concat(subject, rest)
 	}
-	if !isPersonName(name) {
+	if !isPersonName(name) || name.Contains(lexicon.BillNoun) {
 		return Item{}, false
 	}
 	purpose := trimPhrases(removeAmount(rest), lexicon.LoanFiller, lexicon.RepaymentTerm, lexicon.Purpose, lexicon.Self, lexicon.TrailingFiller)

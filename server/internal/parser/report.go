@@ -36,7 +36,7 @@ func isQuestion(c *clause) bool {
 	switch {
 	case c.isRequest || c.listType == TypeMemory && !c.endsWithSymbol("?"):
 		return false
-	case c.words.Is(0, lexicon.QuestionOpener):
+	case c.words.Is(0, lexicon.QuestionOpener) && !c.isSelfSubject, len(c.words) == 1 && c.words.Is(0, lexicon.HelpRequest):
 		return true
 	case c.endsWithSymbol("?"):
 		return !c.tokens.Contains(lexicon.PoliteQuestion)
@@ -57,7 +57,8 @@ func isReportRequest(c *clause) bool {
 		topic := findTopic(c.words)
 		return topic != ReportUnknown && (!c.opensWithSchedule || topic == ReportAgenda)
 	}
-	return (c.words.Is(0, lexicon.LookupVerb) || !startsWithAction(c.words)) && !c.isPlanned && isOnlyTopic(c.words)
+	isNewItem := startsWithAction(c.words) || c.words.Is(0, lexicon.GoalMarker) && !c.schedule.IsEmpty()
+	return (c.words.Is(0, lexicon.LookupVerb) || !isNewItem) && !c.isPlanned && isOnlyTopic(c.words)
 }
 
 // isOnlyTopic reports whether words names a report and nothing else.

@@ -19,7 +19,7 @@ func (m *message) extractSchedule(c *clause) {
 	}
 	var all temporal.Expression
 	m.mergeExpressions(&all, c.tokens)
-	isRoutine := all.Repeat() != "" && c.tokens.Contains(lexicon.ReportVerb)
+	isRoutine := all.Repeat() != "" && c.tokens.Contains(lexicon.ReportVerb, lexicon.Topic)
 	c.schedule.IsUnsupportedRepeat = all.IsUnsupportedRepeat
 	c.words = make(token.List, 0, len(c.tokens))
 	current, previousIndex := &c.schedule, -1

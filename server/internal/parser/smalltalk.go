@@ -30,11 +30,14 @@ func trimGreeting(tokens token.List) token.List {
 
 // isSmallTalk reports whether c is only filler, or a greeting or thanks with no action in it.
 func isSmallTalk(c *clause) bool {
-	if c.isRequest || c.listType != "" || c.hasAmount() || c.schedule.HasClock() {
+	opening := c.tokens.Skip(0, lexicon.LeadingFiller)
+	isPolite := c.tokens.Is(opening, lexicon.Greeting, lexicon.Thanks)
+	switch {
+	case c.listType != "" || c.hasAmount() || c.schedule.HasClock():
 		return false
-	}
-	isPolite := c.tokens.Is(c.tokens.Skip(0, lexicon.LeadingFiller), lexicon.Greeting, lexicon.Thanks)
-	if len(c.words) == 0 {
+	case c.isRequest:
+		return c.tokens.Is(opening, lexicon.Thanks) && c.schedule.IsEmpty() && len(c.words.RemovePhrases(lexicon.Pleasantry)) == 0
+	case len(c.words) == 0:
 		return isPolite || c.schedule.IsEmpty()
 	}
 	const maxUnknownWordCount = 1 // A name: "halo Beres".

@@ -60,6 +60,13 @@ func removeTemporalTokens(words token.List) token.List {
 	return slices.DeleteFunc(slices.Clone(words), func(t token.Token) bool { return t.Kind == token.Temporal })
 }
 
+// limitTitle moves the end of a long title to the notes.
+func limitTitle(item *Item) {
+	if title, overflow := splitTitle(item.Title); overflow != "" {
+		item.Title, item.Notes = title, strings.TrimSpace(overflow+"\n"+item.Notes)
+	}
+}
+
 // splitTitle cuts text at the last space within maxTitleLength, and returns the rest as overflow.
 func splitTitle(text string) (title, overflow string) {
 	length := 0

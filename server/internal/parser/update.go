@@ -2,6 +2,7 @@ package parser
 
 import (
 	"cloud.google.com/go/civil"
+	"github.com/samber/lo"
 
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/temporal"
@@ -75,7 +76,7 @@ func (m *message) readRepayment(c *clause) Update {
 	}
 	name := trimPhrases(c.words[:start], lexicon.Auxiliary, lexicon.DonePrefix, lexicon.BorrowVerb)
 	rest := trimPhrases(removeAmount(c.words[end:]), lexicon.LoanFiller, lexicon.BorrowVerb, lexicon.RepayVerb, lexicon.Self, lexicon.TrailingFiller)
-	if !isPersonName(name) || name.Contains(lexicon.BillNoun, lexicon.UnpaidWord, lexicon.Product) || len(rest) > 0 {
+	if !isPersonName(name) || name.Contains(lexicon.BillNoun, lexicon.UnpaidWord, lexicon.Product, lexicon.IntransitiveVerb, lexicon.TimedEvent) || len(rest) > 0 {
 		return Update{}
 	}
 	return Update{Action: ActionRepay, Subject: name.String(), AmountMinor: c.getAmountMinor()}
@@ -109,4 +110,17 @@ func formatSubject(words token.List, verbClasses ...lexicon.Class) string {
 		return named.String()
 	}
 	return words.String()
+}
+
+// splitByProduct turns the completion "udah beli telur dan susu" into one update for each grocery.
+func splitByProduct(update Update) []Update {
+	entries := splitEntries(token.Tokenize(update.Subject))
+	if update.Action != ActionComplete || len(entries) < 2 || !isProductName(entries[0], false) {
+		return []Update{update}
+	}
+	return lo.Map(entries, func(entry token.List, _ int) Update {
+		fallback := Item{Type: TypeGrocery, Title: entry.String()}
+		limitTitle(&fallback)
+		return Update{Action: ActionComplete, Subject: entry.String(), Fallback: &fallback}
+	})
 }

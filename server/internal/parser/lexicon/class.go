@@ -20,6 +20,7 @@ var (
 	Predicate      = declareClass("predicate")
 	PersonalTrait  = declareClass("personalTrait")
 	QuestionOpener = declareClass("questionOpener")
+	HelpRequest    = declareClass("helpRequest")
 	QuestionWord   = declareClass("questionWord")
 	QuestionTag    = declareClass("questionTag")
 	ReportVerb     = declareClass("reportVerb")
@@ -82,11 +83,13 @@ var (
 	Every             = declareClass("every")
 	RepeatPhrase      = declareClass("repeatPhrase")
 	RepeatAdjective   = declareClass("repeatAdjective")
+	ReminderInterval  = declareClass("reminderInterval")
 	UnsupportedRepeat = declareClass("unsupportedRepeat")
 	Once              = declareClass("once")
 	Alternate         = declareClass("alternate")
 	OfTheMonth        = declareClass("ofTheMonth")
 	FixedPhrase       = declareClass("fixedPhrase")
+	NamedNoun         = declareClass("namedNoun")
 )
 
 // The classes of data/events.txt.
@@ -118,6 +121,7 @@ var (
 	TrailingRequest = declareClass("trailingRequest")
 	RequestLink     = declareClass("requestLink")
 	Intent          = declareClass("intent")
+	Announcement    = declareClass("announcement")
 	LeadingFiller   = declareClass("leadingFiller")
 	TrailingFiller  = declareClass("trailingFiller")
 	PoliteQuestion  = declareClass("politeQuestion")
@@ -125,6 +129,7 @@ var (
 	ShortGreeting   = declareClass("shortGreeting")
 	Thanks          = declareClass("thanks")
 	Pleasantry      = declareClass("pleasantry")
+	DetailLabel     = declareClass("detailLabel")
 	Heading         = declareClass("heading")
 	Destination     = declareClass("destination")
 	AddVerb         = declareClass("addVerb")
@@ -134,6 +139,7 @@ var (
 var (
 	BuyVerb        = declareClass("buyVerb")
 	FetchVerb      = declareClass("fetchVerb")
+	Errand         = declareClass("errand")
 	OutOfStock     = declareClass("outOfStock")
 	EntryFiller    = declareClass("entryFiller")
 	GroceryUnit    = declareClass("groceryUnit")
@@ -157,13 +163,16 @@ var (
 	LendVerb           = declareClass("lendVerb")
 	LoanFiller         = declareClass("loanFiller")
 	RepaymentTerm      = declareClass("repaymentTerm")
+	Promise            = declareClass("promise")
 	RepayVerb          = declareClass("repayVerb")
 	SavingsWord        = declareClass("savingsWord")
+	CollectVerb        = declareClass("collectVerb")
 	SavingsPurpose     = declareClass("savingsPurpose")
 	SavingsTarget      = declareClass("savingsTarget")
 	SavingsFiller      = declareClass("savingsFiller")
 	Withdrawal         = declareClass("withdrawal")
 	GoalMarker         = declareClass("goalMarker")
+	Income             = declareClass("income")
 )
 
 // The classes of data/numbers.txt.
@@ -204,7 +213,9 @@ var (
 // The classes of data/verbs.txt.
 var (
 	verbRoot         = declareClass("verbRoot")
+	verbStem         = declareClass("verbStem")
 	Verb             = declareClass("verb")
 	IntransitiveVerb = declareClass("intransitiveVerb")
 	AskVerb          = declareClass("askVerb")
+	EnumeratingVerb  = declareClass("enumeratingVerb")
 )

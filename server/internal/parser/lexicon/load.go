@@ -19,12 +19,6 @@ var getVocabulary = sync.OnceValue(func() *vocabulary {
 	return buildVocabulary(lo.Must(readPhrases(dataFiles)))
 })
 
-type vocabulary struct {
-	root *Node
-	// normalForms maps every recognized spelling to the word that the trie uses.
-	normalForms map[string]string
-}
-
 type phrase struct {
 	words []string
 	entry
@@ -99,40 +93,4 @@ func expandPattern(pattern string) []string {
 		}
 	}
 	return texts
-}
-
-// buildVocabulary registers forms in priority order: listed spellings, listed words, affixed verbs, typos.
-func buildVocabulary(phrases []phrase) *vocabulary {
-	result := &vocabulary{root: &Node{}, normalForms: map[string]string{}}
-	spellings, phrases := lo.FilterReject(phrases, func(p phrase, _ int) bool { return p.class == spelling })
-	for _, p := range spellings {
-		result.addForms(p.value.Label, p.value.Label, p.words[0])
-	}
-	var words []string
-	for _, p := range phrases {
-		for index, word := range p.words {
-			result.addForms(word, word)
-			p.words[index] = result.normalForms[word]
-		}
-		words = append(words, p.words...)
-		result.root.insertPhrase(p.words, lo.Ternary(p.class == verbRoot, Verb, p.class), p.value)
-	}
-	for _, p := range phrases {
-		if p.class == verbRoot {
-			result.addForms(p.words[0], listAffixedForms(p.words[0])...)
-		}
-	}
-	for _, word := range lo.Uniq(words) {
-		result.addForms(word, listTypos(word)...)
-	}
-	return result
-}
-
-// addForms maps each form that has no mapping yet to normalForm.
-func (v *vocabulary) addForms(normalForm string, forms ...string) {
-	for _, form := range forms {
-		if _, exists := v.normalForms[form]; !exists {
-			v.normalForms[form] = normalForm
-		}
-	}
 }

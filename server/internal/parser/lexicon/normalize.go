@@ -24,22 +24,33 @@ var nasalPrefixes = map[byte]string{
 func Normalize(text string) string {
 	word := strings.ToLower(text)
 	word = strings.ReplaceAll(strings.ReplaceAll(word, "'", ""), "’", "")
-	normalForms := getVocabulary().normalForms
-	if normalForm, exists := normalForms[word]; exists {
+	v := getVocabulary()
+	if normalForm, exists := v.normalForms[word]; exists {
 		return normalForm
 	}
+	if stem, hasStem := v.findStem(word); hasStem {
+		return stem
+	}
+	// Chat repeats letters for emphasis: "besoook". One doubled letter inside a word is ordinary spelling.
+	letters := slices.Compact([]byte(word))
+	if len(letters) < len(word)-1 || len(letters) < len(word) && word[len(word)-1] == word[len(word)-2] {
+		if normalForm, exists := v.normalForms[string(letters)]; exists {
+			return normalForm
+		}
+	}
+	return word
+}
+
+// findStem returns the normal form of word without a possessive or plural suffix.
+func (v *vocabulary) findStem(word string) (string, bool) {
 	for _, inflection := range inflections {
 		if stem, hasSuffix := strings.CutSuffix(word, inflection[0]); hasSuffix && len(stem) >= minStemLength {
-			if normalForm, exists := normalForms[stem+inflection[1]]; exists {
-				return normalForm
+			if normalForm, exists := v.normalForms[stem+inflection[1]]; exists {
+				return normalForm, true
 			}
 		}
 	}
-	// Chat repeats letters for emphasis: "besoook".
-	if normalForm, exists := normalForms[string(slices.Compact([]byte(word)))]; exists {
-		return normalForm
-	}
-	return word
+	return "", false
 }
 
 // listAffixedForms returns the formal and colloquial forms of an Indonesian verb root.

@@ -37,13 +37,25 @@ func (s scanner) readCalendarDate(index int) (Expression, int) {
 	if monthEnd := s.readMonth(end+s.Match(end, lexicon.MonthPrefix), &expression); monthEnd > 0 {
 		return expression, s.readYear(monthEnd, &expression)
 	}
-	// "the 2nd floor" and "the first draft" are not dates.
-	modifiesNoun := s.Is(end, lexicon.RankedNoun) ||
-		s.At(start).Kind == token.Word && s.At(end).Kind == token.Word && !s.Is(end, lexicon.TemporalPrefix, lexicon.Preposition, lexicon.Conjunction, lexicon.Every)
-	if hasMarker || isOrdinal && !modifiesNoun && (s.hasPrefix || s.followsPhrase) {
+	continuesList := s.Is(index-1, lexicon.Conjunction) && (s.Is(index-3, lexicon.DayMarker) && !s.Is(end, lexicon.Unit, lexicon.TimeUnit) ||
+		isOrdinal && s.Is(index-2, lexicon.Ordinal, lexicon.OrdinalSuffix))
+	if hasMarker || continuesList || isOrdinal && s.isOrdinalDate(start, end) {
+		if s.At(end+1).Normal == "the" {
+			end += s.Match(end, lexicon.OfTheMonth)
+		}
 		return expression, end
 	}
 	return Expression{}, 0
+}
+
+// isOrdinalDate separates "on the 2nd" from "on the 2nd floor" and "read the first article".
+func (s scanner) isOrdinalDate(start, end int) bool {
+	if !s.hasPrefix && !s.followsPhrase || s.Is(end, lexicon.RankedNoun) {
+		return false
+	}
+	hasPreposition := s.Is(start-2, lexicon.TemporalPrefix) && s.At(start).Kind == token.Number
+	return hasPreposition || s.At(end).Kind != token.Word || s.Is(end, lexicon.TemporalPrefix, lexicon.Preposition, lexicon.Conjunction,
+		lexicon.Every, lexicon.Verb, lexicon.Request, lexicon.Self, lexicon.TrailingFiller, lexicon.RelativeMonth)
 }
 
 func (s scanner) readMonthAndDay(index int) (Expression, int) {

@@ -107,7 +107,11 @@ func (s scanner) readPartAfterClock(index int) (dayPart, int) {
 func (s scanner) lookupDayPart(index int) (dayPart, int) {
 	for _, class := range []lexicon.Class{lexicon.DayPart, lexicon.DependentDayPart} {
 		if part, length := s.Lookup(index, class); length > 0 {
-			return dayPart(part.Number), index + length
+			end := index + length
+			if s.At(end).Normal == "hari" && !s.Is(end, lexicon.RelativeDay, lexicon.RepeatPhrase) && !s.Is(end+1, lexicon.Weekday) {
+				end++ // "di pagi hari"
+			}
+			return dayPart(part.Number), end
 		}
 	}
 	return partUnknown, 0
@@ -116,7 +120,8 @@ func (s scanner) lookupDayPart(index int) (dayPart, int) {
 // readDayPart reads "sore". A dependent part needs context, which "movie night" lacks.
 func (s scanner) readDayPart(index int) (Expression, int) {
 	part, end := s.lookupDayPart(index)
-	if !s.Is(index, lexicon.DayPart) && !s.followsPhrase && s.List[:index].MatchSuffix(lexicon.DayPartPrefix) == 0 {
+	continuesList := s.Is(index-1, lexicon.Conjunction) && s.Is(index-2, lexicon.DependentDayPart)
+	if !s.Is(index, lexicon.DayPart) && !s.followsPhrase && !continuesList && s.List[:index].MatchSuffix(lexicon.DayPartPrefix) == 0 {
 		return Expression{}, 0
 	}
 	return Expression{fields: fieldDayPart, dayPart: part}, end
@@ -125,7 +130,7 @@ func (s scanner) readDayPart(index int) (Expression, int) {
 // readMinutesBeforeHour reads "setengah 8", "half past seven" and "ten to five".
 func (s scanner) readMinutesBeforeHour(index int) (clock, int) {
 	offset, hourStart := -minutesPerHour/2, index+1
-	if s.At(index).Normal != "setengah" {
+	if s.At(index).Normal != "setengah" && (s.At(index).Normal != "1/2" || !s.Is(index-1, lexicon.HourMarker)) {
 		minutes, end := s.readMinutes(index)
 		sign, length := s.Lookup(end, lexicon.MinutesToHour)
 		isRange := sign.Number < 0 && !s.Is(index, lexicon.MinuteWord) && (s.At(index).Kind == token.Number || !s.Is(index-1, lexicon.HourMarker))
@@ -159,9 +164,11 @@ func (s scanner) readHourAndMinutes(index int) (clock, int) {
 		result.minutes, end = addDialMinutes(hour, sign.Number*minutes), minutesEnd
 	case minutes >= minSpokenMinutes && !s.Is(minutesEnd, lexicon.Month, lexicon.Unit) && (s.At(end).Kind == token.Word || s.Is(minutesEnd, lexicon.Meridiem)):
 		result.minutes, end = result.minutes+minutes, minutesEnd
+		result.isCertain = s.hasPrefix || s.followsPhrase
 	}
 	// "by 5" is a time unless a noun follows the number.
-	result.isCertain = s.Is(index-1, lexicon.WeakHourMarker) && (s.At(end).Kind != token.Word || s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.TemporalPrefix))
+	result.isCertain = result.isCertain ||
+		s.Is(index-1, lexicon.WeakHourMarker) && (s.At(end).Kind != token.Word || s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.TemporalPrefix))
 	return result, end
 }
 
@@ -177,7 +184,9 @@ func (s scanner) readDigitalClock(index int) (clock, int) {
 		return clock{}, 0
 	}
 	result := newClock(text, hour, minute)
-	result.isCertain = strings.Contains(text, ":") || !s.Is(index+1, lexicon.Unit)
+	// Without context, "1.26" is more probably a version than a time.
+	isRound := minute%5 == 0 || result.is24Hour || s.followsPhrase
+	result.isCertain = strings.Contains(text, ":") || isRound && !s.Is(index+1, lexicon.Unit)
 	return result, index + 1
 }
 

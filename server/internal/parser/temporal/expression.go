@@ -9,6 +9,7 @@ type field uint16
 const (
 	fieldDayOffset field = 1 << iota
 	fieldWeekday
+	fieldWeeksAfter
 	fieldWeekOffset
 	fieldDay
 	fieldMonth
@@ -59,6 +60,7 @@ type Expression struct {
 
 	dayOffset, weekOffset, monthOffset, yearOffset int
 	weekday                                        time.Weekday
+	weeksAfter                                     int
 	day, year                                      int
 	month                                          time.Month
 	clock, endClock                                clock
@@ -151,6 +153,7 @@ func (e *Expression) ShareWith(other *Expression) {
 func (e *Expression) copyFields(other *Expression, fields field) {
 	copyIfSet(fields&fieldDayOffset, &e.dayOffset, other.dayOffset)
 	copyIfSet(fields&fieldWeekday, &e.weekday, other.weekday)
+	copyIfSet(fields&fieldWeeksAfter, &e.weeksAfter, other.weeksAfter)
 	copyIfSet(fields&fieldWeekOffset, &e.weekOffset, other.weekOffset)
 	copyIfSet(fields&fieldDay, &e.day, other.day)
 	copyIfSet(fields&fieldMonth, &e.month, other.month)

@@ -22,7 +22,7 @@ func Recognize(tokens token.List) (token.List, []Expression) {
 	result := make(token.List, 0, len(tokens))
 	var expressions []Expression
 	for index := 0; index < len(tokens); {
-		if length := tokens.Match(index, lexicon.FixedPhrase); length > 0 {
+		if length := max(tokens.Match(index, lexicon.FixedPhrase), measureProperName(tokens, index)); length > 0 {
 			result = append(result, tokens[index:index+length]...)
 			index += length
 			continue
@@ -39,6 +39,18 @@ func Recognize(tokens token.List) (token.List, []Expression) {
 		index = end
 	}
 	return result, expressions
+}
+
+// measureProperName returns the token count of "Senin Pagi" in "novel Senin Pagi", or zero.
+func measureProperName(tokens token.List, index int) int {
+	length := 0
+	for tokens.Is(index-1, lexicon.NamedNoun) && !tokens.At(index-1).IsCapitalized() && tokens.At(index+length).IsTitleCase() {
+		length++
+	}
+	if length < 2 {
+		return 0
+	}
+	return length
 }
 
 // readPrefixedPhrase, like every grammar rule, returns the index after its phrase, or zero when it does not match.
@@ -95,5 +107,5 @@ func (s scanner) canStartPhrase(index int) bool {
 		lexicon.DayMarker, lexicon.Ordinal, lexicon.Month, lexicon.HourMarker, lexicon.MinuteWord, lexicon.NamedHour,
 		lexicon.RelativeDay, lexicon.PastDay, lexicon.PartOfToday, lexicon.Weekday, lexicon.ShortWeekday,
 		lexicon.WeekPrefix, lexicon.RelativeWeek, lexicon.RelativeMonth, lexicon.RelativeYear, lexicon.TimeUnit,
-		lexicon.DayPart, lexicon.DependentDayPart)
+		lexicon.DayPart, lexicon.DependentDayPart, lexicon.ReminderInterval)
 }

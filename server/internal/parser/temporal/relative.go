@@ -99,7 +99,7 @@ func (s scanner) readRelativePeriod(index int) (Expression, int) {
 	return Expression{}, 0
 }
 
-// readOffset reads "in 2 hours", "3 hari lagi" and "two days ago".
+// readOffset reads "in 2 hours", "3 hari lagi", "two days ago" and "a week from Monday".
 func (s scanner) readOffset(index int) (Expression, int) {
 	start := index + s.Match(index, lexicon.OffsetPrefix)
 	count, unit, end := s.readTimeSpan(start)
@@ -107,6 +107,9 @@ func (s scanner) readOffset(index int) (Expression, int) {
 	switch {
 	case end > 0 && length > 0 && !s.isSequenceWord(index, end):
 		return newOffset(count*float64(sign.Number), unit), end + length
+	case unit == unitWeek && s.Is(end, lexicon.RangeStart) && s.Is(end+1, lexicon.Weekday):
+		weekday, weekdayEnd := s.lookupWeekday(end + 1)
+		return Expression{fields: fieldWeekday | fieldWeeksAfter, weekday: weekday, weeksAfter: int(count)}, weekdayEnd
 	case end > 0 && start > index:
 		return newOffset(count, unit), end
 	}

@@ -15,6 +15,9 @@ func (s scanner) readRepeat(index int) (Expression, int) {
 	if weekday, length := s.Lookup(index, lexicon.PluralWeekday); length > 0 {
 		return Expression{fields: fieldRepeat | fieldWeekday, repeat: repeatWeekly, weekday: time.Weekday(weekday.Number)}, index + length
 	}
+	if unit, length := s.Lookup(index, lexicon.SingleTimeUnit); unit.Label == unitMonth && s.At(index-1).Kind == token.Amount && !s.Is(index+length, lexicon.OffsetSuffix) {
+		return newRepeat(repeatMonthly), index + length // "1,5jt sebulan"
+	}
 	next := index + s.Match(index, lexicon.Every)
 	isSunday := s.At(next).Normal == "minggu" && (s.At(next).IsTitleCase() || s.Is(next+1, lexicon.DayPart))
 	isWeekday := s.At(next).Normal == "hari" && s.Is(next+1, lexicon.Weekday)
@@ -22,6 +25,9 @@ func (s scanner) readRepeat(index int) (Expression, int) {
 		return newRepeat(interval.Label), index + length
 	}
 	if interval, length := s.Lookup(index, lexicon.RepeatAdjective); length > 0 && !s.modifiesNoun(index+length) {
+		return newRepeat(interval.Label), index + length
+	}
+	if interval, length := s.Lookup(index, lexicon.ReminderInterval); length > 0 && s.Is(index-1, lexicon.Request) {
 		return newRepeat(interval.Label), index + length
 	}
 	if next > index {

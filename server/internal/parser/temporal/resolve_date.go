@@ -61,7 +61,7 @@ func (e *Expression) findDate(today, origin civil.Date, direction int) (civil.Da
 		for origin.Weekday() != e.weekday && (e.weekday != weekend || !isWeekend(origin)) {
 			origin = origin.AddDays(direction)
 		}
-		return origin, true
+		return origin.AddDays(e.weeksAfter * daysPerWeek), true
 	case e.HasDate():
 		origin = clampDate(today.Year+e.yearOffset, today.Month+time.Month(e.monthOffset), today.Day)
 		origin = origin.AddDays(e.dayOffset + e.weekOffset*daysPerWeek)

@@ -59,6 +59,9 @@ func readToken(text string) Token {
 // readWord keeps digits inside a code ("A3", "v2.10") but not after a marker ("jam9", "Rp5.000").
 func readWord(text string) Token {
 	size := measureRun(text, isLetter, "'’")
+	if strings.HasPrefix(text[size-1:], "s' ") {
+		size++ // A plural possessive: "parents' evening".
+	}
 	normal := lexicon.Normalize(text[:size])
 	isCode := startsWith(text[size:], isDigit) && !lexicon.Lookup(normal).CanReach(lexicon.NumberPrefix)
 	isAddress := size+1 < len(text) && strings.Contains(".@_", text[size:size+1]) &&

@@ -1,0 +1,101 @@
+package parser
+
+import (
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+// prefixClasses are the phrases that may precede a title.
+var prefixClasses = []lexicon.Class{
+	lexicon.Request, lexicon.CalendarRequest, lexicon.Intent, lexicon.Announcement, lexicon.MemoryMarker, lexicon.Self,
+	lexicon.LeadingFiller, lexicon.Greeting, lexicon.Thanks,
+}
+
+// trimWords removes requests and filler from both ends of words, and records what they signal.
+func (c *clause) trimWords() {
+	for {
+		c.words = trimSymbols(c.words)
+		length := c.consumePrefix()
+		if length == 0 {
+			break
+		}
+		c.words = c.words[length:]
+	}
+	for {
+		length := c.words.MatchSuffix(lexicon.TrailingFiller, lexicon.Thanks, lexicon.TrailingRequest, lexicon.Conjunction)
+		if length == 0 {
+			break
+		}
+		c.isRequest = c.isRequest || c.words.Is(len(c.words)-length, lexicon.TrailingRequest)
+		c.words = trimSymbols(c.words[:len(c.words)-length])
+	}
+	c.isPlanned = c.isPlanned || c.isRequest
+}
+
+// consumePrefix returns the token count of the request, marker or filler that starts words, and records what it signals.
+func (c *clause) consumePrefix() int {
+	words := c.words
+	length := words.Match(0, prefixClasses...)
+	switch {
+	case length == 0:
+		return c.consumeUnlistedPrefix()
+	case words.Match(0, lexicon.QuestionOpener, lexicon.BuyVerb, lexicon.Heading, lexicon.NounEvent, lexicon.Brand, lexicon.IntransitiveVerb) > length:
+		return 0
+	case length == words.Match(0, lexicon.Request):
+		c.isRequest = true
+		if isAddressedToOther(words, length) {
+			return 0
+		}
+	case length == words.Match(0, lexicon.CalendarRequest):
+		c.isRequest, c.listType = true, TypeAppointment
+	case length == words.Match(0, lexicon.Intent):
+		c.isPlanned = true
+	case length == words.Match(0, lexicon.Announcement):
+		c.isPlanned, c.isAnnounced = true, true
+	case length == words.Match(0, lexicon.MemoryMarker):
+		c.listType = TypeMemory
+	case length == words.Match(0, lexicon.Self):
+		c.isSelfSubject = true
+		if words.Is(words.Skip(length, lexicon.Auxiliary), lexicon.BorrowVerb, lexicon.PersonalTrait) && !words.Is(length, lexicon.Intent) {
+			return 0 // "aku utang Budi" and "aku alergi debu" need their subject.
+		}
+	}
+	c.isPlanned = c.isPlanned || c.isRequest
+	return length
+}
+
+// consumeUnlistedPrefix handles the words that are a prefix only in context.
+func (c *clause) consumeUnlistedPrefix() int {
+	words := c.words
+	switch {
+	case c.isPlanned && words.Is(0, lexicon.RequestLink) && (!words.Is(0, lexicon.Verb) || startsWithAction(words[1:])):
+		// "buat" is a link in "ingetin buat bayar kos" and the verb in "ingetin buat laporan".
+		return words.Match(0, lexicon.RequestLink)
+	case words.Is(0, lexicon.NoteVerb) && (words.At(1).IsSymbol(",:") || words.Is(1, prefixClasses...) || startsWithVerb(words[1:])):
+		c.listType = TypeMemory
+		return 1
+	}
+	return measurePreamble(words)
+}
+
+// measurePreamble returns the token count of the few words before "remind me" or "pengingat untuk", or zero.
+func measurePreamble(words token.List) int {
+	const maxPreambleLength = 5
+	start, end := words.Find(lexicon.Request)
+	if start < 1 || start > maxPreambleLength || end == len(words) || !words[start:end].Contains(lexicon.Self) && !words.Is(end, lexicon.RequestLink) {
+		return 0
+	}
+	preamble := words[:start]
+	hasContent := startsWithVerb(preamble) && !preamble.Contains(lexicon.Self) || preamble.Is(0, lexicon.Continuation) || preamble.FindKind(token.Amount) >= 0 ||
+		preamble.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.TaskNoun, lexicon.Product, lexicon.BillNoun, lexicon.Attribute)
+	if hasContent {
+		return 0
+	}
+	return start
+}
+
+// isAddressedToOther reports whether the user is the one who reminds: "ingetin mama", "kirim reminder ke klien".
+func isAddressedToOther(words token.List, requestLength int) bool {
+	next := words.At(requestLength).Normal
+	return requestLength == 1 && words.Is(1, lexicon.Relative, lexicon.Honorific) || words.Is(0, lexicon.LookupVerb) && (next == "ke" || next == "kepada")
+}
