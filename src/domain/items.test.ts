@@ -42,6 +42,12 @@ describe('createItem', () => {
     const item = buildItem({ date: '2027-01-11', time: '22:00', endTime: '08:00' });
     expect(item.endAt).toBe('2027-01-12T01:00:00.000Z');
   });
+
+  test('an end time that a DST gap puts before the start is dropped', () => {
+    const schedule = { date: '2027-03-14', time: '02:30', endTime: '03:00' };
+    const input = { id: ID, type: 'appointment', title: 'Title', schedule };
+    expect(createItem(input, NOW, 'America/New_York').endAt).toBeNull();
+  });
 });
 
 describe('setSchedule', () => {

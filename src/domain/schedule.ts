@@ -1,6 +1,6 @@
 import type { Item, ItemType, Reminder, Repeat, Series } from '@/generated/api';
 
-import { addDays, toInstant, toLocalDate } from './dates';
+import { addDays, compareInstants, toInstant, toLocalDate } from './dates';
 import { getCurrentOccurrence, getDueDate, getDueTime, getEndTime } from './occurrences';
 import { findNextSeriesDate, findSeriesDate } from './series';
 
@@ -45,9 +45,10 @@ function buildDueFields(
 ): Pick<Item, 'dueAt' | 'dueDate' | 'endAt'> {
   if (!time) return { dueAt: null, dueDate: date, endAt: null };
   const dueAt = toInstant(date, time, timeZone);
-  if (!endTime || endTime === time) return { dueAt, dueDate: null, endAt: null };
-  const endDate = endTime < time ? addDays(date, 1) : date;
-  return { dueAt, dueDate: null, endAt: toInstant(endDate, endTime, timeZone) };
+  if (!endTime) return { dueAt, dueDate: null, endAt: null };
+  const endAt = toInstant(endTime < time ? addDays(date, 1) : date, endTime, timeZone);
+  // A DST gap can move dueAt past endAt.
+  return { dueAt, dueDate: null, endAt: compareInstants(endAt, dueAt) > 0 ? endAt : null };
 }
 
 /** A time with no date means its next occurrence, and a repeat with neither starts today. */

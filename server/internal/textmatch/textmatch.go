@@ -82,10 +82,18 @@ func FindMemoryEntries(query string, entries []domain.MemoryEntry) []domain.Memo
 	})
 }
 
+// findByPersonName is FindBest for names, where an honorific is no match: "ibu" is not "Ibu Ani".
+func findByPersonName[T any](name string, candidates []T, getName func(T) string) []T {
+	nameTerms := splitTerms(name)
+	return FindBest(name, lo.Filter(candidates, func(candidate T, _ int) bool {
+		return lo.Some(nameTerms, listKeyTerms(splitTerms(getName(candidate))))
+	}), getName)
+}
+
 // FindPeople returns the people that name refers to: by their name, else by a relation such as "istri".
 func FindPeople(name string, entries []domain.MemoryEntry) []domain.MemoryEntry {
 	people := lo.Filter(entries, func(entry domain.MemoryEntry, _ int) bool { return entry.Kind == domain.MemoryKindPerson })
-	if named := FindBest(name, people, func(entry domain.MemoryEntry) string { return entry.Name }); len(named) > 0 {
+	if named := findByPersonName(name, people, func(entry domain.MemoryEntry) string { return entry.Name }); len(named) > 0 {
 		return named
 	}
 	nameTerms := splitTerms(name)
@@ -115,7 +123,7 @@ func listRelations(entry domain.MemoryEntry) []string {
 // FindReceivables returns the receivables that subject refers to: by the debtor's name, else by a
 // person among entries, else by purpose.
 func FindReceivables(subject string, receivables []domain.Receivable, entries []domain.MemoryEntry) []domain.Receivable {
-	if named := FindBest(subject, receivables, func(receivable domain.Receivable) string { return receivable.PersonName }); len(named) > 0 {
+	if named := findByPersonName(subject, receivables, func(receivable domain.Receivable) string { return receivable.PersonName }); len(named) > 0 {
 		return named
 	}
 	people := FindPeople(subject, entries)
@@ -124,7 +132,8 @@ func FindReceivables(subject string, receivables []domain.Receivable, entries []
 	}
 	return lo.Filter(receivables, func(receivable domain.Receivable, _ int) bool {
 		return lo.SomeBy(people, func(person domain.MemoryEntry) bool {
-			return lo.FromPtr(receivable.PersonID) == person.ID || strings.EqualFold(receivable.PersonName, person.Name)
+			isLinked := receivable.PersonID != nil && *receivable.PersonID == person.ID
+			return isLinked || strings.EqualFold(receivable.PersonName, person.Name)
 		})
 	})
 }

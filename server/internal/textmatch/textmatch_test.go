@@ -71,9 +71,23 @@ func TestFindPeople(t *testing.T) {
 		"istriku": {"Sari"},
 		"my wife": {"Sari"},
 		"Pak Edi": {},
+		"papa":    {},
 		"mobil":   {},
 		"":        {},
 	} {
 		assert.Equal(t, expected, listNames(textmatch.FindPeople(name, entries)), name)
+	}
+}
+
+func TestFindReceivables(t *testing.T) {
+	receivables := []domain.Receivable{{PersonName: "Budi", Purpose: "tiket konser"}, {PersonName: "sari"}, {PersonName: "Ibu Ani"}}
+	for subject, expected := range map[string][]domain.Receivable{
+		"utang Budi": receivables[:1],
+		"tiket":      receivables[:1],
+		"istri":      receivables[1:2],
+		"mama":       nil,
+		"Rina":       nil,
+	} {
+		assert.ElementsMatch(t, expected, textmatch.FindReceivables(subject, receivables, entries), subject)
 	}
 }
