@@ -116,10 +116,10 @@ func (r Item) GetCurrentOccurrence(now time.Time, location *time.Location) Item 
 // SortByDue sorts items by date, time and creation. No time sorts last in its day, and no date last of all.
 func SortByDue(items []Item, location *time.Location) {
 	slices.SortStableFunc(items, func(a, b Item) int {
-		return cmp.Or(
-			CompareOptionalDates(a.GetDueDate(location), b.GetDueDate(location)),
-			cmp.Compare(cmp.Or(a.GetDueTime(location), noTimeSortKey), cmp.Or(b.GetDueTime(location), noTimeSortKey)),
-			a.CreatedAt.Compare(b.CreatedAt),
-		)
+		if order := CompareOptionalDates(a.GetDueDate(location), b.GetDueDate(location)); order != 0 {
+			return order
+		}
+		timeOrder := cmp.Compare(cmp.Or(a.GetDueTime(location), noTimeSortKey), cmp.Or(b.GetDueTime(location), noTimeSortKey))
+		return cmp.Or(timeOrder, a.CreatedAt.Compare(b.CreatedAt))
 	})
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/samber/lo"
 
 	"beres/server/internal/domain"
+	"beres/server/internal/records"
 	"beres/server/internal/textmatch"
 	"beres/server/internal/translation"
 )
@@ -17,24 +18,28 @@ import (
 const maxAgendaDays = 366
 
 func (b builder) buildAgenda(ctx context.Context) ([]section, error) {
-	loaded, err := loadAgendaRecords(ctx, b.tx)
-	if err != nil {
-		return nil, err
-	}
 	from, to := b.getPeriod(b.today, b.today)
 	to = from.AddDays(min(to.DaysSince(from), maxAgendaDays))
 	var notice []section
 	if b.query.Subject != "" {
-		if matches := b.findOccurrences(loaded.Items, from, to); len(matches) > 0 {
+		items, err := records.List[domain.Item](ctx, b.tx, whereOpen)
+		if err != nil {
+			return nil, err
+		}
+		if matches := b.findOccurrences(items, from, to); len(matches) > 0 {
 			return b.buildList("report.agenda.matches", nil, b.formatItems(matches, true)), nil
 		}
 		notice = b.buildNoMatchNotice()
+	}
+	loaded, err := loadAgendaRecords(ctx, b.tx, to)
+	if err != nil {
+		return nil, err
 	}
 	return append(notice, b.describeAgenda(b.selectAgenda(loaded, from, to), from, to)...), nil
 }
 
 func (b builder) buildOverdue(ctx context.Context) ([]section, error) {
-	loaded, err := loadAgendaRecords(ctx, b.tx)
+	loaded, err := loadAgendaRecords(ctx, b.tx, b.today)
 	if err != nil {
 		return nil, err
 	}

@@ -2,6 +2,11 @@ package report
 
 import (
 	"context"
+	"fmt"
+	"time"
+
+	"cloud.google.com/go/civil"
+	"github.com/samber/lo"
 
 	"beres/server/internal/domain"
 	"beres/server/internal/postgres"
@@ -24,17 +29,37 @@ func listWithChildren[Parent, Child domain.Record](ctx context.Context, tx *reco
 	return parents, children, err
 }
 
-// loadAgendaRecords does not filter items by due date: a series has dates other than the stored one.
-func loadAgendaRecords(ctx context.Context, tx *records.Tx) (loaded domain.AgendaRecords, err error) {
-	if loaded.Items, err = records.List[domain.Item](ctx, tx, whereOpen); err != nil {
-		return loaded, err
+// loadAgendaRecords returns the records that can be on an agenda that ends at lastDate.
+func loadAgendaRecords(ctx context.Context, tx *records.Tx, lastDate civil.Date) (domain.AgendaRecords, error) {
+	if err := tx.Flush(ctx); err != nil {
+		return domain.AgendaRecords{}, err
 	}
-	if loaded.Goals, err = records.List[domain.Goal](ctx, tx, whereActive); err != nil {
-		return loaded, err
+	// Two days after its start in UTC, lastDate has ended in every time zone.
+	dueBefore := lastDate.AddDays(2).In(time.UTC)
+	rows, err := tx.Queries.ListAgendaRecords(ctx, postgres.ListAgendaRecordsParams{UserID: tx.UserID, DueBefore: dueBefore})
+	if err != nil {
+		return domain.AgendaRecords{}, fmt.Errorf("list agenda records up to %s: %w", lastDate, err)
 	}
-	if loaded.Bills, loaded.BillPayments, err = listWithChildren[domain.Bill, domain.BillPayment](ctx, tx); err != nil {
-		return loaded, err
-	}
-	loaded.Receivables, loaded.Repayments, err = listWithChildren[domain.Receivable, domain.Repayment](ctx, tx, whereUnsettled)
-	return loaded, err
+	loaded, err := lo.MapErr(rows, func(row postgres.ListAgendaRecordsRow, _ int) (domain.Record, error) {
+		content, err := tx.Key.Decrypt(row.Entity, row.ID, row.Content)
+		if err != nil {
+			return nil, err
+		}
+		return records.Decode(domain.Entity(row.Entity), content)
+	})
+	return domain.AgendaRecords{
+		Items:        filterByType[domain.Item](loaded),
+		Goals:        filterByType[domain.Goal](loaded),
+		Bills:        filterByType[domain.Bill](loaded),
+		BillPayments: filterByType[domain.BillPayment](loaded),
+		Receivables:  filterByType[domain.Receivable](loaded),
+		Repayments:   filterByType[domain.Repayment](loaded),
+	}, err
+}
+
+func filterByType[R domain.Record](loaded []domain.Record) []R {
+	return lo.FilterMap(loaded, func(record domain.Record, _ int) (R, bool) {
+		typedRecord, ok := record.(R)
+		return typedRecord, ok
+	})
 }

@@ -66,7 +66,7 @@ func LoadToday(ctx context.Context, tx *records.Tx, profile domain.Profile) (Tod
 	if err != nil {
 		return Today{}, err
 	}
-	loaded, err := loadAgendaRecords(ctx, tx)
+	loaded, err := loadAgendaRecords(ctx, tx, b.today)
 	if err != nil {
 		return Today{}, err
 	}
