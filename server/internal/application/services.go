@@ -2,13 +2,18 @@ package application
 
 import (
 	"beres/server/internal/account"
+	"beres/server/internal/aikey"
 	"beres/server/internal/auth"
+	"beres/server/internal/chat"
 	"beres/server/internal/config"
 	"beres/server/internal/datasync"
 	"beres/server/internal/events"
 	"beres/server/internal/httpapi"
 	"beres/server/internal/jobs"
+	"beres/server/internal/llm"
+	"beres/server/internal/proposal"
 	"beres/server/internal/ratelimit"
+	"beres/server/internal/routine"
 	"beres/server/internal/summary"
 )
 
@@ -16,6 +21,8 @@ func (a *Application) buildServices(settings config.Config, dependencies Depende
 	store := a.Store
 	limiter := ratelimit.NewLimiter(store.Queries, a.Keyring, store.Now)
 	summaries := summary.NewService(store)
+	model := llm.NewClient(settings.Providers)
+	messages := chat.NewService(store, model)
 
 	a.Handlers = &httpapi.Handlers{
 		PingDatabase: a.Pool.Ping,
@@ -23,10 +30,16 @@ func (a *Application) buildServices(settings config.Config, dependencies Depende
 		Account:      account.NewService(store),
 		Sync:         datasync.NewService(store, summaries.WriteIfDue),
 		Events:       events.NewHub(a.Pool),
+		AiKeys:       aikey.NewService(store, limiter, model),
+		Routines:     routine.NewService(store),
+		Proposals:    proposal.NewService(store),
 	}
-	a.workers = append(a.workers, a.Handlers.Events.Run)
+	a.workers = append(a.workers, a.Handlers.Events.Run, messages.RunWorker)
 	a.Jobs = []jobs.Job{
 		{Name: "write morning summaries", Schedule: jobs.EveryMinute, Run: summaries.WriteAllDue},
+		{Name: "run routines", Schedule: jobs.EveryMinute, Run: a.Handlers.Routines.RunAllDue},
+		{Name: "expire proposals", Schedule: jobs.EveryMinute, Run: a.Handlers.Proposals.ExpirePending},
+		{Name: "resume interrupted messages", Schedule: jobs.EveryMinute, Run: messages.ResumeInterrupted},
 		{Name: "purge deleted accounts", Schedule: jobs.EveryMinute, Run: a.Handlers.Account.PurgeDeleted},
 		{Name: "erase deleted records", Schedule: jobs.Nightly, Run: store.EraseDeletedContent},
 		{Name: "delete old mutation ids", Schedule: jobs.Nightly, Run: a.Handlers.Sync.DeleteOldMutations},

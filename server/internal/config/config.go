@@ -11,6 +11,7 @@ import (
 	"github.com/go-playground/validator/v10"
 
 	"beres/server/internal/encryption"
+	"beres/server/internal/llm"
 	"beres/server/internal/mail"
 )
 
@@ -26,6 +27,7 @@ type Config struct {
 	LookupKey              encryption.Secret `env:"LOOKUP_KEY,notEmpty"`
 	SessionKey             encryption.Secret `env:"SESSION_KEY,notEmpty"`
 	SMTP                   mail.Config       `envPrefix:"SMTP_"`
+	Providers              llm.Config
 }
 
 // MasterKeys holds the master keys by version.

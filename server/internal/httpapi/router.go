@@ -9,10 +9,13 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"beres/server/internal/account"
+	"beres/server/internal/aikey"
 	"beres/server/internal/auth"
 	"beres/server/internal/datasync"
 	"beres/server/internal/domain"
 	"beres/server/internal/events"
+	"beres/server/internal/proposal"
+	"beres/server/internal/routine"
 )
 
 // minCompressedBytes keeps gzip's cost off the small responses, which are most of them.
@@ -26,6 +29,9 @@ type Handlers struct {
 	Account      *account.Service
 	Sync         *datasync.Service
 	Events       *events.Hub
+	AiKeys       *aikey.Service
+	Routines     *routine.Service
+	Proposals    *proposal.Service
 }
 
 // NewRouter returns the server's routes. It reads X-Forwarded-For only from trustedProxies.
