@@ -1,0 +1,47 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { delMany, getMany, keys, setMany } from 'idb-keyval';
+
+import type { KeyValueStorage } from '@/data/EncryptedStorage';
+import type { DeviceServices, Files, SecretStore } from '@/services/device/types';
+
+// AsyncStorage uses localStorage in a browser, which holds only 5 MB.
+const storage: KeyValueStorage = {
+  getAllKeys: () => keys<string>(),
+  async multiGet(names) {
+    const values = await getMany<string>([...names]);
+    return names.map((name, index) => [name, values[index] ?? null]);
+  },
+  multiSet: (entries) => setMany(entries),
+  multiRemove: (names) => delMany([...names]),
+};
+
+const secrets: SecretStore = {
+  get: async (name) => localStorage.getItem(name),
+  set: async (name, value) => localStorage.setItem(name, value),
+  delete: async (name) => localStorage.removeItem(name),
+};
+
+const files: Files = {
+  async pickFile() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    if (!file) return null;
+    return {
+      name: file.name,
+      sizeBytes: file.size,
+      appendTo: (form, fieldName) => form.append(fieldName, file),
+      release: () => undefined,
+    };
+  },
+  async shareJson(fileName, json) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+    link.download = fileName;
+    link.click();
+  },
+  deleteSharedFiles: () => undefined,
+};
+
+/** Replaces the phone's services that a browser lacks. */
+export function createBrowserStandIns(): Partial<DeviceServices> {
+  return { storage, secrets, files };
+}

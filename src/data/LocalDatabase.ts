@@ -1,0 +1,164 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Entity, PullResponse, PushResponse } from '@/generated/api';
+
+import type { MutationQueue } from './MutationQueue';
+import { applyMutation, type QueuedMutation } from './mutations';
+import { parsePartitionName } from './partitions';
+import type { RecordCache } from './RecordCache';
+import {
+  createEmptyTables,
+  ENTITIES,
+  listLiveRecords,
+  type AnyRecord,
+  type RecordOf,
+  type Tables,
+} from './records';
+import { TaskQueue } from './TaskQueue';
+
+export interface DatabaseState {
+  /** The cached records with the pending mutations applied. */
+  tables: Tables;
+  /** The cached months that are not in `tables` yet, such as `transaction/2027-01`. */
+  unloadedPartitions: readonly string[];
+  pendingMutations: readonly QueuedMutation[];
+  rejectedMutations: readonly QueuedMutation[];
+  hasWriteFailed: boolean;
+}
+
+function reuseIfEqual<Value>(previous: Value, next: Value): Value {
+  return shallow(previous, next) ? previous : next;
+}
+
+/** One user's data on this device: the server's records, overlaid with the edits it lacks. */
+export class LocalDatabase {
+  readonly store = createStore<DatabaseState>(() => ({
+    tables: createEmptyTables(),
+    unloadedPartitions: [],
+    pendingMutations: [],
+    rejectedMutations: [],
+    hasWriteFailed: false,
+  }));
+
+  private readonly cacheTasks = new TaskQueue();
+
+  constructor(
+    private readonly cache: RecordCache,
+    private readonly queue: MutationQueue,
+  ) {
+    this.publishState(ENTITIES);
+  }
+
+  get cursor(): string | undefined {
+    return this.cache.cursor;
+  }
+
+  /** Also returns a deleted record. */
+  getRecord<E extends Entity>(entity: E, id: string): RecordOf<E> | undefined {
+    return this.store.getState().tables[entity].get(id);
+  }
+
+  listRecords<E extends Entity>(entity: E): readonly RecordOf<E>[] {
+    return listLiveRecords<E>(this.store.getState().tables[entity]);
+  }
+
+  /** Loads the cached `months` of `entity`, or all of them. */
+  loadMonths(entity: Entity, months?: readonly string[]): Promise<void> {
+    return this.cacheTasks.add(async () => {
+      const names = this.cache.listPartitionNames().filter((name) => {
+        const partition = parsePartitionName(name);
+        return partition.entity === entity && (months?.includes(partition.month ?? '') ?? true);
+      });
+      await this.cache.loadPartitions(names);
+      this.publishState([]);
+    });
+  }
+
+  /** Shows `mutations` at once and stores them in the background. */
+  enqueueMutations(mutations: readonly QueuedMutation[]): void {
+    for (const mutation of mutations) this.queue.add(mutation);
+    this.publishState(mutations.map(({ entity }) => entity));
+    this.queue.writeMutations().catch(() => this.store.setState({ hasWriteFailed: true }));
+  }
+
+  applyPushResponse(sent: readonly QueuedMutation[], response: PushResponse): Promise<void> {
+    return this.changeCache(async () => {
+      await this.cache.applyChanges(response.records, []);
+      this.queue.settle(
+        new Set(sent.map(({ id }) => id)),
+        new Map(response.rejections.map(({ mutationId, error }) => [mutationId, error.code])),
+      );
+      return sent.map(({ entity }) => entity);
+    });
+  }
+
+  /** Advances the cursor only from `previousCursor`; a corrupt entry may have invalidated it since. */
+  applyPage(
+    page: Omit<PullResponse, 'hasMore'>,
+    previousCursor: string | undefined,
+  ): Promise<void> {
+    return this.changeCache(async () => {
+      await this.cache.applyChanges(page.records, page.erased);
+      if (this.cache.cursor === previousCursor) this.cache.cursor = page.cursor;
+      return [];
+    });
+  }
+
+  dismissRejections(): Promise<void> {
+    return this.changeCache(async () => {
+      this.queue.settle(new Set(this.queue.listRejected().map(({ id }) => id)));
+      return [];
+    });
+  }
+
+  /** Resolves once the earlier edits are stored, which a background task awaits before it ends. */
+  waitUntilStored(): Promise<void> {
+    return this.changeCache(async () => []);
+  }
+
+  /** `change` returns the entities whose pending mutations it changed. */
+  private changeCache(change: () => Promise<Entity[]>): Promise<void> {
+    return this.cacheTasks.add(async () => {
+      this.publishState(await change());
+      let hasWriteFailed = false;
+      try {
+        await this.queue.writeMutations();
+        await this.cache.writeChanges();
+        await this.queue.deleteSettled();
+      } catch {
+        // Sync goes on from memory, and the next change tries the writes again.
+        hasWriteFailed = true;
+      }
+      this.store.setState({ hasWriteFailed });
+    });
+  }
+
+  private publishState(mutatedEntities: readonly Entity[]): void {
+    const state = this.store.getState();
+    const pendingMutations = this.queue.listPending();
+    const entities = new Set([...mutatedEntities, ...this.cache.takeChangedEntities()]);
+    const tables = [...entities].map((entity) => [
+      entity,
+      this.buildTable(entity, pendingMutations),
+    ]);
+    this.store.setState({
+      tables: reuseIfEqual(state.tables, { ...state.tables, ...Object.fromEntries(tables) }),
+      unloadedPartitions: reuseIfEqual(
+        state.unloadedPartitions,
+        this.cache.listPartitionNames().filter((name) => !this.cache.isPartitionLoaded(name)),
+      ),
+      pendingMutations: reuseIfEqual(state.pendingMutations, pendingMutations),
+      rejectedMutations: reuseIfEqual(state.rejectedMutations, this.queue.listRejected()),
+    });
+  }
+
+  private buildTable(entity: Entity, mutations: QueuedMutation[]): Map<string, AnyRecord> {
+    const table = new Map(this.cache.getTable(entity));
+    for (const mutation of mutations) {
+      const { id } = mutation.record;
+      if (mutation.entity === entity) table.set(id, applyMutation(table.get(id), mutation));
+    }
+    return table;
+  }
+}

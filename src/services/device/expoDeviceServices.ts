@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getCalendars } from 'expo-localization';
+import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
+
+import { expoCryptography } from './expoCryptography';
+import { expoFiles } from './expoFiles';
+import { createExpoNetwork } from './expoNetwork';
+import type { DeviceServices } from './types';
+
+const DEFAULT_TIME_ZONE = 'Asia/Jakarta';
+
+// Background sync needs the secrets while the phone is locked.
+const SECRET_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export function createExpoDeviceServices(apiUrl: string): DeviceServices {
+  return {
+    storage: AsyncStorage,
+    secrets: {
+      get: (name) => SecureStore.getItemAsync(name, SECRET_OPTIONS),
+      set: (name, value) => SecureStore.setItemAsync(name, value, SECRET_OPTIONS),
+      delete: (name) => SecureStore.deleteItemAsync(name, SECRET_OPTIONS),
+    },
+    cryptography: expoCryptography,
+    network: createExpoNetwork(apiUrl),
+    files: expoFiles,
+    getTimeZone: () => getCalendars()[0].timeZone ?? DEFAULT_TIME_ZONE,
+    subscribeToForeground(listener) {
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') listener();
+      });
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { useStore } from 'zustand';
+
+import type { DatabaseState } from '@/data/LocalDatabase';
+import { listLiveRecords, type RecordOf } from '@/data/records';
+import type { Entity, Profile } from '@/generated/api';
+
+import { useAccount } from './contexts';
+
+export function useDatabaseState<Value>(selector: (state: DatabaseState) => Value): Value {
+  return useStore(useAccount().database.store, selector);
+}
+
+/** The records that are not deleted, in no particular order. A monthly entity needs `useMonths`. */
+export function useRecords<E extends Entity>(entity: E): readonly RecordOf<E>[] {
+  return useDatabaseState(({ tables }) => listLiveRecords<E>(tables[entity]));
+}
+
+/** The record with `id`, or undefined if it is missing or deleted. */
+export function useRecord<E extends Entity>(
+  entity: E,
+  id: string | null | undefined,
+): RecordOf<E> | undefined {
+  const record = useDatabaseState(({ tables }) => (id ? tables[entity].get(id) : undefined));
+  return record?.deletedAt ? undefined : record;
+}
+
+export function useProfile(): Profile {
+  const profile = useRecord('profile', useAccount().session.userId);
+  if (!profile)
+    throw new Error('useProfile was called before the first sync delivered the profile');
+  return profile;
+}
+
+/** True while the server cannot be reached. */
+export function useIsOffline(): boolean {
+  return useStore(useAccount().sync.store, ({ failure }) => failure !== null);
+}

@@ -1,0 +1,12 @@
+export type { SessionEndReason } from './api/createApi';
+export { getFailureCode, type FailureCode } from './api/failures';
+export { useRequest, type Request } from './api/useRequest';
+export { getNow } from './clock';
+export type { PickedFile } from './device/types';
+export { useNow, useTimeZone, useToday } from './hooks/clock';
+export { AccountContext, ServicesContext, useAccount, useServices } from './hooks/contexts';
+export { useMonths, useUnloadedMonths } from './hooks/months';
+export { useDatabaseState, useIsOffline, useProfile, useRecord, useRecords } from './hooks/records';
+export { resolveLanguage } from './preferences';
+export type { Account } from './session/account';
+export { startServices, type Services } from './startServices';

@@ -1,0 +1,43 @@
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStorage } from '@/data/EncryptedStorage';
+import type { Locale } from '@/generated/api';
+import { getDeviceLanguage } from '@/i18n';
+
+/** This device's settings. They hold nothing that the user wrote, so they are not encrypted. */
+export interface Preferences {
+  language: Locale | 'system';
+  areAmountsMasked: boolean;
+  /** The values that this device last wrote to the profile. */
+  reportedProfile: { userId: string; timeZone: string; locale: Locale } | null;
+}
+
+const DEFAULT_PREFERENCES: Preferences = {
+  language: 'system',
+  areAmountsMasked: false,
+  reportedProfile: null,
+};
+
+export function resolveLanguage(language: Preferences['language']): Locale {
+  return language === 'system' ? getDeviceLanguage() : language;
+}
+
+export function createPreferences(storage: KeyValueStorage): {
+  store: StoreApi<Preferences>;
+  loading: Promise<void>;
+} {
+  const store = createStore(
+    persist(() => DEFAULT_PREFERENCES, {
+      name: 'preferences',
+      version: 1,
+      skipHydration: true,
+      storage: createJSONStorage(() => ({
+        getItem: async (key) => (await storage.multiGet([key]))[0]?.[1] ?? null,
+        setItem: (key, value) => storage.multiSet([[key, value]]),
+        removeItem: (key) => storage.multiRemove([key]),
+      })),
+    }),
+  );
+  return { store, loading: Promise.resolve(store.persist.rehydrate()) };
+}

@@ -1,0 +1,42 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { startClock, type ClockState } from './clock';
+import type { DeviceServices } from './device/types';
+import { createPreferences, type Preferences } from './preferences';
+import type { Account } from './session/account';
+import { reportDeviceSettings } from './session/reportDeviceSettings';
+import { SessionManager } from './session/SessionManager';
+
+/** The app's state outside React, shared by the screens and the background tasks. */
+export interface Services {
+  device: DeviceServices;
+  clock: StoreApi<ClockState>;
+  preferences: StoreApi<Preferences>;
+  session: SessionManager;
+  /** Resolves once the stored session is open, or to undefined if nobody is signed in. */
+  loadAccount(): Promise<Account | undefined>;
+  stop(): void;
+}
+
+export function startServices(device: DeviceServices): Services {
+  const clock = startClock(device);
+  const preferences = createPreferences(device.storage);
+  const session = new SessionManager(device, [
+    (account) => account.sync.start(device, account.session.token),
+    (account) => reportDeviceSettings(account, clock.store, preferences.store),
+  ]);
+
+  const services: Services = {
+    device,
+    clock: clock.store,
+    preferences: preferences.store,
+    session,
+    loadAccount: () => preferences.loading.then(() => session.restoreSession()),
+    stop() {
+      session.stopServices();
+      clock.stop();
+    },
+  };
+  void services.loadAccount();
+  return services;
+}

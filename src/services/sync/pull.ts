@@ -1,0 +1,76 @@
+import type { LocalDatabase } from '@/data/LocalDatabase';
+import { ENTITIES, type AnyRecord } from '@/data/records';
+import type { RecordWriter } from '@/data/RecordWriter';
+import type { Api, Entity, PullResponse, RecordKey } from '@/generated/api';
+
+import { getFailureCode } from '../api/failures';
+
+/** The entities that only the server creates, which a device therefore cannot upload again. */
+const SERVER_ENTITIES: readonly Entity[] = [
+  'profile',
+  'parsedItem',
+  'bankAccount',
+  'statement',
+  'connectedClient',
+  'proposal',
+  'summary',
+];
+
+/** Passes each page after `since` to `onPage`, and returns the last cursor. */
+async function readPages(
+  api: Api,
+  since: string | undefined,
+  onPage: (page: PullResponse, since: string | undefined) => Promise<void>,
+): Promise<string> {
+  const { data: page } = await api.pullChanges({ query: { since } });
+  await onPage(page, since);
+  return page.hasMore ? readPages(api, page.cursor, onPage) : page.cursor;
+}
+
+export async function pullChanges(
+  api: Api,
+  database: LocalDatabase,
+  writer: RecordWriter,
+): Promise<void> {
+  try {
+    await readPages(api, database.cursor, (page, since) => database.applyPage(page, since));
+  } catch (error) {
+    if (getFailureCode(error) !== 'cursor_expired' || !database.cursor) throw error;
+    await pullEverything(api, database, writer, database.cursor);
+  }
+}
+
+/** Replaces the cache. It keeps `expiredCursor` until the end, so an interrupted run starts over. */
+async function pullEverything(
+  api: Api,
+  database: LocalDatabase,
+  writer: RecordWriter,
+  expiredCursor: string,
+): Promise<void> {
+  const serverIds = new Set<string>();
+  const cursor = await readPages(api, undefined, (page) => {
+    for (const { id } of [...Object.values(page.records).flat(), ...page.erased]) serverIds.add(id);
+    return database.applyPage({ ...page, cursor: expiredCursor }, expiredCursor);
+  });
+
+  // The server lacks a cached record only after a restore from a backup.
+  const lostKeys: RecordKey[] = [];
+  for (const entity of ENTITIES) {
+    await database.loadMonths(entity);
+    const cachedRecords: AnyRecord[] = [...database.store.getState().tables[entity].values()];
+    const lostRecords = cachedRecords.filter(({ id }) => !serverIds.has(id));
+    uploadAgain(writer, entity, lostRecords);
+    for (const { id } of lostRecords) lostKeys.push({ entity, id });
+  }
+  await database.applyPage({ records: {}, erased: lostKeys, cursor }, expiredCursor);
+}
+
+function uploadAgain(writer: RecordWriter, entity: Entity, records: AnyRecord[]): void {
+  if (SERVER_ENTITIES.includes(entity)) return;
+  const isFromAssistant = (record: AnyRecord): boolean =>
+    'role' in record && record.role === 'assistant';
+  writer.createRecords(
+    entity,
+    records.filter((record) => !isFromAssistant(record)),
+  );
+}
