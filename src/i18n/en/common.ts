@@ -32,6 +32,9 @@ export const common = {
   },
   states: {
     loading: 'Loading',
+    missingHeader: 'Not found',
+    missingTitle: 'This is no longer here',
+    missingMessage: 'It was deleted, or it hasn’t reached this phone yet.',
     errorTitle: 'Something went wrong',
     errorMessage: 'Please try again in a moment.',
   },

@@ -35,6 +35,9 @@ export const common: Translation<typeof english> = {
   },
   states: {
     loading: 'Memuat',
+    missingHeader: 'Tidak ditemukan',
+    missingTitle: 'Sudah tidak ada',
+    missingMessage: 'Catatan ini sudah dihapus, atau belum sampai ke ponsel ini.',
     errorTitle: 'Ada yang tidak beres',
     errorMessage: 'Coba lagi sebentar, ya.',
   },

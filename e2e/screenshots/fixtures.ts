@@ -1,0 +1,41 @@
+import path from 'node:path';
+
+import { createInstance } from 'i18next';
+
+import { en } from '../../src/i18n/en';
+import { id } from '../../src/i18n/id';
+import { ROOT_DIRECTORY } from '../support/build';
+import { test as base } from '../support/fixtures';
+
+const RENDER_DELAY_MS = 250;
+
+// The last variant is the default one, in which the test goes on.
+const VARIANTS = [
+  { colorScheme: 'dark', width: 390, height: 844 },
+  { colorScheme: 'dark', width: 320, height: 640 },
+  { colorScheme: 'light', width: 320, height: 640 },
+  { colorScheme: 'light', width: 390, height: 844 },
+];
+
+export const test = base.extend({
+  /** Translates a key such as `auth:email` into the project's language. */
+  t: async ({ locale }, runTest) => {
+    const options = { resources: { en, id }, lng: locale, interpolation: { escapeValue: false } };
+    await runTest(await createInstance().init({ ...options, defaultNS: 'common' }));
+  },
+
+  /** Writes screenshots/<language>-<theme>-<width>/<name>.png for each variant. */
+  captureScreen: async ({ locale }, runTest) => {
+    await runTest(async (page, name) => {
+      for (const { colorScheme, width, height } of VARIANTS) {
+        await page.emulateMedia({ colorScheme });
+        await page.setViewportSize({ width, height });
+        await page.waitForTimeout(RENDER_DELAY_MS);
+        const variant = `${locale.slice(0, 2)}-${colorScheme}-${width}`;
+        await page.screenshot({
+          path: path.join(ROOT_DIRECTORY, 'screenshots', variant, `${name}.png`),
+        });
+      }
+    });
+  },
+});

@@ -1,0 +1,37 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactElement } from 'react';
+
+import { Badge, PressableScale } from '@/components';
+import { sizes } from '@/design-system';
+import { useTranslation } from '@/i18n';
+
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import { SyncSheet } from './SyncSheet';
+
+/** A quiet badge for a tab's header. It shows nothing while sync works. */
+export function SyncStatus(): ReactElement {
+  const { t } = useTranslation('sync');
+  const status = useSyncStatus();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const needsAttention = status === 'rejected' || status === 'storageFull';
+
+  return (
+    <>
+      {status !== 'synced' && (
+        <PressableScale
+          role="button"
+          onPress={() => setIsSheetOpen(true)}
+          style={{ minHeight: sizes.touchTarget, justifyContent: 'center', flexShrink: 1 }}
+        >
+          <Badge
+            label={t(`${status}.badge`)}
+            icon={needsAttention ? CircleAlert : CloudOff}
+            tone={needsAttention ? 'danger' : 'neutral'}
+          />
+        </PressableScale>
+      )}
+      <SyncSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}
