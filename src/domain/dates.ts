@@ -16,29 +16,35 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 /** Sorts after every date. */
 export const NO_DATE_SORT_KEY = '9999-99-99';
 
-/** UTC offsets in minutes at the start of a UTC day. An Intl lookup is slow on Hermes. */
-const dayOffsetCache = new Map<string, number>();
-
-function getDayOffset(dayIndex: number, timeZone: string): number {
-  const key = `${timeZone} ${dayIndex}`;
-  let offset = dayOffsetCache.get(key);
-  if (offset === undefined) {
-    offset = dayjs.tz(dayIndex * MS_PER_DAY, timeZone).utcOffset();
-    dayOffsetCache.set(key, offset);
-  }
-  return offset;
+function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
 }
 
-function getOffset(epochMs: number, timeZone: string): number {
-  const dayIndex = Math.floor(epochMs / MS_PER_DAY);
-  const offset = getDayOffset(dayIndex, timeZone);
-  const hasTransition = offset !== getDayOffset(dayIndex + 1, timeZone);
-  return hasTransition ? dayjs.tz(epochMs, timeZone).utcOffset() : offset;
-}
+// Lists convert thousands of instants at once and Intl is slow on Hermes, so both the UTC offset
+// and the date string are cached by day since the epoch.
+const getDayOffsetLookup = memoize((timeZone: string) =>
+  memoize((dayIndex: number) => dayjs.tz(dayIndex * MS_PER_DAY, timeZone).utcOffset()),
+);
+const formatDayIndex = memoize((dayIndex: number) =>
+  dayjs.utc(dayIndex * MS_PER_DAY).format(DATE_FORMAT),
+);
 
-function toLocalIsoString(instant: string, timeZone: string): string {
+/** Returns the milliseconds since the epoch on the wall clock of `timeZone`. */
+function toLocalMs(instant: string, timeZone: string): number {
   const epochMs = toEpochMs(instant);
-  return new Date(epochMs + getOffset(epochMs, timeZone) * MS_PER_MINUTE).toISOString();
+  const dayIndex = Math.floor(epochMs / MS_PER_DAY);
+  const getDayOffset = getDayOffsetLookup(timeZone);
+  const hasTransition = getDayOffset(dayIndex) !== getDayOffset(dayIndex + 1);
+  const offset = hasTransition ? dayjs.tz(epochMs, timeZone).utcOffset() : getDayOffset(dayIndex);
+  return epochMs + offset * MS_PER_MINUTE;
 }
 
 export function toEpochMs(instant: string): number {
@@ -59,11 +65,11 @@ export function countMinutesBetween(from: string, to: string): number {
 }
 
 export function toLocalDate(instant: string, timeZone: string): string {
-  return toLocalIsoString(instant, timeZone).slice(0, 10);
+  return formatDayIndex(Math.floor(toLocalMs(instant, timeZone) / MS_PER_DAY));
 }
 
 export function toLocalTime(instant: string, timeZone: string): string {
-  return toLocalIsoString(instant, timeZone).slice(11, 16);
+  return new Date(toLocalMs(instant, timeZone)).toISOString().slice(11, 16);
 }
 
 /** A time in a DST gap moves forward by the gap. A time that occurs twice means the first. */
