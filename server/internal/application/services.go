@@ -6,11 +6,13 @@ import (
 	"beres/server/internal/auth"
 	"beres/server/internal/chat"
 	"beres/server/internal/config"
+	"beres/server/internal/connector"
 	"beres/server/internal/datasync"
 	"beres/server/internal/events"
 	"beres/server/internal/httpapi"
 	"beres/server/internal/jobs"
 	"beres/server/internal/llm"
+	"beres/server/internal/oauth"
 	"beres/server/internal/proposal"
 	"beres/server/internal/ratelimit"
 	"beres/server/internal/routine"
@@ -27,12 +29,14 @@ func (a *Application) buildServices(settings config.Config, dependencies Depende
 	a.Handlers = &httpapi.Handlers{
 		PingDatabase: a.Pool.Ping,
 		Auth:         auth.NewService(store, a.Keyring, limiter, dependencies.CodeSender, settings.SessionKey),
-		Account:      account.NewService(store),
+		Account:      account.NewService(store, oauth.DeleteUserGrants),
 		Sync:         datasync.NewService(store, summaries.WriteIfDue),
 		Events:       events.NewHub(a.Pool),
 		AiKeys:       aikey.NewService(store, limiter, model),
 		Routines:     routine.NewService(store),
 		Proposals:    proposal.NewService(store),
+		OAuth:        oauth.NewService(store, a.Keyring, limiter, settings.PublicURL),
+		Connector:    connector.NewService(store, limiter),
 	}
 	a.workers = append(a.workers, a.Handlers.Events.Run, messages.RunWorker)
 	a.Jobs = []jobs.Job{
@@ -44,6 +48,7 @@ func (a *Application) buildServices(settings config.Config, dependencies Depende
 		{Name: "erase deleted records", Schedule: jobs.Nightly, Run: store.EraseDeletedContent},
 		{Name: "delete old mutation ids", Schedule: jobs.Nightly, Run: a.Handlers.Sync.DeleteOldMutations},
 		{Name: "delete expired credentials", Schedule: jobs.Nightly, Run: a.Handlers.Auth.DeleteExpiredCredentials},
+		{Name: "delete expired OAuth rows", Schedule: jobs.Nightly, Run: a.Handlers.OAuth.DeleteExpired},
 		{Name: "delete expired rate limits", Schedule: jobs.Nightly, Run: limiter.DeleteExpiredCounters},
 	}
 }

@@ -11,9 +11,11 @@ import (
 	"beres/server/internal/account"
 	"beres/server/internal/aikey"
 	"beres/server/internal/auth"
+	"beres/server/internal/connector"
 	"beres/server/internal/datasync"
 	"beres/server/internal/domain"
 	"beres/server/internal/events"
+	"beres/server/internal/oauth"
 	"beres/server/internal/proposal"
 	"beres/server/internal/routine"
 )
@@ -32,6 +34,8 @@ type Handlers struct {
 	AiKeys       *aikey.Service
 	Routines     *routine.Service
 	Proposals    *proposal.Service
+	OAuth        *oauth.Service
+	Connector    *connector.Service
 }
 
 // NewRouter returns the server's routes. It reads X-Forwarded-For only from trustedProxies.
@@ -55,6 +59,7 @@ func NewRouter(handlers *Handlers, trustedProxies []string) (*gin.Engine, error)
 	RegisterHandlersWithOptions(router.Group("", handlers.requireSession), handlers, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { respondBindError(c, err) },
 	})
+	handlers.registerConnectorRoutes(router)
 	return router, nil
 }
 
