@@ -56,8 +56,12 @@ func applyUpdate(ctx context.Context, tx *records.Tx, key domain.RecordKey, chan
 	if conflicts := lo.Intersect(editedFields, records.ExpandFieldGroups(key.Entity, change.Fields)); len(conflicts) > 0 {
 		return domain.Errorf(domain.ErrorCodeProposalOutdated, "fields %q of %s %s changed after the proposal", conflicts, key.Entity, key.ID)
 	}
-	record, err := mergeChange(stored, change)
-	if err != nil {
+	current, decodeErr := records.Decode(key.Entity, stored)
+	record, mergeErr := mergeChange(stored, change)
+	if err := errors.Join(decodeErr, mergeErr); err != nil {
+		return err
+	}
+	if err := checkReferences(ctx, tx, lo.Without(listReferences(record), listReferences(current)...)); err != nil {
 		return err
 	}
 	if item, ok := record.(domain.Item); ok && item.Status == domain.ItemStatusDone && lo.Contains(change.Fields, "status") {

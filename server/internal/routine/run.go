@@ -73,6 +73,10 @@ func (r run) proposeItems(ctx context.Context, result parser.Result) (string, er
 	if err != nil {
 		return "", err
 	}
+	// A proposal has no choices, so it cannot leave the record open as a chat card does.
+	if lo.SomeBy(preview.Cards, func(c card.Card) bool { return len(c.Choices) > 0 }) {
+		return r.Translate("routine.ambiguous", nil), nil
+	}
 	titles := lo.Map(result.Items, func(item parser.Item, _ int) string { return cmp.Or(item.Title, item.PersonName) })
 	data := translation.Data{"Titles": strings.Join(lo.Uniq(titles), ", ")}
 	_, err = proposal.Create(ctx, r.tx, proposal.Draft{

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"time"
 
+	"cloud.google.com/go/civil"
 	"github.com/samber/lo"
 
 	"beres/server/internal/domain"
@@ -30,8 +31,10 @@ func Parse(text string, now time.Time) (parser.Result, error) {
 			"instruction must ask for one report or for 1 to %d items to be added", proposal.MaxChangeCount)
 	}
 	for index := range result.Items {
-		// The routine is the repetition. A repeating item would start another series on each run.
-		result.Items[index].Repeat = ""
+		// A repeat in the text is the routine's schedule. On the item it would start a series on each run.
+		if item := &result.Items[index]; item.Repeat != "" {
+			item.Repeat, item.DueAt, item.DueDate = "", time.Time{}, civil.Date{}
+		}
 	}
 	return result, nil
 }
