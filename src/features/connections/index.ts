@@ -1,0 +1,2 @@
+export { ConnectionsScreen } from './screens/ConnectionsScreen';
+export { ConnectScreen } from './screens/ConnectScreen';
