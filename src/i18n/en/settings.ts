@@ -1,1 +1,60 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  signedIn: 'Signed in',
+  preferences: 'Preferences',
+  summaryTime: 'Morning summary',
+  summaryTimeValue: 'Every day at {{time}}',
+  language: 'Language',
+  languages: { system: 'Same as phone', en: 'English', id: 'Bahasa Indonesia' },
+  assistant: 'Assistant',
+  ai: 'Your AI',
+  aiModes: { builtin: 'Built-in', ownKey: 'Your own key', connector: 'Linked assistant' },
+  links: {
+    memory: { title: 'Memory', subtitle: 'People and things' },
+    routines: { title: 'Routines', subtitle: 'Jobs on a schedule' },
+    proposals: { title: 'Proposals', subtitle: 'Changes to approve' },
+    connections: { title: 'Connections', subtitle: 'Claude and ChatGPT' },
+  },
+  data: 'Your data',
+  export: { title: 'Export data', subtitle: 'Everything, as a JSON file', pending: 'Preparing…' },
+  account: 'Account',
+  deletion: {
+    title: 'Delete account',
+    warning: 'This can’t be undone.',
+    records: 'All your chats, lists, goals and money are erased',
+    devices: 'Every device is signed out',
+    clients: 'Linked assistants and your AI key are removed',
+    exportFirst: 'To keep a copy, export your data first',
+    confirm: 'Type {{word}} to confirm',
+    submit: 'Delete my account',
+  },
+  privacy: {
+    title: 'Privacy',
+    subtitle: 'No ads, no trackers',
+    promise: 'No ads. No trackers. We never sell your data.',
+    stored: {
+      title: 'What we store',
+      body: 'Your email, time zone, language and settings, and what you type or import. It’s kept on our server so that your devices stay in sync, and on your phone so that it works offline. Your email goes to our mail provider only to deliver sign-in codes.',
+    },
+    encrypted: {
+      title: 'What is encrypted',
+      body: 'Your text, amounts, email, file names and AI key are encrypted on the way and on our server, with a key made for your account. The copy on your phone is encrypted too. Dates, types and statuses (such as open or done) aren’t encrypted on the server. The server can unlock your data to read messages and write summaries, so this isn’t end-to-end encryption. Your phone’s notifications hold the text of upcoming reminders.',
+    },
+    ai: {
+      title: 'What goes to an AI provider',
+      body: 'With the built-in model, nothing: it runs on our server. With your own key, each message you send, its time and time zone, and the memory entries that it mentions go to the provider you chose, under their terms.',
+    },
+    connector: {
+      title: 'What a linked assistant sees',
+      body: 'Today’s summary: your tasks, appointments, bills, money owed to you and goal deadlines that are due. It never sees your chat, memory or transactions, and it changes nothing until you approve.',
+    },
+    statements: {
+      title: 'Bank statements',
+      body: 'We never keep a statement’s password. What we read from the file is kept, encrypted, while you review it. After that, only the transactions you import and the file’s name and totals stay.',
+    },
+    deletion: {
+      title: 'Deleting',
+      body: 'A record you delete is erased after 30 days. Deleting your account destroys its key at once, and no backup of it lasts longer than 30 days.',
+    },
+  },
+} as const;

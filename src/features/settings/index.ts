@@ -1,0 +1,3 @@
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+export { PrivacyScreen } from './screens/PrivacyScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
