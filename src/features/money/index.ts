@@ -1,0 +1,10 @@
+export { CATEGORY_APPEARANCE, useCategoryLabel } from './categories';
+export { BillRow } from './components/BillRow';
+export { ReceivableRow } from './components/ReceivableRow';
+export { BillForm } from './forms/BillForm';
+export { ReceivableForm } from './forms/ReceivableForm';
+export { RepaymentForm } from './forms/RepaymentForm';
+export { SavingsDepositForm } from './forms/SavingsDepositForm';
+export { SavingsGoalForm } from './forms/SavingsGoalForm';
+export { TransactionForm } from './forms/TransactionForm';
+export { useBillActions } from './hooks/useBillActions';
