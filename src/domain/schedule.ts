@@ -52,7 +52,7 @@ function buildDueFields(
 }
 
 /** A time with no date means its next occurrence, and a repeat with neither starts today. */
-function resolveDate(schedule: Schedule, now: string, timeZone: string): string | null {
+export function resolveDate(schedule: Schedule, now: string, timeZone: string): string | null {
   if (schedule.date) return schedule.date;
   const today = toLocalDate(now, timeZone);
   if (!schedule.time) return schedule.repeat === 'none' ? null : today;

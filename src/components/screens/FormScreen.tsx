@@ -4,11 +4,12 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { playHaptic } from '@/design-system';
+import { playHaptic, Row } from '@/design-system';
 import { useTranslation } from '@/i18n';
 
 import { Button, type ButtonVariant } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
+import type { Action } from '../controls/types';
 import { Banner } from '../feedback/Banner';
 import { closeScreen } from './closeScreen';
 import { Screen } from './Screen';
@@ -21,6 +22,10 @@ interface FormScreenProps {
   title: string;
   submitLabel?: string;
   submitVariant?: ButtonVariant;
+  /** Adds a second submit button, whose `onPress` runs after a successful submit. */
+  secondarySubmit?: Action;
+  /** Runs before each submit. Resolving to false cancels the submit. */
+  confirmSubmit?: () => Promise<boolean>;
   /** Navigates after a successful submit. The default closes the screen. */
   onSaved?: () => void;
   /** Adds a delete button. Returning false keeps the screen open. */
@@ -35,6 +40,8 @@ export function FormScreen({
   title,
   submitLabel,
   submitVariant,
+  secondarySubmit,
+  confirmSubmit,
   onSaved = closeScreen,
   onDelete,
   onDeleted = closeScreen,
@@ -55,12 +62,15 @@ export function FormScreen({
     navigate();
   }
 
-  async function submitForm(): Promise<void> {
+  async function submitForm(onSubmitted?: () => void): Promise<void> {
     setStatus('editing');
+    if (confirmSubmit && !(await confirmSubmit())) return;
     await form.handleSubmit();
     const { isSubmitSuccessful } = form.store.state;
     playHaptic(isSubmitSuccessful ? 'success' : 'warning');
-    if (isSubmitSuccessful) leaveScreen(onSaved);
+    if (!isSubmitSuccessful) return;
+    onSubmitted?.();
+    leaveScreen(onSaved);
   }
 
   async function deleteRecord(): Promise<void> {
@@ -91,13 +101,25 @@ export function FormScreen({
       footer={
         <>
           {status === 'failed' && <Banner tone="danger" message={t('form.saveFailed')} />}
-          <Button
-            label={submitLabel ?? t('actions.save')}
-            variant={submitVariant}
-            isLoading={isSubmitting}
-            disabled={isClosing}
-            onPress={() => submitForm().catch(showFailure)}
-          />
+          <Row align="stretch">
+            {secondarySubmit && (
+              <Button
+                label={secondarySubmit.label}
+                variant="secondary"
+                flex={1}
+                disabled={isSubmitting || isClosing}
+                onPress={() => submitForm(secondarySubmit.onPress).catch(showFailure)}
+              />
+            )}
+            <Button
+              label={submitLabel ?? t('actions.save')}
+              variant={submitVariant}
+              flex={1}
+              isLoading={isSubmitting}
+              disabled={isClosing}
+              onPress={() => submitForm().catch(showFailure)}
+            />
+          </Row>
         </>
       }
     >
