@@ -3,13 +3,13 @@ import { useTranslation } from '@/i18n';
 import { useAccount, useServices } from '@/services';
 
 /** Returns a function that asks first, and says so if unsynced edits would be lost. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut(): () => void {
   const { t } = useTranslation('auth');
   const { session } = useServices();
   const account = useAccount();
   const confirm = useConfirm();
 
-  return async () => {
+  async function confirmAndSignOut(): Promise<void> {
     const count = account.database.store.getState().pendingMutations.length;
     const isConfirmed = await confirm({
       title: t('signOutTitle'),
@@ -18,5 +18,7 @@ export function useSignOut(): () => Promise<void> {
       isDestructive: count > 0,
     });
     if (isConfirmed) await session.signOut(account);
-  };
+  }
+
+  return () => void confirmAndSignOut();
 }
