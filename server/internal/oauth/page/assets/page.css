@@ -46,7 +46,7 @@ body {
   padding: 16px;
   background: var(--background);
   color: var(--text);
-  font: 1rem/1.5 system-ui, sans-serif;
+  font: 1rem/1.5 -apple-system, 'Segoe UI', Roboto, Arial, sans-serif;
   overflow-wrap: anywhere;
 }
 
@@ -97,7 +97,7 @@ code { padding: 12px; border-radius: 12px; background: var(--surface-muted); fon
   outline-color: var(--hero-accent);
   background: var(--hero-muted);
   color: var(--hero-accent);
-  font: 600 0.875rem system-ui, sans-serif;
+  font: inherit; font-size: 0.875rem; font-weight: 600;
   cursor: pointer;
 }
 
