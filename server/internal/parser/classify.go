@@ -1,11 +1,8 @@
 package parser
 
 import (
-	"strings"
-
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/temporal"
-	"beres/server/internal/parser/token"
 )
 
 // buildItems returns at least one item for c, each with a title that fits the limit.
@@ -16,6 +13,10 @@ func (m *message) buildItems(c *clause) []Item {
 		if item.Title == "" && item.Type != TypeReceivable {
 			item.Title = c.tokens.String()
 		}
+		if c.hasImpossibleDate && item.Type != TypeMemory {
+			item.Warnings = []Warning{WarningImpossibleDate}
+		}
+		item.Notes = joinText(c.remark, item.Notes)
 		limitTitle(item)
 	}
 	return items
@@ -41,7 +42,7 @@ func (m *message) classifyClause(c *clause) []Item {
 	if items := m.readGroceries(c); len(items) > 0 {
 		return items
 	}
-	if !m.sharedDate.IsPast {
+	if !m.sharedDate.IsPast && !c.hasImpossibleDate {
 		c.schedule.InheritDate(&m.sharedDate)
 	}
 	if isAppointment(c) {
@@ -56,7 +57,7 @@ func (m *message) buildScheduledItems(c *clause, itemType ItemType) []Item {
 	words := c.words
 	switch {
 	case itemType == TypeAppointment:
-		words = trimScheduleVerb(words)
+		words = trimScheduleVerb(c)
 	case itemType == TypeRoutine && c.listType == TypeGrocery:
 		// Each run parses the title again, so it needs its "to my shopping list".
 		words = trimSymbols(removeTemporalTokens(c.tokens))
@@ -88,43 +89,4 @@ func isRoutine(c *clause) bool {
 // addsToShoppingList reports whether c tells the assistant to add groceries, as opposed to telling the user to buy them.
 func addsToShoppingList(c *clause) bool {
 	return c.listType == TypeGrocery && c.hasDestination || c.words.Is(0, lexicon.AddVerb) && c.words.Is(0, lexicon.BuyVerb)
-}
-
-func isAppointment(c *clause) bool {
-	if c.schedule.IsEmpty() || c.listType == TypeAppointment {
-		return !c.schedule.IsEmpty()
-	}
-	words := trimScheduleVerb(c.words)
-	if !c.schedule.HasClock() {
-		return hasEvent(words, lexicon.NounEvent)
-	}
-	// An unlisted activity is an appointment when it is announced or has a companion or venue.
-	isActivity := words.Is(0, lexicon.SocialActivity) || !startsWithVerb(words) && !words.Contains(lexicon.TaskNoun)
-	isProcessNoun := strings.HasPrefix(words.At(0).Normal, "pe") && strings.HasSuffix(words[0].Normal, "an") // "penandatanganan"
-	return hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) ||
-		isActivity && (isProcessNoun || c.isAnnounced || len(words) < len(c.words) || words.Contains(lexicon.Companion, lexicon.Venue))
-}
-
-// hasEvent reports whether words is about attending an event of classes, and not about preparing for one.
-func hasEvent(words token.List, classes ...lexicon.Class) bool {
-	start, end := words.Find(classes...)
-	switch {
-	case start < 0, words.Match(start, lexicon.TaskNoun, lexicon.Verb) > end-start:
-		return false
-	case start == 0, words.Is(0, lexicon.AttendVerb):
-		return true
-	}
-	nounStart, _ := words.Find(lexicon.TaskNoun)
-	return !startsWithVerb(words) && (nounStart < 0 || nounStart > start)
-}
-
-// trimScheduleVerb turns "schedule a meeting" into "meeting".
-func trimScheduleVerb(words token.List) token.List {
-	length := words.Match(0, lexicon.ScheduleVerb)
-	rest := words[words.Skip(length, lexicon.Determiner):]
-	const maxModifierCount = 1
-	if start, _ := rest.Find(lexicon.NounEvent, lexicon.SocialActivity, lexicon.ScheduledNoun); length > 0 && start >= 0 && start <= maxModifierCount && !rest.Is(0, lexicon.TaskNoun) {
-		return rest
-	}
-	return words
 }

@@ -16,6 +16,10 @@ type clause struct {
 	// otherSchedules holds the further occurrences of "Senin dan Kamis".
 	otherSchedules    []temporal.Expression
 	opensWithSchedule bool
+	// hasImpossibleDate is set by "31 Feb", which leaves every date and time in words.
+	hasImpossibleDate bool
+	// remark is the heading, exclamation or preamble before the clause. It becomes the notes.
+	remark string
 	// listType is the type that a heading, destination ("to my calendar") or marker ("ingat") asks for.
 	listType       ItemType
 	hasDestination bool

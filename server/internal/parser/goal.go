@@ -25,7 +25,7 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 		lexicon.Purpose, lexicon.Determiner, lexicon.Intent, lexicon.Self, lexicon.DonePrefix, lexicon.TrailingFiller)
 	item := Item{Type: TypeSavingsGoal, Title: purpose.String(), AmountMinor: c.getAmountMinor()}
 	m.applyDeadline(&item, c)
-	isFuture := item.DueDate.After(civil.DateOf(m.now))
+	isFuture := item.DueDate.After(civil.DateOf(m.now)) && !m.namesCurrentPeriod(c)
 	switch {
 	case isTarget:
 	case isFuture && (c.opensWithSchedule || item.DueDate.DaysSince(civil.DateOf(m.now)) <= maxPlannedDepositDays):
@@ -34,6 +34,12 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 		item.Type, item.DueDate = TypeSavingsDeposit, civil.Date{}
 	}
 	return item, true
+}
+
+// namesCurrentPeriod reports whether the date of c is "minggu ini" or "bulan ini", which is not a deadline.
+func (m *message) namesCurrentPeriod(c *clause) bool {
+	period := m.mergeExpressions(c.tokens)
+	return period.IsPeriod() && period.IsRelative()
 }
 
 // A date within maxPlannedDepositDays is the day on which to deposit, which makes a task. A later one is a deadline.

@@ -37,7 +37,7 @@ func readDetails(line token.List, isLastLine bool) token.List {
 		if line.At(length+1).Kind == token.Temporal {
 			return line[length+1:]
 		}
-		return line
+		return token.List{line.Collapse(token.Word, 0)}
 	}
 	// Above another line, a date alone is a heading.
 	if isLastLine && !slices.ContainsFunc(line, func(t token.Token) bool { return t.Kind != token.Temporal && t.Kind != token.Punctuation }) {
@@ -58,13 +58,23 @@ func (m *message) interpretLines(lines []token.List) {
 			blockHeading = *heading
 		}
 		for _, c := range m.splitClauses(body, heading.listType) {
-			c.listType = cmp.Or(c.listType, heading.listType)
-			if heading.listType == TypeGrocery {
-				c.schedule.InheritDate(&heading.schedule)
+			if c.strength != separatorNone && endsGoalList(heading, c) {
+				heading = &clause{}
 			}
-			m.interpretClause(c)
+			c.listType = cmp.Or(c.listType, heading.listType)
+			c.remark = joinText(heading.remark, joinText(c.exclamation, c.remark))
+			if heading.listType == TypeGrocery {
+				c.schedule.ShareWith(&heading.schedule)
+			}
+			m.interpretClause(c.clause)
 		}
 	}
+}
+
+// endsGoalList reports whether next is an everyday item after "goal: ..." on the same line.
+func endsGoalList(heading *clause, next segment) bool {
+	return (heading.listType == TypeGoal || heading.listType == TypeSavingsGoal) && (next.strength >= separatorSequence || next.isRequest ||
+		next.schedule.IsRelative() || next.schedule.HasTime() || next.words.Is(0, lexicon.BuyVerb) && next.words.Contains(lexicon.Product))
 }
 
 // readHeading separates "belanja:" or "to do hari ini" from the rest of line. heading is nil when there is none.
@@ -93,12 +103,15 @@ func (m *message) readHeading(line token.List, hasNextLine bool) (heading *claus
 	if start < 0 && isStoreLabel(heading, body) {
 		heading.listType, isNamed = TypeGrocery, true
 	}
-	isBlockLabel := body == nil && (hasColon || len(heading.words) == 0)
+	isBlockLabel := body == nil && (hasColon && len(heading.words) <= maxHeadingWordCount || len(heading.words) == 0)
 	if heading.hasAmount() || heading.schedule.HasClock() || !isNamed && !isBlockLabel {
 		return nil, line
 	}
 	if !heading.schedule.IsEmpty() {
 		m.sharedDate = heading.schedule
+	}
+	if start != 0 || nameEnd < len(heading.words) {
+		heading.remark = heading.words.String()
 	}
 	return heading, body
 }

@@ -51,6 +51,8 @@ func findSubject(words token.List) (start, end int) {
 		}
 	}
 	switch {
+	case words.Is(0, lexicon.PersonalAttribute) && limit < len(words) && lexicon.Lookup(words[limit-1].Normal) == nil:
+		return limit - 1, limit
 	case !words.Is(0, lexicon.Attribute, lexicon.DurableGood) && (limit >= len(words) || words.Is(1, lexicon.Attribute) && !words.Is(limit, lexicon.Copula)):
 		return 0, min(1, len(words))
 	case limit >= len(words):

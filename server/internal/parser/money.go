@@ -29,18 +29,13 @@ func (m *message) readMoney(c *clause) (Item, bool) {
 		item.Type, item.DueDay = TypeBill, schedule.DayOfMonth()
 		return item, true
 	}
-	date, isPossible := schedule.ResolvePastDate(m.now)
-	if isSpent(c) && date.After(civil.DateOf(m.now)) {
-		date, isPossible = c.schedule.ResolvePastDate(m.now)
+	today := civil.DateOf(m.now)
+	item.Type, item.TransactionDate = TypeExpense, schedule.ResolvePastDate(m.now)
+	if isSpent(c) && item.TransactionDate.After(today) {
+		item.TransactionDate = c.schedule.ResolvePastDate(m.now) // A shared "besok" does not apply to "paid".
 	}
-	if schedule.Repeat() != "" || schedule.IsUnsupportedRepeat || date.After(civil.DateOf(m.now)) || !isSpent(c) && m.isPaymentPlanned(c) {
-		return Item{}, false
-	}
-	item.Type, item.TransactionDate = TypeExpense, date
-	if !isPossible {
-		item.TransactionDate, item.Warnings = civil.DateOf(m.now), []Warning{WarningImpossibleDate}
-	}
-	return item, true
+	isRepeated := schedule.Repeat() != "" || schedule.IsUnsupportedRepeat
+	return item, !isRepeated && !item.TransactionDate.After(today) && (isSpent(c) || !m.isPaymentPlanned(c))
 }
 
 // isImpliedBill reports whether a heading or an adjective ("iuran bulanan") makes the payment monthly.
@@ -56,7 +51,7 @@ func isSpent(c *clause) bool {
 
 // isPaymentPlanned decides for a payment whose wording has no tense.
 func (m *message) isPaymentPlanned(c *clause) bool {
-	if c.isPlanned || c.listType == TypeTask || c.words.Is(0, lexicon.PlannedPaymentVerb) || c.words.Contains(lexicon.UnpaidWord) {
+	if c.isPlanned || c.hasImpossibleDate || c.listType == TypeTask || c.words.Is(0, lexicon.PlannedPaymentVerb) || c.words.Contains(lexicon.UnpaidWord) {
 		return true
 	}
 	occurrence := c.schedule.Resolve(m.now, findImpliedHour(c.words))
@@ -65,7 +60,7 @@ func (m *message) isPaymentPlanned(c *clause) bool {
 	}
 	// With "Jumat" or "tanggal 5", an obligation lies ahead and a purchase lies behind.
 	hasOtherDay := getDate(occurrence).After(civil.DateOf(m.now)) || c.schedule.IsEmpty() && m.sharedDate.HasDate() && !m.sharedDate.IsPast && !m.sharedDate.IsRelative()
-	pastDate, _ := c.schedule.ResolvePastDate(m.now)
+	pastDate := c.schedule.ResolvePastDate(m.now)
 	return hasOtherDay && (civil.DateOf(m.now).DaysSince(pastDate) > maxExpenseAgeDays ||
 		c.words.Is(0, lexicon.PayVerb, lexicon.BillNoun) || hasEvent(c.words, lexicon.NounEvent))
 }

@@ -20,15 +20,14 @@ type message struct {
 
 // Parse returns the meaning of text. now is the time at which it was typed, in the user's location.
 func Parse(text string, now time.Time) Result {
-	tokens := token.Tokenize(text)
-	smallTalk := classifySmallTalk(tokens)
-	tokens = amount.Recognize(trimGreeting(tokens))
+	tokens := trimGreeting(token.Tokenize(text))
+	tokens = amount.Recognize(tokens)
 	tokens, expressions := temporal.Recognize(tokens)
 
 	m := message{now: now, expressions: expressions, result: Result{Items: []Item{}}}
 	m.interpretLines(splitLines(tokens))
 	if len(m.result.Items) == 0 && len(m.result.Updates) == 0 && m.result.Report == nil {
-		m.result.SmallTalk = smallTalk
+		m.result.SmallTalk = classifySmallTalk(token.Tokenize(text))
 	}
 	return m.result
 }

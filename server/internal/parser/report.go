@@ -4,7 +4,6 @@ import (
 	"slices"
 
 	"beres/server/internal/parser/lexicon"
-	"beres/server/internal/parser/temporal"
 	"beres/server/internal/parser/token"
 )
 
@@ -18,8 +17,7 @@ func (m *message) readReport(c *clause) *Report {
 	if !isQuestion(c) && !isReportRequest(c) {
 		return nil
 	}
-	var period temporal.Expression
-	m.mergeExpressions(&period, c.tokens)
+	period := m.mergeExpressions(c.tokens)
 	subject := findReportSubject(c.words)
 	report := &Report{Kind: findTopic(c.words), Subject: trimPossessive(subject.String())}
 	if report.Kind == ReportUnknown {
@@ -90,7 +88,8 @@ func inferTopic(c *clause, subject token.List, hasDate bool) ReportKind {
 		return ReportReceivables
 	case !hasDate && c.words.Contains(lexicon.Attribute, lexicon.PersonalTrait):
 		return ReportMemory
-	case len(subject) == 0 && !c.schedule.IsEmpty(), len(subject) == 0 && hasDate, c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent):
+	case len(subject) == 0 && !c.schedule.IsEmpty(), len(subject) == 0 && hasDate,
+		c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent), len(subject) > 0 && c.words.Contains(lexicon.WhenWord):
 		return ReportAgenda
 	case !hasDate && len(subject) > 0 && c.words.Contains(lexicon.Relative, lexicon.DurableGood):
 		return ReportMemory

@@ -50,7 +50,7 @@ func (c *clause) consumePrefix() int {
 		c.isRequest, c.listType = true, TypeAppointment
 	case length == words.Match(0, lexicon.Intent):
 		c.isPlanned = true
-	case length == words.Match(0, lexicon.Announcement):
+	case length == words.Match(0, lexicon.Announcement) && !words.Is(length, lexicon.SpentVerb, lexicon.DoneVerb, lexicon.DonePrefix, lexicon.SavingsWord):
 		c.isPlanned, c.isAnnounced = true, true
 	case length == words.Match(0, lexicon.MemoryMarker):
 		c.listType = TypeMemory
@@ -75,7 +75,9 @@ func (c *clause) consumeUnlistedPrefix() int {
 		c.listType = TypeMemory
 		return 1
 	}
-	return measurePreamble(words)
+	length := measurePreamble(words)
+	c.remark = joinText(c.remark, words[:length].String())
+	return length
 }
 
 // measurePreamble returns the token count of the few words before "remind me" or "pengingat untuk", or zero.

@@ -17,8 +17,11 @@ func (m *message) extractSchedule(c *clause) {
 		c.words = c.tokens
 		return
 	}
-	var all temporal.Expression
-	m.mergeExpressions(&all, c.tokens)
+	all := m.mergeExpressions(c.tokens)
+	if !all.IsPossible(m.now) {
+		c.words, c.hasImpossibleDate = c.tokens, true
+		return
+	}
 	isRoutine := all.Repeat() != "" && c.tokens.Contains(lexicon.ReportVerb, lexicon.Topic)
 	c.schedule.IsUnsupportedRepeat = all.IsUnsupportedRepeat
 	c.words = make(token.List, 0, len(c.tokens))
@@ -46,6 +49,9 @@ func (m *message) extractSchedule(c *clause) {
 			if previousIndex < 0 {
 				c.opensWithSchedule = isOnlyPrefix(gap)
 			}
+			if previousIndex >= 0 && len(gap) == 1 && gap[0].IsSymbol(",") {
+				c.words = c.words[:len(c.words)-1] // "Sabtu, 16 Januari"
+			}
 			current.Merge(expression)
 			if expression.IsDateRange {
 				c.words = append(c.words, next)
@@ -61,13 +67,15 @@ func (m *message) extractSchedule(c *clause) {
 	}
 }
 
-// mergeExpressions merges every temporal token of tokens into target.
-func (m *message) mergeExpressions(target *temporal.Expression, tokens token.List) {
+// mergeExpressions merges every temporal token of tokens. The first of two conflicting components wins.
+func (m *message) mergeExpressions(tokens token.List) temporal.Expression {
+	var merged temporal.Expression
 	for index := range tokens {
 		if tokens[index].Kind == token.Temporal {
-			target.Merge(&m.expressions[tokens[index].Value])
+			merged.Merge(&m.expressions[tokens[index].Value])
 		}
 	}
+	return merged
 }
 
 // isScheduleSeparator reports whether gap joins the entries of "Senin, Rabu dan Jumat".
@@ -86,16 +94,13 @@ func isOnlyPrefix(tokens token.List) bool {
 	return len(prefix.words) == 0
 }
 
-// applySchedule sets the due, repeat and warning fields of item. It returns the end of a time range, or zero.
+// applySchedule sets the due, repeat and warning fields of item. It returns the resolved occurrence.
 func (m *message) applySchedule(item *Item, c *clause, schedule *temporal.Expression) temporal.Occurrence {
 	occurrence := schedule.Resolve(m.now, findImpliedHour(c.words))
 	item.DueAt, item.DueDate = occurrence.Start, occurrence.Date
-	switch {
-	case occurrence.IsImpossible:
-		item.Warnings = append(item.Warnings, WarningImpossibleDate)
-	case c.schedule.IsUnsupportedRepeat:
-		item.Warnings = append(item.Warnings, WarningUnsupportedRepeat)
-	default:
+	if c.schedule.IsUnsupportedRepeat {
+		item.Warnings = []Warning{WarningUnsupportedRepeat}
+	} else if !getDate(occurrence).IsZero() {
 		item.Repeat = Repeat(schedule.Repeat())
 	}
 	if item.Repeat == RepeatMonthly && schedule.DayOfMonth() > getDate(occurrence).Day {
@@ -112,14 +117,11 @@ func (m *message) applyDeadline(item *Item, c *clause) {
 			deadline.Merge(&m.expressions[next.Value])
 		}
 	}
-	occurrence := deadline.Resolve(m.now, 0)
 	switch {
 	case deadline.IsPeriod():
 		_, item.DueDate = deadline.ResolveRange(m.now, false)
-	case occurrence.IsImpossible:
-		item.Warnings = append(item.Warnings, WarningImpossibleDate)
 	case deadline.Repeat() == "" && deadline.HasDate():
-		item.DueDate = getDate(occurrence)
+		item.DueDate = getDate(deadline.Resolve(m.now, 0))
 	}
 }
 

@@ -40,7 +40,8 @@ func isSmallTalk(c *clause) bool {
 	case len(c.words) == 0:
 		return isPolite || c.schedule.IsEmpty()
 	}
-	const maxUnknownWordCount = 1 // A name: "halo Beres".
-	return isPolite && !startsWithAction(c.words) && !isOnlyTopic(c.words) && !c.words.Contains(lexicon.QuestionWord, lexicon.Product) &&
-		len(trimSymbols(c.words.RemovePhrases(lexicon.Pleasantry, lexicon.StopWord, lexicon.TrailingFiller))) <= maxUnknownWordCount
+	rest := c.words.RemovePhrases(lexicon.Greeting, lexicon.Thanks, lexicon.Pleasantry, lexicon.StopWord, lexicon.TrailingFiller)
+	rest = trimSymbols(rest)
+	isAddressee := len(rest) == 1 && c.tokens.FindSymbol(",.") < 0 && lexicon.Lookup(rest[0].Normal) == nil // "makasih Rina"
+	return isPolite && !startsWithAction(c.words) && (len(rest) == 0 || isAddressee)
 }

@@ -2,6 +2,7 @@ package parser
 
 import (
 	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/temporal"
 	"beres/server/internal/parser/token"
 )
 
@@ -17,57 +18,91 @@ const (
 	separatorSentence // ".", ";"
 )
 
+// segment is the clause at line[start:end], with the strength of the separator before it.
+type segment struct {
+	*clause
+	start, end int
+	strength   separator
+	// exclamation precedes the segment: "gajian!".
+	exclamation string
+}
+
 // openClause summarizes the segments that have been joined so far.
 type openClause struct {
-	start, end int
 	// head is the first segment, and last the latest one with words.
-	head, last             *clause
-	hasSchedule, hasAmount bool
+	head, last *clause
+	schedule   temporal.Expression
+	hasAmount  bool
+	// isMemory and isPurchase describe head.
+	isMemory, isPurchase bool
 }
 
 // splitClauses cuts line at every separator, then rejoins each segment that is not an item of its own.
-func (m *message) splitClauses(line token.List, listType ItemType) []*clause {
-	var groups []openClause
+func (m *message) splitClauses(line token.List, listType ItemType) []segment {
+	// Conjunctions bind first, so that a comma is judged by all of "lunch sama Dina jam 1".
+	segments := m.joinSegments(line, m.readSegments(line), separatorConjunction, listType)
+	return m.joinSegments(line, segments, separatorSentence, listType)
+}
+
+func (m *message) readSegments(line token.List) []segment {
+	var segments []segment
 	start, strength := matchListNumber(line, 0), separatorNone
-	isNumbered := start > 0
+	isNumbered, exclamation := start > 0, ""
 	for index := start; index < len(line); {
 		end, next, nextStrength := findSeparator(line, index, isNumbered)
-		segment := m.newClause(line[index:end])
-		isPrefix := len(segment.words) == 0 && (len(groups) == 0 || segment.schedule.IsEmpty() || strength >= separatorSequence && groups[len(groups)-1].hasSchedule)
+		c := m.newClause(line[index:end])
+		isPrefix := len(c.words) == 0 &&
+			(len(segments) == 0 || c.schedule.IsEmpty() || strength >= separatorSequence && !segments[len(segments)-1].schedule.IsEmpty())
 		switch {
-		case next < len(line) && isExclamation(segment):
-			start, strength = next, nextStrength
+		case next < len(line) && index == 0 && isExclamation(c):
+			start, strength, exclamation = next, nextStrength, line[start:end].String()
 		case next < len(line) && isPrefix:
 			// "besok," and "tolong," belong to the following segment.
 		default:
 			if start < index {
-				segment = m.newClause(line[start:end])
+				c = m.newClause(line[start:end])
 			}
-			if len(groups) == 0 || startsNewItem(&groups[len(groups)-1], segment, strength, listType) {
-				groups = append(groups, openClause{start: start, head: segment, last: segment})
-			}
-			groups[len(groups)-1].appendSegment(segment, end)
-			start, strength = next, nextStrength
+			segments = append(segments, segment{c, start, end, strength, exclamation})
+			start, strength, exclamation = next, nextStrength, ""
 		}
 		index = next
 	}
-
-	clauses := make([]*clause, len(groups))
-	for index, group := range groups {
-		clauses[index] = group.head
-		if len(group.head.tokens) < group.end-group.start {
-			clauses[index] = m.newClause(line[group.start:group.end])
-		}
-	}
-	return clauses
+	return segments
 }
 
-func (o *openClause) appendSegment(segment *clause, end int) {
-	o.end = end
-	o.hasSchedule = o.hasSchedule || !segment.schedule.IsEmpty()
-	o.hasAmount = o.hasAmount || segment.hasAmount()
-	if len(segment.words) > 0 {
-		o.last = segment
+// joinSegments joins across separators up to maxStrength. It reuses the storage of segments.
+func (m *message) joinSegments(line token.List, segments []segment, maxStrength separator, listType ItemType) []segment {
+	joined := segments[:0]
+	for len(segments) > 1 {
+		first, count := segments[0], 1
+		for left := newOpenClause(first.clause, listType); count < len(segments); count++ {
+			right := segments[count]
+			if right.strength > maxStrength || startsNewItem(&left, right.clause, right.strength, listType) {
+				break
+			}
+			left.appendClause(right.clause)
+		}
+		if count > 1 {
+			first.end = segments[count-1].end
+			first.clause = m.newClause(line[first.start:first.end])
+		}
+		joined, segments = append(joined, first), segments[count:]
+	}
+	return append(joined, segments...)
+}
+
+func newOpenClause(head *clause, listType ItemType) openClause {
+	return openClause{
+		head: head, last: head, schedule: head.schedule, hasAmount: head.hasAmount(), isMemory: isMemory(head),
+		isPurchase: listType == TypeGrocery || head.words.Is(0, lexicon.Product, lexicon.FetchVerb, lexicon.AddVerb) || head.words.Contains(lexicon.BuyVerb),
+	}
+}
+
+func (o *openClause) appendClause(c *clause) {
+	o.schedule.Merge(&c.schedule)
+	o.hasAmount = o.hasAmount || c.hasAmount()
+	if len(c.words) > 0 {
+		o.last = c
 	}
 }
 
@@ -114,9 +149,9 @@ func matchSeparator(line token.List, index int, isNumbered bool) (strength separ
 	return separatorNone, 0
 }
 
-// isExclamation reports whether segment is a remark before the actual item: "gajian!".
-func isExclamation(segment *clause) bool {
+// isExclamation reports whether c is a remark before the actual item: "gajian!".
+func isExclamation(c *clause) bool {
 	const maxWordCount = 2
-	return segment.endsWithSymbol("!") && len(segment.words) > 0 && len(segment.words) <= maxWordCount && segment.schedule.IsEmpty() &&
-		!segment.hasAmount() && !startsWithAction(segment.words) && !segment.words.Contains(lexicon.Product)
+	return c.endsWithSymbol("!") && len(c.words) > 0 && len(c.words) <= maxWordCount && c.schedule.IsEmpty() &&
+		!c.hasAmount() && !startsWithAction(c.words) && !c.words.Contains(lexicon.Product)
 }

@@ -60,10 +60,18 @@ func removeTemporalTokens(words token.List) token.List {
 	return slices.DeleteFunc(slices.Clone(words), func(t token.Token) bool { return t.Kind == token.Temporal })
 }
 
+// joinText separates two optional texts with a line break.
+func joinText(first, second string) string {
+	if first == "" || second == "" {
+		return first + second
+	}
+	return first + "\n" + second
+}
+
 // limitTitle moves the end of a long title to the notes.
 func limitTitle(item *Item) {
 	if title, overflow := splitTitle(item.Title); overflow != "" {
-		item.Title, item.Notes = title, strings.TrimSpace(overflow+"\n"+item.Notes)
+		item.Title, item.Notes = title, joinText(overflow, item.Notes)
 	}
 }
 

@@ -11,7 +11,7 @@ import (
 
 // readUpdate reads an edit to an existing record.
 func (m *message) readUpdate(c *clause) (Update, bool) {
-	if c.isRequest || c.listType != "" || c.schedule.Repeat() != "" {
+	if c.isRequest || c.listType != "" || c.schedule.Repeat() != "" && !c.words.Is(0, lexicon.MoveVerb, lexicon.PostponeVerb) {
 		return Update{}, false
 	}
 	for _, read := range []func(*clause) Update{m.readReschedule, readCancellation, m.readRepayment, readCompletion} {
@@ -24,24 +24,7 @@ func (m *message) readUpdate(c *clause) (Update, bool) {
 
 // readReschedule reads "pindahin dokter ke Jumat" and "rapat diundur jadi jam 3".
 func (m *message) readReschedule(c *clause) Update {
-	verbStart, verbEnd := c.tokens.Find(lexicon.MoveVerb, lexicon.PostponeVerb)
-	if verbStart < 0 {
-		return Update{}
-	}
-	targetStart := -1
-	if c.tokens.Is(verbStart, lexicon.PostponeVerb) && !c.words.Is(0, lexicon.PostponeVerb) {
-		targetStart = verbEnd
-	}
-	for index := verbEnd; index < len(c.tokens); index++ {
-		if c.tokens[index].Kind == token.Temporal && c.tokens.Is(index-1, lexicon.MoveTarget) {
-			targetStart = index
-		}
-	}
-	if targetStart < 0 {
-		return Update{}
-	}
-	var target temporal.Expression
-	m.mergeExpressions(&target, c.tokens[targetStart:])
+	target := readTarget(c)
 	occurrence := target.Resolve(m.now, findImpliedHour(c.words))
 	if getDate(occurrence).IsZero() {
 		return Update{}
@@ -59,10 +42,34 @@ func (m *message) readReschedule(c *clause) Update {
 	return update
 }
 
+// readTarget returns the new date and time of a reschedule, or an empty expression.
+func readTarget(c *clause) (target temporal.Expression) {
+	verbStart, verbEnd := c.tokens.Find(lexicon.MoveVerb, lexicon.PostponeVerb)
+	if verbStart < 0 {
+		return target
+	}
+	// The text is read again because the first pass took "from 2pm to 4pm" for a range.
+	tokens, start := token.Tokenize(c.tokens[verbEnd:].String()), 0
+	for index := range tokens {
+		if tokens.Is(index, lexicon.MoveTarget) {
+			start = index + 1
+		}
+	}
+	tokens, expressions := temporal.Recognize(tokens[start:])
+	if tokens.At(0).Kind == token.Temporal && (start > 0 || c.tokens.Is(verbStart, lexicon.PostponeVerb)) {
+		for _, expression := range expressions {
+			target.Merge(&expression)
+		}
+	}
+	return target
+}
+
 // readCancellation reads "batalin rapat" and "futsal gak jadi". "cancel the free trial" names no record and is a task.
 func readCancellation(c *clause) Update {
-	namesRecord := c.words.Is(0, lexicon.CancelVerb) && c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity, lexicon.RecordNoun)
-	if c.isPlanned || !namesRecord && c.words.MatchSuffix(lexicon.Cancelled) == 0 && !c.words.Is(0, lexicon.Cancelled) {
+	verbLength := c.words.Match(0, lexicon.CancelVerb)
+	namesRecord := verbLength > 0 &&
+		(startsWithVerb(c.words[verbLength:]) || c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity, lexicon.RecordNoun))
+	if c.isPlanned || c.words.Contains(lexicon.ExternalService) || !namesRecord && c.words.MatchSuffix(lexicon.Cancelled) == 0 && !c.words.Is(0, lexicon.Cancelled) {
 		return Update{}
 	}
 	return Update{Action: ActionCancel, Subject: formatSubject(c.words, lexicon.CancelVerb, lexicon.Cancelled)}

@@ -18,6 +18,9 @@ const (
 	minBareAmount  = 1000
 )
 
+// firstWords are the classes of the words that can start an amount.
+var firstWords = lexicon.NewClassSet(lexicon.SlangAmount, lexicon.Currency, lexicon.Cardinal, lexicon.Hundred, lexicon.Fraction, lexicon.SingleScale)
+
 // Recognize replaces each amount phrase with one Amount token. It reuses the storage of tokens.
 func Recognize(tokens token.List) token.List {
 	result := tokens[:0]
@@ -36,6 +39,9 @@ func Recognize(tokens token.List) token.List {
 
 // readAmount returns zero rupiah when no amount starts at index.
 func readAmount(tokens token.List, index int) (rupiah float64, end int) {
+	if tokens[index].Kind != token.Number && !tokens.CanStart(index, &firstWords) {
+		return 0, index
+	}
 	if slang, length := tokens.Lookup(index, lexicon.SlangAmount); length > 0 {
 		return float64(slang.Number), index + length
 	}

@@ -11,8 +11,8 @@ type Value struct {
 type Node struct {
 	children map[string]*Node
 	entries  []entry
-	// reachable has one bit for each class with a phrase that ends at or below this node.
-	reachable [maxClassCount / 64]uint64
+	// reachable holds the classes of the phrases that end at or below this node, and below those of longer phrases only.
+	reachable, below ClassSet
 }
 
 type entry struct {
@@ -25,14 +25,22 @@ func Lookup(word string) *Node {
 	return getVocabulary().root.children[word]
 }
 
-// GetChild returns the node reached by appending word, or nil.
-func (n *Node) GetChild(word string) *Node {
+// GetChild returns the node reached by appending word, or nil when no phrase of class continues.
+func (n *Node) GetChild(word string, class Class) *Node {
+	if !n.below.Has(class) {
+		return nil
+	}
 	return n.children[word]
 }
 
 // CanReach reports whether a phrase of class ends at or below n. It is false for a nil node.
 func (n *Node) CanReach(class Class) bool {
-	return n != nil && n.reachable[class/64]&(1<<(class%64)) != 0
+	return n != nil && n.reachable.Has(class)
+}
+
+// CanReachAny is CanReach for any of classes.
+func (n *Node) CanReachAny(classes *ClassSet) bool {
+	return n != nil && n.reachable.intersects(classes)
 }
 
 // GetValue returns the value of the phrase of class that ends at n.
@@ -54,8 +62,9 @@ func (n *Node) insertPhrase(words []string, class Class, value Value) {
 		if node.children[word] == nil {
 			node.children[word] = &Node{}
 		}
+		node.below.add(class)
 		node = node.children[word]
-		node.reachable[class/64] |= 1 << (class % 64)
+		node.reachable.add(class)
 	}
 	node.entries = append(node.entries, entry{class, value})
 }

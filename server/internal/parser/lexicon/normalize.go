@@ -8,6 +8,7 @@ import (
 const (
 	// In a shorter word, one typo too often spells another real word.
 	minTypoWordLength = 7
+	acronymLength     = 2
 	minStemLength     = 3
 )
 
@@ -22,9 +23,14 @@ var nasalPrefixes = map[byte]string{
 
 // Normalize returns the form of text that the lexicon lists, or text in lower case when there is none.
 func Normalize(text string) string {
-	word := strings.ToLower(text)
-	word = strings.ReplaceAll(strings.ReplaceAll(word, "'", ""), "’", "")
 	v := getVocabulary()
+	if normalForm, exists := v.normalForms[text]; exists {
+		return normalForm
+	}
+	word := strings.ReplaceAll(strings.ReplaceAll(strings.ToLower(text), "'", ""), "’", "")
+	if len(text) == acronymLength && text == strings.ToUpper(text) {
+		return word // "HR" is not the chat spelling of "hari".
+	}
 	if normalForm, exists := v.normalForms[word]; exists {
 		return normalForm
 	}

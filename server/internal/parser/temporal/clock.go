@@ -121,7 +121,8 @@ func (s scanner) lookupDayPart(index int) (dayPart, int) {
 func (s scanner) readDayPart(index int) (Expression, int) {
 	part, end := s.lookupDayPart(index)
 	continuesList := s.Is(index-1, lexicon.Conjunction) && s.Is(index-2, lexicon.DependentDayPart)
-	if !s.Is(index, lexicon.DayPart) && !s.followsPhrase && !continuesList && s.List[:index].MatchSuffix(lexicon.DayPartPrefix) == 0 {
+	countsNights := part == partNight && s.At(index-1).Kind == token.Number && !s.Is(index-2, lexicon.NumberLabel)
+	if (countsNights || !s.Is(index, lexicon.DayPart)) && !s.followsPhrase && !continuesList && s.List[:index].MatchSuffix(lexicon.DayPartPrefix) == 0 {
 		return Expression{}, 0
 	}
 	return Expression{fields: fieldDayPart, dayPart: part}, end

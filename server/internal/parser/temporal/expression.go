@@ -4,7 +4,7 @@ package temporal
 import "time"
 
 // field is a bit set of the components that an Expression specifies.
-type field uint16
+type field uint32
 
 const (
 	fieldDayOffset field = 1 << iota
@@ -23,6 +23,8 @@ const (
 	fieldDuration
 	fieldZone
 	fieldRepeat
+	// fieldSpan makes an offset cover every day between it and today.
+	fieldSpan
 
 	dateFields   = fieldDayOffset | fieldWeekday | fieldWeekOffset | fieldDay | fieldMonth | fieldMonthOffset | fieldYear | fieldYearOffset
 	timeFields   = fieldClock | fieldDayPart | fieldDelay

@@ -69,43 +69,41 @@ func (s scanner) readPrefixedPhrase(index int) (Expression, int) {
 	return Expression{}, 0
 }
 
+// rule is a grammar rule with the classes of the words that can start its phrase. Digits count as a Cardinal.
+type rule struct {
+	read       func(scanner, int) (Expression, int)
+	firstWords lexicon.ClassSet
+}
+
 // rules are in priority order.
-var rules = []func(scanner, int) (Expression, int){
-	scanner.readRepeat,
-	scanner.readOffset,
-	scanner.readDuration,
-	scanner.readPeriodEdge,
-	scanner.readCalendarDate,
-	scanner.readClockRange,
-	scanner.readRelativeDay,
-	scanner.readWeekday,
-	scanner.readRelativePeriod,
-	scanner.readNamedPeriod,
-	scanner.readDayPart,
+var rules = []rule{
+	{scanner.readRepeat, lexicon.NewClassSet(lexicon.Every, lexicon.RepeatPhrase, lexicon.RepeatAdjective, lexicon.ReminderInterval,
+		lexicon.UnsupportedRepeat, lexicon.PluralWeekday, lexicon.SingleTimeUnit, lexicon.Cardinal)},
+	{scanner.readSpan, lexicon.NewClassSet(lexicon.SpanPrefix, lexicon.OffsetPrefix, lexicon.SingleTimeUnit, lexicon.Cardinal)},
+	{scanner.readOffset, lexicon.NewClassSet(lexicon.OffsetPrefix, lexicon.SingleTimeUnit, lexicon.Fraction, lexicon.Cardinal)},
+	{scanner.readDuration, lexicon.NewClassSet(lexicon.DurationPrefix)},
+	{scanner.readPeriodEdge, lexicon.NewClassSet(lexicon.PeriodEdge)},
+	{scanner.readCalendarDate, lexicon.NewClassSet(lexicon.DayMarker, lexicon.Month, lexicon.Ordinal, lexicon.Cardinal)},
+	{scanner.readClockRange, lexicon.NewClassSet(lexicon.HourMarker, lexicon.NamedHour, lexicon.MinuteWord, lexicon.Fraction, lexicon.Cardinal)},
+	{scanner.readRelativeDay, lexicon.NewClassSet(lexicon.RelativeDay, lexicon.PastDay, lexicon.PartOfToday)},
+	{scanner.readWeekday, lexicon.NewClassSet(lexicon.WeekPrefix, lexicon.Weekday, lexicon.ShortWeekday)},
+	{scanner.readRelativePeriod, lexicon.NewClassSet(lexicon.RelativeWeek, lexicon.RelativeMonth, lexicon.RelativeYear)},
+	{scanner.readNamedPeriod, lexicon.NewClassSet(lexicon.Month, lexicon.TimeUnit, lexicon.Cardinal)},
+	{scanner.readDayPart, lexicon.NewClassSet(lexicon.DayPart, lexicon.DependentDayPart)},
 }
 
 func (s scanner) readPhrase(index int) (Expression, int) {
-	if !s.canStartPhrase(index) {
-		return Expression{}, 0
+	isDigits := s.At(index).Kind == token.Number
+	if (isDigits || s.Is(index, lexicon.Cardinal)) && s.Is(index-1, lexicon.NumberLabel) && !s.Is(index+1, lexicon.Meridiem) {
+		return Expression{}, 0 // "lantai 3"
 	}
-	for _, rule := range rules {
-		if expression, end := rule(s, index); end > 0 {
-			return expression, end
+	for ruleIndex := range rules {
+		candidate := &rules[ruleIndex]
+		if s.CanStart(index, &candidate.firstWords) || isDigits && candidate.firstWords.Has(lexicon.Cardinal) {
+			if expression, end := candidate.read(s, index); end > 0 {
+				return expression, end
+			}
 		}
 	}
 	return Expression{}, 0
-}
-
-// canStartPhrase rejects words that no rule starts with, and numbers that identify something: "lantai 3".
-func (s scanner) canStartPhrase(index int) bool {
-	if s.At(index).Kind == token.Number || s.Is(index, lexicon.Cardinal) {
-		return !s.Is(index-1, lexicon.NumberLabel) || s.Is(index+1, lexicon.Meridiem)
-	}
-	return s.Is(index,
-		lexicon.Every, lexicon.RepeatPhrase, lexicon.RepeatAdjective, lexicon.UnsupportedRepeat, lexicon.PluralWeekday,
-		lexicon.OffsetPrefix, lexicon.SingleTimeUnit, lexicon.Fraction, lexicon.DurationPrefix, lexicon.PeriodEdge,
-		lexicon.DayMarker, lexicon.Ordinal, lexicon.Month, lexicon.HourMarker, lexicon.MinuteWord, lexicon.NamedHour,
-		lexicon.RelativeDay, lexicon.PastDay, lexicon.PartOfToday, lexicon.Weekday, lexicon.ShortWeekday,
-		lexicon.WeekPrefix, lexicon.RelativeWeek, lexicon.RelativeMonth, lexicon.RelativeYear, lexicon.TimeUnit,
-		lexicon.DayPart, lexicon.DependentDayPart, lexicon.ReminderInterval)
 }

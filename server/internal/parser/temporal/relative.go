@@ -116,6 +116,22 @@ func (s scanner) readOffset(index int) (Expression, int) {
 	return Expression{}, 0
 }
 
+// readSpan reads "the last 7 days" and "3 hari ke depan".
+func (s scanner) readSpan(index int) (Expression, int) {
+	sign, length := s.Lookup(index, lexicon.SpanPrefix)
+	count, unit, end := s.readTimeSpan(index + max(length, s.Match(index, lexicon.OffsetPrefix)))
+	if length == 0 {
+		sign, length = s.Lookup(end, lexicon.SpanSuffix)
+		end += length
+	}
+	if count == 0 || length == 0 {
+		return Expression{}, 0
+	}
+	expression := newOffset(count*float64(sign.Number), unit)
+	expression.fields |= fieldSpan
+	return expression, end
+}
+
 // readDuration reads "selama 2 jam".
 func (s scanner) readDuration(index int) (Expression, int) {
 	length := s.Match(index, lexicon.DurationPrefix)
@@ -149,6 +165,9 @@ func (s scanner) readCountedUnit(index int) (count float64, unit string, end int
 	}
 	count, end = s.ReadDecimal(index)
 	value, length := s.Lookup(end, lexicon.TimeUnit)
+	if s.At(end).Text == "hr" && (s.At(index-1).Normal == "in" || s.At(index-1).Normal == "for") {
+		value.Label = unitHour // Elsewhere "hr" abbreviates "hari".
+	}
 	if length == 0 || count <= 0 || count > maxUnitCount || value.Label != unitHour && count != math.Trunc(count) {
 		return 0, "", 0
 	}

@@ -15,10 +15,23 @@ const (
 // maxSearchSteps covers the longest gap between leap years.
 const maxSearchSteps = 8
 
-// ResolvePastDate returns the latest matching date up to today. ok is false for an impossible date.
-func (e *Expression) ResolvePastDate(now time.Time) (date civil.Date, ok bool) {
+// IsPossible is false for a date that does not exist: "31 Februari".
+func (e *Expression) IsPossible(now time.Time) bool {
+	if !e.has(fieldDay) {
+		return true
+	}
+	today := civil.DateOf(now)
+	_, exists := e.findCalendarDate(today, today, forward)
+	return exists
+}
+
+// ResolvePastDate completes an incomplete date by searching backward. The default is today.
+func (e *Expression) ResolvePastDate(now time.Time) civil.Date {
 	today := civil.DateOf(now.Add(e.delay))
-	return e.findDate(today, today, backward)
+	if date, exists := e.findDate(today, today, backward); exists {
+		return date
+	}
+	return today
 }
 
 // ResolveRange returns the inclusive span that e names. Both dates are zero when it names none.
@@ -31,6 +44,10 @@ func (e *Expression) ResolveRange(now time.Time, prefersPast bool) (from, to civ
 	switch {
 	case !ok || !e.HasDate():
 		return civil.Date{}, civil.Date{}
+	case e.has(fieldSpan) && date.Before(today):
+		return date.AddDays(1), today
+	case e.has(fieldSpan):
+		return today, date
 	case e.has(fieldWeekday) && e.weekday == weekend:
 		sunday := getMonday(date).AddDays(daysPerWeek - 1)
 		return sunday.AddDays(-1), sunday

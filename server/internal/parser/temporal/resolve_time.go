@@ -23,8 +23,6 @@ const (
 type Occurrence struct {
 	Date       civil.Date
 	Start, End time.Time
-	// IsImpossible is set for a date that does not exist: "31 Februari".
-	IsImpossible bool
 }
 
 // Resolve returns the first occurrence of e. impliedHour is the usual hour of the
@@ -39,7 +37,7 @@ func (e *Expression) Resolve(now time.Time, impliedHour int) Occurrence {
 	today := civil.DateOf(now)
 	date, ok := e.findDate(today, today, forward)
 	if !ok {
-		return Occurrence{IsImpossible: true}
+		return Occurrence{}
 	}
 	if !e.HasTime() {
 		return Occurrence{Date: date}

@@ -30,7 +30,7 @@ func (l List) Lookup(index int, class lexicon.Class) (value lexicon.Value, lengt
 		if candidate, exists := node.GetValue(class); exists {
 			value, length = candidate, end-index
 		}
-		node = node.GetChild(l.At(end).Normal)
+		node = node.GetChild(l.At(end).Normal, class)
 	}
 	return value, length
 }
@@ -45,6 +45,11 @@ func (l List) Match(index int, classes ...lexicon.Class) int {
 		}
 	}
 	return longest
+}
+
+// CanStart reports whether the token at index is the first word of any phrase of classes. It is a fast filter for Match.
+func (l List) CanStart(index int, classes *lexicon.ClassSet) bool {
+	return l.At(index).node.CanReachAny(classes)
 }
 
 // MatchSuffix returns the token count of the longest phrase of any of classes that ends the list.
@@ -75,7 +80,11 @@ func (l List) Skip(index int, classes ...lexicon.Class) int {
 
 // Find returns the bounds of the first phrase of any of classes. Both are -1 when there is none.
 func (l List) Find(classes ...lexicon.Class) (start, end int) {
+	set := lexicon.NewClassSet(classes...)
 	for index := range l {
+		if !l.CanStart(index, &set) {
+			continue
+		}
 		if length := l.Match(index, classes...); length > 0 {
 			return index, index + length
 		}

@@ -56,7 +56,7 @@ func readToken(text string) Token {
 	return Token{Kind: kind, Text: text[:size], Normal: text[:size]}
 }
 
-// readWord keeps digits inside a code ("A3", "v2.10") but not after a marker ("jam9", "Rp5.000").
+// readWord keeps digits inside a code ("A3", "v2.10") and dots inside an address or "p.m", but splits after a marker ("jam9", "Rp5.000").
 func readWord(text string) Token {
 	size := measureRun(text, isLetter, "'’")
 	if strings.HasPrefix(text[size-1:], "s' ") {
@@ -64,8 +64,7 @@ func readWord(text string) Token {
 	}
 	normal := lexicon.Normalize(text[:size])
 	isCode := startsWith(text[size:], isDigit) && !lexicon.Lookup(normal).CanReach(lexicon.NumberPrefix)
-	isAddress := size+1 < len(text) && strings.Contains(".@_", text[size:size+1]) &&
-		startsWith(text[size+1:], unicode.IsLower) && !lexicon.Lookup(normal).CanReach(lexicon.Abbreviation)
+	isAddress := size < len(text) && strings.ContainsRune(".@_", rune(text[size])) && startsWith(text[size+1:], unicode.IsLower)
 	switch {
 	case strings.HasPrefix(text[size:], "://"):
 		size = measureRun(text, func(r rune) bool { return unicode.IsGraphic(r) && !unicode.IsSpace(r) }, "")

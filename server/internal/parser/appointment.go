@@ -1,0 +1,56 @@
+package parser
+
+import (
+	"strings"
+
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
+)
+
+func isAppointment(c *clause) bool {
+	if c.schedule.IsEmpty() || c.listType == TypeAppointment {
+		return !c.schedule.IsEmpty()
+	}
+	words := trimScheduleVerb(c)
+	if !c.schedule.HasClock() {
+		return hasEvent(words, lexicon.NounEvent)
+	}
+	// An unlisted activity is an appointment when it is announced or has a companion or venue.
+	isActivity := words.Is(0, lexicon.SocialActivity) || !startsWithVerb(words) && !words.Contains(lexicon.TaskNoun)
+	isProcessNoun := strings.HasPrefix(words.At(0).Normal, "pe") && strings.HasSuffix(words[0].Normal, "an") // "penandatanganan"
+	return hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) ||
+		isActivity && (isProcessNoun || c.isAnnounced || len(words) < len(c.words) || words.Contains(lexicon.Companion, lexicon.Venue))
+}
+
+// hasEvent reports whether words is about attending an event of classes, and not about preparing for one.
+func hasEvent(words token.List, classes ...lexicon.Class) bool {
+	start, end := words.Find(classes...)
+	switch {
+	case start < 0, words.Match(start, lexicon.TaskNoun, lexicon.Verb) > end-start:
+		return false
+	case start == 0, words.Is(0, lexicon.AttendVerb):
+		return true
+	}
+	nounStart, _ := words.Find(lexicon.TaskNoun)
+	return !startsWithVerb(words) && (nounStart < 0 || nounStart > start)
+}
+
+// trimScheduleVerb turns "schedule a meeting" into "meeting". It returns c.words when the verb is the task itself.
+func trimScheduleVerb(c *clause) token.List {
+	const maxModifierCount = 1 // "team meeting"
+	length := c.words.Match(0, lexicon.ScheduleVerb)
+	if c.schedule.HasClock() && !c.isRequest {
+		length = max(length, c.words.Match(0, lexicon.BookingVerb))
+	}
+	if length == 0 {
+		return c.words
+	}
+	rest := c.words[c.words.Skip(length, lexicon.Determiner):]
+	start, _ := rest.Find(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
+	// "buat kue arisan" makes something for the event.
+	modifiesOtherNoun := start > maxModifierCount || start > 0 && c.words.Is(0, lexicon.MakeVerb)
+	if start < 0 || modifiesOtherNoun || rest.Is(0, lexicon.TaskNoun) {
+		return c.words
+	}
+	return rest
+}

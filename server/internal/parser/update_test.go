@@ -1,0 +1,87 @@
+package parser_test
+
+import (
+	"testing"
+
+	"cloud.google.com/go/civil"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"beres/server/internal/parser"
+)
+
+func TestUpdates(t *testing.T) {
+	friday := parseDate("2027-01-15")
+	for text, expected := range map[string]parser.Update{
+		"udah bayar listrik":                {Action: parser.ActionPayBill, Subject: "listrik"},
+		"tagihan air sudah dibayar":         {Action: parser.ActionPayBill, Subject: "air"},
+		"kos bulan ini udah lunas":          {Action: parser.ActionPayBill, Subject: "kos"},
+		"I just paid the wifi bill":         {Action: parser.ActionPayBill, Subject: "wifi"},
+		"I have paid the rent":              {Action: parser.ActionPayBill, Subject: "rent"},
+		"Budi bayar 100rb":                  {Action: parser.ActionRepay, Subject: "Budi", AmountMinor: 100_000_00},
+		"tadi pak Dedi nyicil utang 50rb":   {Action: parser.ActionRepay, Subject: "pak Dedi", AmountMinor: 50_000_00},
+		"Sari paid me back 50k":             {Action: parser.ActionRepay, Subject: "Sari", AmountMinor: 50_000_00},
+		"Budi udah lunas":                   {Action: parser.ActionRepay, Subject: "Budi"},
+		"utang Dika lunas":                  {Action: parser.ActionRepay, Subject: "Dika"},
+		"laporan udah selesai":              {Action: parser.ActionComplete, Subject: "laporan"},
+		"udah kirim invoice":                {Action: parser.ActionComplete, Subject: "kirim invoice"},
+		"mark the report as done":           {Action: parser.ActionComplete, Subject: "report"},
+		"the tax return is done":            {Action: parser.ActionComplete, Subject: "tax return"},
+		"finished the slides":               {Action: parser.ActionComplete, Subject: "slides"},
+		"pindahin dokter ke Jumat":          {Action: parser.ActionReschedule, Subject: "dokter", Date: friday},
+		"can you move dentist to Fri 3pm?":  {Action: parser.ActionReschedule, Subject: "dentist", Date: friday, Time: &civil.Time{Hour: 15}},
+		"rapat besok diundur jadi jam 9":    {Action: parser.ActionReschedule, Subject: "rapat", Time: &civil.Time{Hour: 9}},
+		"move the standup from 2pm to 4pm":  {Action: parser.ActionReschedule, Subject: "standup", Time: &civil.Time{Hour: 16}},
+		"move gym from Monday to Friday":    {Action: parser.ActionReschedule, Subject: "gym", Date: friday},
+		"postpone the report until Friday":  {Action: parser.ActionReschedule, Subject: "report", Date: friday},
+		"batalin rapat":                     {Action: parser.ActionCancel, Subject: "rapat"},
+		"batalin servis motor":              {Action: parser.ActionCancel, Subject: "servis motor"},
+		"futsal gak jadi":                   {Action: parser.ActionCancel, Subject: "futsal"},
+		"cancel tomorrow's meeting":         {Action: parser.ActionCancel, Subject: "meeting"},
+		"hapus pengingat untuk bayar pajak": {Action: parser.ActionCancel, Subject: "bayar pajak"},
+		"remove milk from my shopping list": {Action: parser.ActionCancel, Subject: "milk"},
+	} {
+		t.Run(text, func(t *testing.T) {
+			actual := parser.Parse(text, monday)
+
+			require.Len(t, actual.Updates, 1)
+			actual.Updates[0].Fallback = nil
+			assert.Equal(t, parser.Result{Items: []parser.Item{}, Updates: []parser.Update{expected}}, actual)
+		})
+	}
+}
+
+func TestUpdateFallbackIsTheClauseAsAnItem(t *testing.T) {
+	actual := parser.Parse("ojek bayar 20rb", monday).Updates
+
+	require.Len(t, actual, 1)
+	expected := &parser.Item{Type: parser.TypeExpense, Title: "ojek bayar", AmountMinor: 20_000_00, TransactionDate: parseDate("2027-01-11")}
+	assert.Equal(t, expected, actual[0].Fallback)
+}
+
+func TestBoughtGroceriesAreCompletedSeparately(t *testing.T) {
+	actual := parser.Parse("udah beli telur dan susu", monday).Updates
+
+	assert.Equal(t, []string{"telur", "susu"}, lo.Map(actual, func(update parser.Update, _ int) string { return update.Subject }))
+}
+
+func TestItemsThatResembleUpdatesOrReports(t *testing.T) {
+	for text, expected := range map[string]parser.ItemType{
+		"udah bayar listrik 350rb":       parser.TypeExpense,
+		"cancel the free trial":          parser.TypeTask,
+		"batalin langganan netflix":      parser.TypeTask,
+		"pindahin file ke drive besok":   parser.TypeTask,
+		"laporan harus selesai Jumat":    parser.TypeTask,
+		"tanya Budi kapan rapat":         parser.TypeTask,
+		"cek tagihan listrik":            parser.TypeTask,
+		"remind me to cancel the dinner": parser.TypeTask,
+	} {
+		t.Run(text, func(t *testing.T) {
+			actual := parser.Parse(text, monday).Items
+
+			require.Len(t, actual, 1)
+			assert.Equal(t, expected, actual[0].Type)
+		})
+	}
+}
