@@ -1,4 +1,58 @@
 import type { goals as english } from '../en/goals';
 import type { Translation } from '../translation';
 
-export const goals: Translation<typeof english> = {};
+export const goals: Translation<typeof english> = {
+  add: 'Tambah target',
+  emptyTitle: 'Apa yang ingin kamu capai?',
+  emptyMessage: 'Buat target dengan tenggat, lalu pecah jadi tugas yang bisa dicentang.',
+  statuses: { active: 'Berjalan', achieved: 'Tercapai', dropped: 'Dihentikan' },
+  deadline: {
+    none: 'Tanpa tenggat',
+    date: 'Tenggat {{date}}',
+    today: 'Tenggat hari ini',
+    left_one: '{{count}} hari lagi',
+    left_other: '{{count}} hari lagi',
+    overdue_one: 'Lewat {{count}} hari',
+    overdue_other: 'Lewat {{count}} hari',
+  },
+  progress: '{{doneCount}} dari {{totalCount}} · {{percent}}%',
+  progressLabel: 'Kemajuan {{title}}',
+  doneOfTotal: '{{doneCount}} dari {{totalCount}} selesai',
+  noTasks: 'Belum ada tugas',
+  nextTask: 'Berikutnya: {{title}}',
+  form: {
+    new: 'Target baru',
+    edit: 'Ubah target',
+    title: 'Judul',
+    placeholder: 'Ikut lari setengah maraton',
+    deadline: 'Tenggat',
+    notes: 'Catatan',
+    notesPlaceholder: 'Kenapa ini penting buatmu?',
+    months_one: '{{count}} bulan',
+    months_other: '{{count}} bulan',
+  },
+  tasks: {
+    open: 'Perlu dikerjakan',
+    done: 'Selesai',
+    add: 'Tambah tugas',
+    firstTitle: 'Apa langkah pertamanya?',
+    firstMessage: 'Tambah tugas kecil di bawah. Tiap centang membawamu lebih dekat.',
+    allDone: 'Semua tugas selesai. Targetmu sudah tercapai?',
+    unlink: 'Lepaskan {{title}}',
+  },
+  link: {
+    title: 'Tautkan tugas yang ada',
+    search: 'Cari tugas',
+    emptyTitle: 'Tidak ada tugas untuk ditautkan',
+    emptyMessage: 'Tugas yang belum selesai dan belum punya target muncul di sini.',
+    more: 'Masih ada {{count}} lagi. Cari untuk menemukannya.',
+  },
+  actions: { achieved: 'Tandai tercapai', dropped: 'Hentikan target ini', active: 'Aktifkan lagi' },
+  toasts: {
+    achieved: 'Target tercapai. Selamat!',
+    dropped: 'Target dihentikan',
+    active: 'Target aktif lagi',
+    deleted: 'Target dihapus. Tugasnya tetap ada di Daftar.',
+    unlinked: 'Dilepas. Tugasnya tetap ada di Daftar.',
+  },
+};

@@ -1,0 +1,1 @@
+export { GoalForm } from './components/GoalForm';
