@@ -16,6 +16,7 @@ export const goals = {
   progressLabel: 'Progress of {{title}}',
   doneOfTotal: '{{doneCount}} of {{totalCount}} done',
   noTasks: 'No tasks yet',
+  addFirstTask: 'Add the first task',
   nextTask: 'Next: {{title}}',
   form: {
     new: 'New goal',
@@ -35,11 +36,15 @@ export const goals = {
     firstTitle: 'What’s the first step?',
     firstMessage: 'Add a small task below. Each one you tick moves this goal forward.',
     allDone: 'Every task is done. Did you reach your goal?',
+    confirmAchieved: 'Yes, I did',
     unlink: 'Unlink {{title}}',
   },
   link: {
     title: 'Link existing tasks',
     search: 'Search tasks',
+    confirm_zero: 'Select tasks',
+    confirm_one: 'Link {{count}} task',
+    confirm_other: 'Link {{count}} tasks',
     emptyTitle: 'No tasks to link',
     emptyMessage: 'Open tasks that aren’t part of a goal show up here.',
     more: '{{count}} more. Search to find them.',

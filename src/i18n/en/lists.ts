@@ -13,6 +13,7 @@ export const lists = {
   grocery: {
     segment: 'Groceries',
     add: 'Add grocery',
+    quickAdd: 'Add an item',
     new: 'New grocery',
     edit: 'Edit grocery',
     placeholder: 'What do you need?',

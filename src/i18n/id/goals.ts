@@ -19,6 +19,7 @@ export const goals: Translation<typeof english> = {
   progressLabel: 'Kemajuan {{title}}',
   doneOfTotal: '{{doneCount}} dari {{totalCount}} selesai',
   noTasks: 'Belum ada tugas',
+  addFirstTask: 'Tambah tugas pertama',
   nextTask: 'Berikutnya: {{title}}',
   form: {
     new: 'Target baru',
@@ -38,11 +39,15 @@ export const goals: Translation<typeof english> = {
     firstTitle: 'Apa langkah pertamanya?',
     firstMessage: 'Tambah tugas kecil di bawah. Tiap centang membawamu lebih dekat.',
     allDone: 'Semua tugas selesai. Targetmu sudah tercapai?',
+    confirmAchieved: 'Ya, sudah',
     unlink: 'Lepaskan {{title}}',
   },
   link: {
     title: 'Tautkan tugas yang ada',
     search: 'Cari tugas',
+    confirm_zero: 'Pilih tugas',
+    confirm_one: 'Tautkan {{count}} tugas',
+    confirm_other: 'Tautkan {{count}} tugas',
     emptyTitle: 'Tidak ada tugas untuk ditautkan',
     emptyMessage: 'Tugas yang belum selesai dan belum punya target muncul di sini.',
     more: 'Masih ada {{count}} lagi. Cari untuk menemukannya.',

@@ -16,6 +16,7 @@ export const lists: Translation<typeof english> = {
   grocery: {
     segment: 'Belanja',
     add: 'Tambah belanjaan',
+    quickAdd: 'Tambah barang',
     new: 'Belanjaan baru',
     edit: 'Ubah belanjaan',
     placeholder: 'Perlu beli apa?',

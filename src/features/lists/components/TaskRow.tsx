@@ -1,14 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Checkbox, ListRow } from '@/components';
 import { isPastDue } from '@/domain/occurrences';
-import { getRecordHref } from '@/features/records';
 import type { Item } from '@/generated/api';
 import { useNow, useTimeZone } from '@/services';
 
 import { useDescribeSchedule } from '../hooks/useDescribeSchedule';
 import { useItemActions } from '../hooks/useItemActions';
+import { openItemForm } from '../navigation';
 import { ItemDetails } from './ItemDetails';
 import { SwipeableItem } from './SwipeableItem';
 
@@ -53,7 +52,7 @@ export function TaskRow({
           />
         }
         trailingControl={trailingControl}
-        onPress={() => router.navigate(getRecordHref({ entity: 'item', record: item }))}
+        onPress={() => openItemForm(item)}
       />
     </SwipeableItem>
   );

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { getRecordHref, RecordEditor, type RecordFormProps } from '@/features/records';
+import type { Goal } from '@/generated/api';
+import { useTranslation } from '@/i18n';
+import { useAccount } from '@/services';
+
+import { GoalForm } from '../components/GoalForm';
+
+export function GoalEditorScreen(): ReactElement {
+  const { t } = useTranslation('goals');
+  const { writer } = useAccount();
+
+  function createDraft(): Goal {
+    return {
+      ...writer.createBaseFields(),
+      title: '',
+      deadline: null,
+      notes: null,
+      status: 'active',
+    };
+  }
+
+  return (
+    <RecordEditor
+      entity="goal"
+      Form={StoredGoalForm}
+      createDraft={createDraft}
+      deletedMessage={t('toasts.deleted')}
+    />
+  );
+}
+
+/** A new goal opens, to take its first task. A deleted goal's detail screen closes with the form. */
+function StoredGoalForm(props: RecordFormProps<Goal>): ReactElement {
+  const detailHref = getRecordHref({ entity: 'goal', record: props.record });
+  return (
+    <GoalForm
+      {...props}
+      onSaved={props.isNew ? () => router.replace(detailHref) : undefined}
+      onDeleted={() => router.dismissTo('/goals')}
+    />
+  );
+}
