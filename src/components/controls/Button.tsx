@@ -12,6 +12,7 @@ const VARIANTS = {
   secondary: { fill: 'accentTint', content: 'accent' },
   neutral: { fill: 'neutralTint', content: 'text' },
   ghost: { fill: undefined, content: 'accent' },
+  onHero: { fill: 'heroAccent', content: 'hero' },
   danger: { fill: 'danger', content: 'onAccent' },
   dangerSecondary: { fill: 'dangerTint', content: 'danger' },
 } as const;
