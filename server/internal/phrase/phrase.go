@@ -123,3 +123,20 @@ func (index *Index[Label]) HasLabel(tokens []string, label Label) bool {
 	}
 	return false
 }
+
+// FindLabel returns the label of the first match in text, or "".
+func (index *Index[Label]) FindLabel(text string) Label {
+	if matches := index.FindMatches(Tokenize(text)); len(matches) > 0 {
+		return matches[0].Label
+	}
+	return ""
+}
+
+// CountMatchedTokens returns how many of tokens are part of a match.
+func (index *Index[Label]) CountMatchedTokens(tokens []string) int {
+	tokenCount := 0
+	for _, match := range index.FindMatches(tokens) {
+		tokenCount += match.End - match.Start
+	}
+	return tokenCount
+}

@@ -1,0 +1,165 @@
+// Package table finds the transaction tables of a document and the text around them.
+// Grids and PDF pages differ only in how their text is divided into columns and rows.
+package table
+
+import (
+	"slices"
+	"strings"
+
+	"github.com/samber/lo"
+
+	"beres/server/internal/domain"
+	"beres/server/internal/statement/cell"
+	"beres/server/internal/statement/document"
+	"beres/server/internal/statement/vocabulary"
+)
+
+// Content is a document divided into records and notes.
+type Content struct {
+	// Headers has one element per table, in file order.
+	Headers []*Header
+	Records []Record
+	// Notes are the other lines: preamble, headings, balances, totals and footers.
+	Notes []Line
+	// PreambleLength is the number of Notes above the first record.
+	PreambleLength int
+}
+
+// Header describes the columns of one table.
+type Header struct {
+	Names []string
+	Roles []vocabulary.Role
+	// Samples are the first rows of data.
+	Samples [][]string
+	// IsGuessed is true if the money columns were chosen among several by position alone.
+	IsGuessed bool
+	// minWidth is the cell count of the shortest sample.
+	minWidth int
+}
+
+// Record is a row that has a date or an amount.
+type Record struct {
+	Header *Header
+	Cells  []string
+	// Caption is the text under the amount in a PDF, which can be a status.
+	Caption string
+	// Section is the heading above the row.
+	Section vocabulary.Section
+	// Date is the parsed date cell, if HasDate.
+	Date    cell.Date
+	HasDate bool
+	// IsForeign is true in the statement of an account that is not in rupiah.
+	IsForeign bool
+	// IsMisaligned is true if the cells do not line up with the header.
+	IsMisaligned bool
+}
+
+// Span is text with its horizontal extent: points in a PDF, column indexes in a grid.
+type Span struct {
+	Text        string
+	Left, Right float64
+	words       []document.Word
+}
+
+// Line is the spans at one height, from left to right.
+type Line struct {
+	Spans     []Span
+	y, height float64
+}
+
+// Extract finds the tables of source. mapping, if not nil, replaces the detected roles in a grid.
+func Extract(source document.Document, mapping *domain.ColumnMapping) Content {
+	if source.Format == domain.StatementFormatPdf {
+		return extractFromPages(source.Pages)
+	}
+	return extractFromSheets(source, mapping)
+}
+
+// FindMainHeader returns the first complete header, or else the one with the most rows, or nil.
+func FindMainHeader(headers []*Header) *Header {
+	return lo.FindOrElse(headers, lo.MaxBy(headers, func(a, b *Header) bool { return len(a.Samples) > len(b.Samples) }), (*Header).IsComplete)
+}
+
+// HasRole reports whether a column has role.
+func (h *Header) HasRole(role vocabulary.Role) bool {
+	return slices.Contains(h.Roles, role)
+}
+
+// IsComplete reports whether the table has a date, a description and an amount.
+func (h *Header) IsComplete() bool {
+	return h.HasRole(vocabulary.RoleDate) && h.HasRole(vocabulary.RoleDescription) &&
+		slices.ContainsFunc(h.Roles, vocabulary.Role.IsAmount)
+}
+
+// GetName returns the names of the columns with role.
+func (h *Header) GetName(role vocabulary.Role) string {
+	return h.getText(h.Names, role)
+}
+
+// GetAmountName returns the names of the amount, debit and credit columns.
+func (h *Header) GetAmountName() string {
+	return h.getText(h.Names, vocabulary.RoleAmount, vocabulary.RoleDebit, vocabulary.RoleCredit)
+}
+
+func (h *Header) getText(cells []string, roles ...vocabulary.Role) string {
+	text := ""
+	for index, role := range h.Roles[:min(len(h.Roles), len(cells))] {
+		if slices.Contains(roles, role) {
+			text = joinText(text, cells[index])
+		}
+	}
+	return text
+}
+
+// hasCell reports whether a cell whose role satisfies isRole satisfies isValue.
+func (h *Header) hasCell(cells []string, isRole func(vocabulary.Role) bool, isValue func(string) bool) bool {
+	for index, role := range h.Roles[:min(len(h.Roles), len(cells))] {
+		if isRole(role) && isValue(cells[index]) {
+			return true
+		}
+	}
+	return false
+}
+
+// GetText returns the cells with role, joined from left to right.
+func (r *Record) GetText(role vocabulary.Role) string {
+	return r.Header.getText(r.Cells, role)
+}
+
+// GetText returns the spans joined by spaces.
+func (l Line) GetText() string {
+	return strings.Join(getSpanTexts(l.Spans), " ")
+}
+
+// GetOverlap returns the width that two spans share, or minus the distance between them.
+func (s Span) GetOverlap(other Span) float64 {
+	return min(s.Right, other.Right) - max(s.Left, other.Left)
+}
+
+func (s Span) getCenter() float64 {
+	return (s.Left + s.Right) / 2
+}
+
+// mergeSpans returns the span that covers first and second, with their texts in that order.
+func mergeSpans(first, second Span) Span {
+	return Span{
+		Text:  joinText(first.Text, second.Text),
+		Left:  min(first.Left, second.Left),
+		Right: max(first.Right, second.Right),
+		words: slices.Concat(first.words, second.words),
+	}
+}
+
+func joinText(first, second string) string {
+	if first == "" || second == "" {
+		return first + second
+	}
+	return first + " " + second
+}
+
+func getCell(cells []string, index int) string {
+	if index < 0 || index >= len(cells) {
+		return ""
+	}
+	return cells[index]
+}

@@ -1,0 +1,16 @@
+# Words in and beside amounts, and in direction and status columns.
+debitMark: >
+  d, db, dr, dbt, dbit, debit, debet, keluar, uang keluar, dana keluar, pengeluaran, out, outgoing, money out, expense,
+  expenses
+creditMark: c, k, cr, kr, crdt, credit, kredit, masuk, uang masuk, dana masuk, pemasukan, in, incoming, money in, income
+rupiah: rp, idr, rupiah
+foreignCurrency: usd, sgd, eur, gbp, jpy, aud, myr, cny, cnh, hkd, thb, sar, krw, chf, cad, nzd, aed, php, vnd, twd, inr
+points: poin, point, points, pts, koin, coin, coins, miles
+pending: pend, pending, tertunda, menunggu, diproses, dalam proses, processing, in progress, on hold, waiting, authorized
+failed: >
+  gagal, batal, dibatalkan, ditolak, tidak berhasil, kedaluwarsa, kadaluarsa, failed, unsuccessful, cancelled, canceled,
+  declined, rejected, reverted, expired, void
+# What can follow "payment" in the description of a card's own payment.
+channel: >
+  via, melalui, dari, by, from, atm, bank, banking, mobile, internet, online, auto, autodebet, autodebit, transfer, kartu,
+  card, anda, terima kasih, thank you
