@@ -1,0 +1,1 @@
+export { BillEditorScreen as default } from '@/features/money';

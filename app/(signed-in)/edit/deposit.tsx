@@ -1,0 +1,1 @@
+export { SavingsDepositEditorScreen as default } from '@/features/money';

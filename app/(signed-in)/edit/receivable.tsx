@@ -1,0 +1,1 @@
+export { ReceivableEditorScreen as default } from '@/features/money';

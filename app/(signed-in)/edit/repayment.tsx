@@ -1,0 +1,1 @@
+export { RepaymentEditorScreen as default } from '@/features/money';

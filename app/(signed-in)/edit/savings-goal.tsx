@@ -1,0 +1,1 @@
+export { SavingsGoalEditorScreen as default } from '@/features/money';

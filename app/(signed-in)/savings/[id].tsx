@@ -1,0 +1,1 @@
+export { SavingsGoalScreen as default } from '@/features/money';

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactElement } from 'react';
+
+import { Button, IconButton } from '@/components';
+import { Row } from '@/design-system';
+import { useStartImport } from '@/features/statements';
+import { useTranslation } from '@/i18n';
+
+export function ImportButtons(): ReactElement {
+  const { t } = useTranslation('statements');
+  const startImport = useStartImport();
+  return (
+    <Row>
+      <Button flex={1} variant="secondary" icon={FileUp} label={t('title')} onPress={startImport} />
+      <IconButton icon={FileClock} label={t('history.title')} onPress={() => router.push('/imports')} />
+    </Row>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ErrorState, GroupedList, LoadingState } from '@/components';
+import { summarizeSpending } from '@/domain/spending';
+import { getRecordHref } from '@/features/records';
+import type { Transaction } from '@/generated/api';
+import { useFormat } from '@/i18n';
+import type { useMonths } from '@/services';
+
+import { groupByDate } from '../transactionQueries';
+import { SectionTotal } from './SectionTotal';
+import { TransactionRow } from './TransactionRow';
+
+type MonthsState = ReturnType<typeof useMonths>;
+
+interface TransactionListProps {
+  transactions: readonly Transaction[];
+  /** Nothing is listed until the months are ready, because partial totals would be wrong. */
+  monthsState: MonthsState;
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+export function TransactionList({ transactions, monthsState, header, empty }: TransactionListProps): ReactElement {
+  const { formatDay } = useFormat();
+  const isReady = monthsState.status === 'ready';
+  const sections = groupByDate(isReady ? transactions : []).map(([date, items]) => ({
+    key: date,
+    title: formatDay(date),
+    trailing: <DaySpending transactions={items} />,
+    items,
+  }));
+  return (
+    <GroupedList
+      header={sections.length > 0 ? header : undefined}
+      sections={sections}
+      getItemKey={({ id }) => id}
+      renderItem={(record) => (
+        <TransactionRow transaction={record} onPress={() => router.push(getRecordHref({ entity: 'transaction', record }))} />
+      )}
+      empty={isReady ? empty : <MonthsFallback {...monthsState} />}
+    />
+  );
+}
+
+export function MonthsFallback({ status, retry }: MonthsState): ReactElement {
+  return status === 'failed' ? <ErrorState onRetry={retry} /> : <LoadingState />;
+}
+
+function DaySpending({ transactions }: Pick<TransactionListProps, 'transactions'>): ReactElement {
+  return <SectionTotal amountMinor={-summarizeSpending(transactions).totalMinor} />;
+}

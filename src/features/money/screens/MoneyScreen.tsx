@@ -1,0 +1,53 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { AmountMaskButton, FloatingAddButton, SegmentedControl, TabScreen } from '@/components';
+import { getMonth } from '@/domain/dates';
+import { SyncStatus } from '@/features/sync';
+import { zCalendarMonth } from '@/generated/api/zod.gen';
+import { useTranslation } from '@/i18n';
+import { useToday } from '@/services';
+
+import { BillsSegment } from '../components/BillsSegment';
+import { ReceivablesSegment } from '../components/ReceivablesSegment';
+import { SavingsSegment } from '../components/SavingsSegment';
+import { TransactionsSegment } from '../components/TransactionsSegment';
+
+const segmentSchema = z.enum(['savings', 'bills', 'receivables', 'transactions']);
+
+export function MoneyScreen(): ReactElement {
+  const { t } = useTranslation(['money', 'common']);
+  const params = useLocalSearchParams();
+  const today = useToday();
+  const segment = segmentSchema.safeParse(params.segment).data ?? 'savings';
+  const month = zCalendarMonth.safeParse(params.month).data ?? getMonth(today);
+  const addHrefs = {
+    savings: '/edit/savings-goal',
+    bills: '/edit/bill',
+    receivables: '/edit/receivable',
+    transactions: `/edit/transaction?month=${month}`,
+  };
+  const addAction = { label: t(`${segment}.add`), onPress: () => router.push(addHrefs[segment]) };
+
+  return (
+    <TabScreen
+      title={t('common:tabs.money')}
+      status={<SyncStatus />}
+      actions={<AmountMaskButton />}
+      toolbar={
+        <SegmentedControl
+          segments={segmentSchema.options.map((value) => ({ value, label: t(`segments.${value}`) }))}
+          value={segment}
+          onChange={(value) => router.setParams({ segment: value })}
+        />
+      }
+    >
+      {segment === 'savings' && <SavingsSegment addAction={addAction} />}
+      {segment === 'bills' && <BillsSegment addAction={addAction} />}
+      {segment === 'receivables' && <ReceivablesSegment addAction={addAction} />}
+      {segment === 'transactions' && <TransactionsSegment month={month} onMonthChange={(value) => router.setParams({ month: value })} />}
+      <FloatingAddButton {...addAction} />
+    </TabScreen>
+  );
+}
