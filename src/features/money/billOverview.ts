@@ -1,4 +1,9 @@
-import { getCurrentBillPeriod, getDueWindowEnd, listBillPeriods, type BillPeriod } from '@/domain/bills';
+import {
+  getCurrentBillPeriod,
+  getDueWindowEnd,
+  listBillPeriods,
+  type BillPeriod,
+} from '@/domain/bills';
 import { compareDates, getMonth } from '@/domain/dates';
 import { sumAmounts } from '@/domain/money';
 import type { Bill, BillPayment } from '@/generated/api';
@@ -17,16 +22,25 @@ export function sumBillAmounts(periods: readonly BillPeriod[]): number {
 }
 
 /** Returns this month's period, overdue ones, and next month's once it is in the due window. */
-function listVisiblePeriods(bill: Bill, payments: readonly BillPayment[], today: string): BillPeriod[] {
+function listVisiblePeriods(
+  bill: Bill,
+  payments: readonly BillPayment[],
+  today: string,
+): BillPeriod[] {
   const currentMonth = getMonth(today);
   const windowEnd = getDueWindowEnd(today);
-  const periods = listBillPeriods(bill, payments, getMonth(windowEnd), today).filter(({ month, dueDate, status }) =>
-    month < currentMonth ? status !== 'paid' : month === currentMonth || dueDate <= windowEnd,
+  const periods = listBillPeriods(bill, payments, getMonth(windowEnd), today).filter(
+    ({ month, dueDate, status }) =>
+      month < currentMonth ? status !== 'paid' : month === currentMonth || dueDate <= windowEnd,
   );
   return periods.length > 0 ? periods : [getCurrentBillPeriod(bill, payments, today)];
 }
 
-export function buildBillOverview(bills: readonly Bill[], payments: readonly BillPayment[], today: string): BillOverview {
+export function buildBillOverview(
+  bills: readonly Bill[],
+  payments: readonly BillPayment[],
+  today: string,
+): BillOverview {
   const periods = bills
     .flatMap((bill) => listVisiblePeriods(bill, payments, today))
     .sort((a, b) => compareDates(a.dueDate, b.dueDate));

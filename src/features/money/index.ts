@@ -1,6 +1,7 @@
 export { CATEGORY_APPEARANCE, useCategoryLabel } from './categories';
 export { BillRow } from './components/BillRow';
 export { ReceivableRow } from './components/ReceivableRow';
+export { TransactionRow } from './components/TransactionRow';
 export { BillForm } from './forms/BillForm';
 export { ReceivableForm } from './forms/ReceivableForm';
 export { RepaymentForm } from './forms/RepaymentForm';
@@ -9,7 +10,13 @@ export { SavingsGoalForm } from './forms/SavingsGoalForm';
 export { TransactionForm } from './forms/TransactionForm';
 export { useBillActions } from './hooks/useBillActions';
 export { BillScreen } from './screens/BillScreen';
-export { BillEditorScreen, ReceivableEditorScreen, RepaymentEditorScreen, SavingsDepositEditorScreen, SavingsGoalEditorScreen } from './screens/editorScreens';
+export {
+  BillEditorScreen,
+  ReceivableEditorScreen,
+  RepaymentEditorScreen,
+  SavingsDepositEditorScreen,
+  SavingsGoalEditorScreen,
+} from './screens/editorScreens';
 export { MoneyScreen } from './screens/MoneyScreen';
 export { ReceivableScreen } from './screens/ReceivableScreen';
 export { SavingsGoalScreen } from './screens/SavingsGoalScreen';

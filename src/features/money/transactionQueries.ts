@@ -27,7 +27,12 @@ export function searchTransactions(
   const terms = (query.toLowerCase().match(/\S+/g) ?? []).map((text) => ({
     text,
     amountMinor: AMOUNT_TERM_PATTERN.test(text) ? parseAmountInput(text) : null,
-    categories: zCategory.options.filter((category) => getCategoryLabel(category).toLowerCase().split(' ').some((word) => word.startsWith(text))),
+    categories: zCategory.options.filter((category) =>
+      getCategoryLabel(category)
+        .toLowerCase()
+        .split(' ')
+        .some((word) => word.startsWith(text)),
+    ),
   }));
   if (terms.length === 0) return [];
   return transactions.filter((transaction) => {

@@ -1,4 +1,154 @@
 import type { statements as english } from '../en/statements';
 import type { Translation } from '../translation';
 
-export const statements: Translation<typeof english> = {};
+export const statements: Translation<typeof english> = {
+  title: 'Impor mutasi',
+  choose: {
+    title: 'Pilih file mutasi',
+    message:
+      'Pakai file CSV, XLSX, atau PDF dari bank, kartu, atau dompet digitalmu apa adanya, maksimal 10 MB. Kamu bisa memeriksanya dulu.',
+    action: 'Pilih file',
+    another: 'Pilih file lain',
+    failed: 'File tidak bisa dibuka. Simpan dulu ke ponsel ini, lalu coba lagi.',
+  },
+  upload: { sending: 'Mengunggah… {{percent}}%', reading: 'Membaca mutasimu…' },
+  password: {
+    title: 'File ini terkunci',
+    message: 'Masukkan kata sandi dari bankmu. Biasanya tanggal lahirmu.',
+    label: 'Kata sandi file',
+    hint: 'Hanya dipakai untuk membuka file, tidak disimpan.',
+    show: 'Tampilkan kata sandi',
+    hide: 'Sembunyikan kata sandi',
+    submit: 'Buka file',
+    wrong: 'Kata sandi salah. Periksa lalu coba lagi.',
+  },
+  failures: {
+    no_readable_text: {
+      title: 'Tidak ada teks yang terbaca',
+      message: 'Sepertinya ini hasil pindai atau foto. Unduh mutasinya dari aplikasi bankmu.',
+    },
+    offline: {
+      title: 'Tidak ada koneksi',
+      message: 'Impor perlu koneksi internet. Sambungkan lagi untuk melanjutkan.',
+    },
+    missing_column: {
+      title: 'Ada kolom yang kurang',
+      message: 'File harus punya kolom tanggal, keterangan, dan jumlah.',
+    },
+    no_transactions: {
+      title: 'Tidak ada transaksi',
+      message: 'Pastikan ini file mutasi dan periodenya berisi transaksi.',
+    },
+    unsupported_format: {
+      title: 'Jenis file ini tidak terbaca',
+      message: 'Pakai file CSV, XLSX, atau PDF. File XLS lama perlu disimpan dulu sebagai XLSX.',
+    },
+    too_large: {
+      title: 'File terlalu besar',
+      message: 'Ukuran file maksimal 10 MB. Unduh periode yang lebih pendek dari bankmu.',
+    },
+    other: 'File ini gagal diimpor',
+  },
+  preview: {
+    newRows_one: '{{count}} baris baru',
+    newRows_other: '{{count}} baris baru',
+    duplicates_one: '{{count}} duplikat dilewati',
+    duplicates_other: '{{count}} duplikat dilewati',
+    moneyIn: 'Uang masuk',
+    moneyOut: 'Uang keluar',
+    nothingNew: 'Semua isi file ini sudah ada di Beres.',
+    samples: 'Contoh baris',
+    duplicate: 'Duplikat',
+    confirm_one: 'Impor {{count}} transaksi',
+    confirm_other: 'Impor {{count}} transaksi',
+    imported: 'Mutasi berhasil diimpor',
+  },
+  reconciliation: {
+    matched: 'Jumlah semua baris cocok dengan saldo di mutasi.',
+    unavailable: 'File ini tidak punya saldo atau total untuk dicocokkan.',
+    mismatchedTitle: 'Jumlahnya tidak cocok',
+    mismatched:
+      'Ada selisih {{amount}} dengan saldo di mutasi. Mungkin ada baris yang terlewat atau salah baca, jadi bandingkan dulu.',
+  },
+  skipped: {
+    title: 'Tidak diimpor',
+    unreadable_one: '{{count}} baris tidak terbaca',
+    unreadable_other: '{{count}} baris tidak terbaca',
+    pending_one: '{{count}} baris masih diproses',
+    pending_other: '{{count}} baris masih diproses',
+    excluded_one: '{{count}} baris tidak dihitung',
+    excluded_other: '{{count}} baris tidak dihitung',
+    hints: {
+      unreadable: 'Tambahkan sendiri jika memang transaksi.',
+      pending: 'Akan muncul di mutasi berikutnya setelah dibukukan bank.',
+      excluded: 'Gagal, dibatalkan, poin, atau mata uang lain.',
+    },
+    more: 'Dan {{count}} lainnya',
+  },
+  merge: {
+    title: 'Sudah kamu catat?',
+    footer:
+      'Baris yang dicentang digabung dengan catatanmu, jadi dihitung sekali. Hapus centang untuk menyimpan keduanya.',
+    toggle: 'Gabungkan dengan {{description}}',
+    match: 'Mutasi: {{description}}, {{date}}',
+  },
+  settings: {
+    title: 'Cara membaca',
+    account: 'Rekening',
+    accountName: 'Nama rekening',
+    accountHint: 'Duplikat dicari di rekening yang sama.',
+    columns: 'Kolom',
+    columnsHint: 'Tentukan isi tiap kolom',
+    swapSigns: 'Tukar uang masuk dan keluar',
+    swapSignsHint: 'Jika belanja tampil sebagai uang masuk',
+  },
+  dateOrder: {
+    label: 'Urutan tanggal',
+    question: 'Tanggal atau bulan dulu?',
+    message: 'Tanggal di file ini bisa dibaca dengan dua cara.',
+    dayFirst: 'Tanggal dulu',
+    dayFirstExample: '03/01 berarti 3 Januari, seperti umumnya di Indonesia',
+    monthFirst: 'Bulan dulu',
+    monthFirstExample: '03/01 berarti 1 Maret',
+  },
+  year: {
+    label: 'Tahun',
+    question: 'Ini mutasi tahun berapa?',
+    message: 'Tanggal di file ini tidak mencantumkan tahun. Pilih tahun transaksi terakhirnya.',
+  },
+  mapping: {
+    title: 'Cocokkan kolom',
+    message: 'Ketuk kolom untuk menentukan isinya. Beres akan mengingatnya untuk file serupa.',
+    column: 'Kolom {{number}}',
+    apply: 'Pakai kolom ini',
+    roles: {
+      ignored: 'Tidak dipakai',
+      date: 'Tanggal',
+      description: 'Keterangan',
+      amount: 'Jumlah',
+      debit: 'Uang keluar',
+      credit: 'Uang masuk',
+      direction: 'Tanda DB atau CR',
+      balance: 'Saldo',
+    },
+    missing: {
+      date: 'Pilih kolom tanggal.',
+      description: 'Pilih minimal satu kolom keterangan.',
+      amount: 'Pilih kolom jumlah, atau kolom uang keluar dan uang masuk.',
+    },
+  },
+  history: {
+    title: 'Riwayat impor',
+    emptyTitle: 'Belum ada impor',
+    emptyMessage: 'Mutasi yang kamu impor tercatat di sini, dan bisa diurungkan.',
+    statuses: { imported: 'Diimpor', preview: 'Belum dikonfirmasi', failed: 'Gagal' },
+    rowCount_one: '{{count}} transaksi',
+    rowCount_other: '{{count}} transaksi',
+    undo: 'Urungkan impor',
+    undoTitle: 'Urungkan impor ini?',
+    undoMessage: 'Transaksi dari {{fileName}} akan dihapus. Filenya bisa kamu impor lagi nanti.',
+    undone: 'Impor diurungkan',
+    remove: 'Hapus',
+    removed: 'Dihapus dari riwayat impor',
+  },
+};

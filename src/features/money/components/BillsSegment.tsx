@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState, GroupedList, HeroFigure, RECORD_APPEARANCE, type Action, type ListSection } from '@/components';
+import {
+  EmptyState,
+  GroupedList,
+  HeroFigure,
+  RECORD_APPEARANCE,
+  type Action,
+  type ListSection,
+} from '@/components';
 import type { BillPeriod, BillStatus } from '@/domain/bills';
 import { getPercent } from '@/domain/progress';
 import { useTranslation } from '@/i18n';
@@ -14,7 +21,11 @@ const SECTION_ORDER: readonly BillStatus[] = ['overdue', 'due', 'upcoming', 'pai
 
 export function BillsSegment({ addAction }: { addAction: Action }): ReactElement {
   const { t } = useTranslation('money');
-  const { periods, unpaidMinor, paidCount, totalCount } = buildBillOverview(useRecords('bill'), useRecords('billPayment'), useToday());
+  const { periods, unpaidMinor, paidCount, totalCount } = buildBillOverview(
+    useRecords('bill'),
+    useRecords('billPayment'),
+    useToday(),
+  );
   const sections = SECTION_ORDER.map((status): ListSection<BillPeriod> => {
     const items = periods.filter((period) => period.status === status);
     return {
@@ -31,7 +42,9 @@ export function BillsSegment({ addAction }: { addAction: Action }): ReactElement
       label={t('bills.total')}
       amountMinor={unpaidMinor}
       percent={totalCount > 0 ? getPercent(paidCount, totalCount) : undefined}
-      caption={totalCount > 0 ? t('bills.paidCount', { paidCount, totalCount }) : t('bills.nothingDue')}
+      caption={
+        totalCount > 0 ? t('bills.paidCount', { paidCount, totalCount }) : t('bills.nothingDue')
+      }
     />
   );
   return (
@@ -40,7 +53,14 @@ export function BillsSegment({ addAction }: { addAction: Action }): ReactElement
       sections={sections}
       getItemKey={({ bill, month }) => `${bill.id}/${month}`}
       renderItem={(period) => <BillRow period={period} />}
-      empty={<EmptyState {...RECORD_APPEARANCE.bill} title={t('bills.emptyTitle')} message={t('bills.emptyMessage')} action={addAction} />}
+      empty={
+        <EmptyState
+          {...RECORD_APPEARANCE.bill}
+          title={t('bills.emptyTitle')}
+          message={t('bills.emptyMessage')}
+          action={addAction}
+        />
+      }
     />
   );
 }

@@ -32,7 +32,9 @@ export function Donut({ slices, children }: DonutProps): ReactElement {
       <Box style={[StyleSheet.absoluteFill, styles.ring]}>
         <Svg width={SIZE} height={SIZE}>
           {slices.map(({ key, fraction, color, isDimmed }, index) => {
-            const startFraction = slices.slice(0, index).reduce((sum, slice) => sum + slice.fraction, 0);
+            const startFraction = slices
+              .slice(0, index)
+              .reduce((sum, slice) => sum + slice.fraction, 0);
             const arcLength = fraction * CIRCUMFERENCE;
             const gapLength = slices.length > 1 ? Math.min(GAP_LENGTH, arcLength / 2) : 0;
             return (

@@ -5,7 +5,9 @@ import { Box, Text } from '@/design-system';
 export function EmptyHistory({ message }: { message: string }): ReactElement {
   return (
     <Box padding={32}>
-      <Text color="textSecondary" align="center">{message}</Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
     </Box>
   );
 }

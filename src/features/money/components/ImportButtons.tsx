@@ -5,16 +5,24 @@ import type { ReactElement } from 'react';
 
 import { Button, IconButton } from '@/components';
 import { Row } from '@/design-system';
-import { useStartImport } from '@/features/statements';
 import { useTranslation } from '@/i18n';
 
 export function ImportButtons(): ReactElement {
   const { t } = useTranslation('statements');
-  const startImport = useStartImport();
   return (
     <Row>
-      <Button flex={1} variant="secondary" icon={FileUp} label={t('title')} onPress={startImport} />
-      <IconButton icon={FileClock} label={t('history.title')} onPress={() => router.push('/imports')} />
+      <Button
+        flex={1}
+        variant="secondary"
+        icon={FileUp}
+        label={t('title')}
+        onPress={() => router.push('/import')}
+      />
+      <IconButton
+        icon={FileClock}
+        label={t('history.title')}
+        onPress={() => router.push('/imports')}
+      />
     </Row>
   );
 }

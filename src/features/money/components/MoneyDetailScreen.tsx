@@ -13,7 +13,10 @@ interface MoneyDetailScreenProps {
   children: ReactNode;
 }
 
-export function MoneyDetailScreen({ editHref, ...screenProps }: MoneyDetailScreenProps): ReactElement {
+export function MoneyDetailScreen({
+  editHref,
+  ...screenProps
+}: MoneyDetailScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
     <DetailScreen
@@ -22,7 +25,11 @@ export function MoneyDetailScreen({ editHref, ...screenProps }: MoneyDetailScree
       actions={
         <>
           <AmountMaskButton />
-          <IconButton icon={Pencil} label={t('actions.edit')} onPress={() => router.push(editHref)} />
+          <IconButton
+            icon={Pencil}
+            label={t('actions.edit')}
+            onPress={() => router.push(editHref)}
+          />
         </>
       }
     />

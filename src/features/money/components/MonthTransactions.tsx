@@ -1,7 +1,14 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { Banner, Button, EmptyState, HeroFigure, RECORD_APPEARANCE, useFormatAmount } from '@/components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  HeroFigure,
+  RECORD_APPEARANCE,
+  useFormatAmount,
+} from '@/components';
 import { Column } from '@/design-system';
 import { getMonth } from '@/domain/dates';
 import { sumAmounts } from '@/domain/money';
@@ -29,33 +36,61 @@ export function MonthTransactions({ month, onMonthChange }: MonthProps): ReactEl
   const transactions = useRecords('transaction').filter(({ date }) => date.startsWith(month));
   const spending = summarizeSpending(transactions);
   const incomeMinor = sumAmounts(
-    transactions.filter((transaction) => getDisplayCategory(transaction) === 'income').map(({ amountMinor }) => amountMinor),
+    transactions
+      .filter((transaction) => getDisplayCategory(transaction) === 'income')
+      .map(({ amountMinor }) => amountMinor),
   );
   const [selectedCategory, setSelectedCategory] = useState<Category | null>(null);
   // An edit can remove the selected category from the legend.
-  const filterCategory = spending.categories.find(({ category }) => category === selectedCategory)?.category ?? null;
+  const filterCategory =
+    spending.categories.find(({ category }) => category === selectedCategory)?.category ?? null;
   const monthName = formatMonth(month, 'long');
 
   return (
     <TransactionList
       monthsState={monthsState}
-      transactions={filterCategory ? transactions.filter((transaction) => getSpendingCategory(transaction) === filterCategory) : transactions}
+      transactions={
+        filterCategory
+          ? transactions.filter(
+              (transaction) => getSpendingCategory(transaction) === filterCategory,
+            )
+          : transactions
+      }
       header={
         <Column>
           <HeroFigure
             label={t('transactions.total', { month: monthName })}
             amountMinor={spending.totalMinor}
-            caption={incomeMinor > 0 ? t('transactions.income', { amount: formatAmount(incomeMinor) }) : undefined}
+            caption={
+              incomeMinor > 0
+                ? t('transactions.income', { amount: formatAmount(incomeMinor) })
+                : undefined
+            }
           />
           <ImportButtons />
-          {spending.totalMinor > 0 && <SpendingChart spending={spending} selectedCategory={filterCategory} onSelect={setSelectedCategory} />}
+          {spending.totalMinor > 0 && (
+            <SpendingChart
+              spending={spending}
+              selectedCategory={filterCategory}
+              onSelect={setSelectedCategory}
+            />
+          )}
           {filterCategory && (
-            <Banner tone="accent" icon={ListFilter} message={t('chart.filteredBy', { category: getCategoryLabel(filterCategory) })} onDismiss={() => setSelectedCategory(null)} />
+            <Banner
+              tone="accent"
+              icon={ListFilter}
+              message={t('chart.filteredBy', { category: getCategoryLabel(filterCategory) })}
+              onDismiss={() => setSelectedCategory(null)}
+            />
           )}
         </Column>
       }
       empty={
-        <EmptyState icon={RECORD_APPEARANCE.transaction.icon} title={t('transactions.emptyTitle', { month: monthName })} message={t('transactions.emptyMessage')}>
+        <EmptyState
+          icon={RECORD_APPEARANCE.transaction.icon}
+          title={t('transactions.emptyTitle', { month: monthName })}
+          message={t('transactions.emptyMessage')}
+        >
           <ImportButtons />
           <LatestMonthButton month={month} onMonthChange={onMonthChange} />
         </EmptyState>
@@ -74,5 +109,11 @@ function LatestMonthButton({ month, onMonthChange }: MonthProps): ReactNode {
     .sort()
     .at(-1);
   if (!latestMonth) return null;
-  return <Button variant="ghost" label={t('transactions.showMonth', { month: formatMonth(latestMonth) })} onPress={() => onMonthChange(latestMonth)} />;
+  return (
+    <Button
+      variant="ghost"
+      label={t('transactions.showMonth', { month: formatMonth(latestMonth) })}
+      onPress={() => onMonthChange(latestMonth)}
+    />
+  );
 }

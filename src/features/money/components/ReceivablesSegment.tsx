@@ -1,9 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState, GroupedList, HeroFigure, RECORD_APPEARANCE, useFormatAmount, type Action } from '@/components';
+import {
+  EmptyState,
+  GroupedList,
+  HeroFigure,
+  RECORD_APPEARANCE,
+  useFormatAmount,
+  type Action,
+} from '@/components';
 import { compareInstants } from '@/domain/dates';
 import { sumAmounts } from '@/domain/money';
-import { getReceivableBalance, groupBalancesByPerson, listOpenReceivables, type ReceivableBalance } from '@/domain/receivables';
+import {
+  getReceivableBalance,
+  groupBalancesByPerson,
+  listOpenReceivables,
+  type ReceivableBalance,
+} from '@/domain/receivables';
 import { useTranslation } from '@/i18n';
 import { useRecords, useToday } from '@/services';
 
@@ -30,12 +42,20 @@ export function ReceivablesSegment({ addAction }: { addAction: Action }): ReactE
   function describeTotal(): string {
     if (people.length === 0) return t('receivables.allSettled');
     const personCount = t('receivables.personCount', { count: people.length });
-    const overdueMinor = sumBalances(openBalances.filter(({ receivable: { dueDate } }) => dueDate !== null && dueDate < today));
+    const overdueMinor = sumBalances(
+      openBalances.filter(({ receivable: { dueDate } }) => dueDate !== null && dueDate < today),
+    );
     if (overdueMinor === 0) return personCount;
     return `${personCount} · ${t('receivables.overdueAmount', { amount: formatAmount(overdueMinor) })}`;
   }
 
-  const hero = <HeroFigure label={t('receivables.total')} amountMinor={sumBalances(openBalances)} caption={describeTotal()} />;
+  const hero = (
+    <HeroFigure
+      label={t('receivables.total')}
+      amountMinor={sumBalances(openBalances)}
+      caption={describeTotal()}
+    />
+  );
   return (
     <GroupedList
       header={receivables.length > 0 ? hero : undefined}
@@ -46,11 +66,26 @@ export function ReceivablesSegment({ addAction }: { addAction: Action }): ReactE
           trailing: <SectionTotal amountMinor={person.balanceMinor} />,
           items: person.receivables,
         })),
-        { key: 'settled', title: t('receivables.settled'), count: settledBalances.length, isCollapsible: true, items: settledBalances },
+        {
+          key: 'settled',
+          title: t('receivables.settled'),
+          count: settledBalances.length,
+          isCollapsible: true,
+          items: settledBalances,
+        },
       ]}
       getItemKey={({ receivable }) => receivable.id}
-      renderItem={(balance) => <ReceivableRow balance={balance} isGroupedByPerson={balance.balanceMinor > 0} />}
-      empty={<EmptyState {...RECORD_APPEARANCE.receivable} title={t('receivables.emptyTitle')} message={t('receivables.emptyMessage')} action={addAction} />}
+      renderItem={(balance) => (
+        <ReceivableRow balance={balance} isGroupedByPerson={balance.balanceMinor > 0} />
+      )}
+      empty={
+        <EmptyState
+          {...RECORD_APPEARANCE.receivable}
+          title={t('receivables.emptyTitle')}
+          message={t('receivables.emptyMessage')}
+          action={addAction}
+        />
+      }
     />
   );
 }

@@ -13,7 +13,10 @@ interface RecordDetailProps<E extends Entity> {
 }
 
 /** Shows the record that the route's `id` parameter names, and closes when it is deleted. */
-export function RecordDetail<E extends Entity>({ entity, View }: RecordDetailProps<E>): ReactElement {
+export function RecordDetail<E extends Entity>({
+  entity,
+  View,
+}: RecordDetailProps<E>): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const record = useRecord(entity, id);
   const [openedId] = useState(record?.id);

@@ -25,7 +25,9 @@ export function SavingsCard({ goal, progress }: SavingsCardProps): ReactElement 
   function describeStatus(): string {
     if (isReached) return t('savings.reached');
     if (!goal.deadline) return t('savings.noDeadline');
-    return t(isLate ? 'savings.deadlinePassed' : 'savings.byDate', { date: formatDate(goal.deadline) });
+    return t(isLate ? 'savings.deadlinePassed' : 'savings.byDate', {
+      date: formatDate(goal.deadline),
+    });
   }
 
   return (
@@ -33,18 +35,29 @@ export function SavingsCard({ goal, progress }: SavingsCardProps): ReactElement 
       <Row gap={12}>
         <IconTile icon={isReached ? PartyPopper : RECORD_APPEARANCE.savingsGoal.icon} />
         <Column flex={1} gap={0}>
-          <Text weight="semibold" numberOfLines={2}>{goal.name}</Text>
-          <Text variant="small" color={isLate ? 'danger' : 'textSecondary'}>{describeStatus()}</Text>
+          <Text weight="semibold" numberOfLines={2}>
+            {goal.name}
+          </Text>
+          <Text variant="small" color={isLate ? 'danger' : 'textSecondary'}>
+            {describeStatus()}
+          </Text>
         </Column>
-        <Text variant="subheading" weight="bold" color="accent">{percent}%</Text>
+        <Text variant="subheading" weight="bold" color="accent">
+          {percent}%
+        </Text>
       </Row>
       <ProgressBar label={goal.name} percent={percent} />
       <Row wrap justify="space-between" style={{ rowGap: 2 }}>
         <Text variant="caption" weight="medium">
-          {t('amountOfTotal', { amount: formatAmount(savedMinor), total: formatAmount(goal.targetMinor) })}
+          {t('amountOfTotal', {
+            amount: formatAmount(savedMinor),
+            total: formatAmount(goal.targetMinor),
+          })}
         </Text>
         {monthlyNeededMinor !== null && !isLate && (
-          <Text variant="caption" color="textSecondary">{t('savings.perMonth', { amount: formatAmount(monthlyNeededMinor) })}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('savings.perMonth', { amount: formatAmount(monthlyNeededMinor) })}
+          </Text>
         )}
       </Row>
     </Card>

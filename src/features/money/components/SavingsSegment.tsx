@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState, GroupedList, HeroFigure, RECORD_APPEARANCE, useFormatAmount, type Action } from '@/components';
+import {
+  EmptyState,
+  GroupedList,
+  HeroFigure,
+  RECORD_APPEARANCE,
+  useFormatAmount,
+  type Action,
+} from '@/components';
 import { compareDates, compareInstants, NO_DATE_SORT_KEY } from '@/domain/dates';
 import { subtractAmounts, sumAmounts } from '@/domain/money';
 import { getPercent, getSavingsProgress } from '@/domain/progress';
@@ -31,7 +38,11 @@ export function SavingsSegment({ addAction }: { addAction: Action }): ReactEleme
       label={t('savings.total')}
       amountMinor={sumAmounts(cards.map(({ progress }) => progress.savedMinor))}
       percent={getPercent(subtractAmounts(targetMinor, remainingMinor), targetMinor)}
-      caption={remainingMinor > 0 ? t('savings.toGo', { amount: formatAmount(remainingMinor) }) : t('savings.reached')}
+      caption={
+        remainingMinor > 0
+          ? t('savings.toGo', { amount: formatAmount(remainingMinor) })
+          : t('savings.reached')
+      }
     />
   );
   return (
@@ -40,11 +51,22 @@ export function SavingsSegment({ addAction }: { addAction: Action }): ReactEleme
       header={goals.length > 0 ? hero : undefined}
       sections={[
         { key: 'active', items: cards.filter(({ progress }) => progress.remainingMinor > 0) },
-        { key: 'reached', title: t('savings.reachedSection'), items: cards.filter(({ progress }) => progress.remainingMinor === 0) },
+        {
+          key: 'reached',
+          title: t('savings.reachedSection'),
+          items: cards.filter(({ progress }) => progress.remainingMinor === 0),
+        },
       ]}
       getItemKey={({ goal }) => goal.id}
       renderItem={(card) => <SavingsCard {...card} />}
-      empty={<EmptyState {...RECORD_APPEARANCE.savingsGoal} title={t('savings.emptyTitle')} message={t('savings.emptyMessage')} action={addAction} />}
+      empty={
+        <EmptyState
+          {...RECORD_APPEARANCE.savingsGoal}
+          title={t('savings.emptyTitle')}
+          message={t('savings.emptyMessage')}
+          action={addAction}
+        />
+      }
     />
   );
 }

@@ -24,7 +24,11 @@ function formatShare(fraction: number): string {
   return fraction < 0.01 ? '<1%' : `${Math.round(fraction * 100)}%`;
 }
 
-export function SpendingChart({ spending, selectedCategory, onSelect }: SpendingChartProps): ReactElement {
+export function SpendingChart({
+  spending,
+  selectedCategory,
+  onSelect,
+}: SpendingChartProps): ReactElement {
   const { t } = useTranslation('money');
   const { fontScale } = useWindowDimensions();
   const getCategoryLabel = useCategoryLabel();
@@ -40,29 +44,65 @@ export function SpendingChart({ spending, selectedCategory, onSelect }: Spending
     isDimmed: selectedCategory !== null && category !== selectedCategory,
   }));
   const selectedSlice = slices.find(({ isSelected }) => isSelected);
-  const legendSlices = slices.filter(({ isSelected }, index) => isExpanded || isSelected || index < COLLAPSED_LEGEND_LENGTH);
+  const legendSlices = slices.filter(
+    ({ isSelected }, index) => isExpanded || isSelected || index < COLLAPSED_LEGEND_LENGTH,
+  );
 
   return (
     <Card aria-label={t('chart.title')} padding={8} gap={0}>
       <Row wrap justify="center" gap={0}>
         <Box padding={8}>
           <Donut slices={slices}>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+            >
               {selectedSlice?.label ?? t('chart.total')}
             </Text>
-            <Amount amountMinor={selectedSlice?.spentMinor ?? spending.totalMinor} isCompact isTabular={false} maxFontSizeMultiplier={1} />
+            <Amount
+              amountMinor={selectedSlice?.spentMinor ?? spending.totalMinor}
+              isCompact
+              isTabular={false}
+              maxFontSizeMultiplier={1}
+            />
           </Donut>
         </Box>
-        <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LEGEND_WIDTH * fontScale }}>
+        <Column
+          gap={0}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LEGEND_WIDTH * fontScale }}
+        >
           {legendSlices.map(({ key, label, spentMinor, fraction, color, isSelected }) => (
-            <PressableScale key={key} role="checkbox" aria-checked={isSelected} hasHaptic onPress={() => onSelect(isSelected ? null : key)}>
-              <Row paddingX={8} paddingY={4} radius="control" background={isSelected ? 'surfaceMuted' : undefined} style={styles.legendRow}>
+            <PressableScale
+              key={key}
+              role="checkbox"
+              aria-checked={isSelected}
+              hasHaptic
+              onPress={() => onSelect(isSelected ? null : key)}
+            >
+              <Row
+                paddingX={8}
+                paddingY={4}
+                radius="control"
+                background={isSelected ? 'surfaceMuted' : undefined}
+                style={styles.legendRow}
+              >
                 <Box radius="full" style={[styles.swatch, { backgroundColor: color }]} />
                 <Box flex={1}>
-                  <Text variant="small" weight="medium">{label}</Text>
-                  <Amount amountMinor={spentMinor} variant="caption" weight="regular" color="textSecondary" />
+                  <Text variant="small" weight="medium">
+                    {label}
+                  </Text>
+                  <Amount
+                    amountMinor={spentMinor}
+                    variant="caption"
+                    weight="regular"
+                    color="textSecondary"
+                  />
                 </Box>
-                <Text variant="small" weight="semibold" isTabular>{formatShare(fraction)}</Text>
+                <Text variant="small" weight="semibold" isTabular>
+                  {formatShare(fraction)}
+                </Text>
               </Row>
             </PressableScale>
           ))}

@@ -22,7 +22,12 @@ interface TransactionListProps {
   empty: ReactElement;
 }
 
-export function TransactionList({ transactions, monthsState, header, empty }: TransactionListProps): ReactElement {
+export function TransactionList({
+  transactions,
+  monthsState,
+  header,
+  empty,
+}: TransactionListProps): ReactElement {
   const { formatDay } = useFormat();
   const isReady = monthsState.status === 'ready';
   const sections = groupByDate(isReady ? transactions : []).map(([date, items]) => ({
@@ -37,7 +42,10 @@ export function TransactionList({ transactions, monthsState, header, empty }: Tr
       sections={sections}
       getItemKey={({ id }) => id}
       renderItem={(record) => (
-        <TransactionRow transaction={record} onPress={() => router.push(getRecordHref({ entity: 'transaction', record }))} />
+        <TransactionRow
+          transaction={record}
+          onPress={() => router.push(getRecordHref({ entity: 'transaction', record }))}
+        />
       )}
       empty={isReady ? empty : <MonthsFallback {...monthsState} />}
     />

@@ -19,7 +19,11 @@ function getAmountColor(amountMinor: number, category: Category): ColorName {
   return amountMinor > 0 ? 'accent' : 'text';
 }
 
-export function TransactionRow({ transaction, subtitle, onPress }: TransactionRowProps): ReactElement {
+export function TransactionRow({
+  transaction,
+  subtitle,
+  onPress,
+}: TransactionRowProps): ReactElement {
   const { t } = useTranslation('money');
   const getCategoryLabel = useCategoryLabel();
   const { description, amountMinor } = transaction;
@@ -29,7 +33,14 @@ export function TransactionRow({ transaction, subtitle, onPress }: TransactionRo
       {...CATEGORY_APPEARANCE[category]}
       title={description || t('transactions.noDescription')}
       subtitle={subtitle ?? getCategoryLabel(category)}
-      value={<Amount amountMinor={amountMinor} variant="small" hasPlusSign color={getAmountColor(amountMinor, category)} />}
+      value={
+        <Amount
+          amountMinor={amountMinor}
+          variant="small"
+          hasPlusSign
+          color={getAmountColor(amountMinor, category)}
+        />
+      }
       onPress={onPress}
     />
   );

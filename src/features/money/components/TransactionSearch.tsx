@@ -23,11 +23,22 @@ export function TransactionSearch({ query }: { query: string }): ReactElement {
       transactions={results}
       header={
         <Box padding={4}>
-          <Text aria-live="polite" variant="small" weight="medium">{t('transactions.results', { count: results.length, amount })}</Text>
+          <Text aria-live="polite" variant="small" weight="medium">
+            {t('transactions.results', { count: results.length, amount })}
+          </Text>
         </Box>
       }
       empty={
-        query ? <NoSearchResults query={query} /> : <EmptyState icon={Search} tone="neutral" title={t('transactions.searchTitle')} message={t('transactions.searchMessage')} />
+        query ? (
+          <NoSearchResults query={query} />
+        ) : (
+          <EmptyState
+            icon={Search}
+            tone="neutral"
+            title={t('transactions.searchTitle')}
+            message={t('transactions.searchMessage')}
+          />
+        )
       }
     />
   );

@@ -19,9 +19,18 @@ export function TransactionsSegment({ month, onMonthChange }: MonthProps): React
     return (
       <>
         <Row paddingX={GUTTER} paddingBottom={8}>
-          <IconButton icon={ArrowLeft} label={t('transactions.closeSearch')} onPress={() => setQuery(null)} />
+          <IconButton
+            icon={ArrowLeft}
+            label={t('transactions.closeSearch')}
+            onPress={() => setQuery(null)}
+          />
           <Box flex={1}>
-            <SearchField label={t('transactions.search')} value={query} onChange={setQuery} autoFocus />
+            <SearchField
+              label={t('transactions.search')}
+              value={query}
+              onChange={setQuery}
+              autoFocus
+            />
           </Box>
         </Row>
         <TransactionSearch query={deferredQuery} />

@@ -2,7 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
 import { Button, DateTile, GroupedList, HeroFigure, ListRow } from '@/components';
-import { getBillPaymentId, getCurrentBillPeriod, listBillPeriods, type BillPeriod } from '@/domain/bills';
+import {
+  getBillPaymentId,
+  getCurrentBillPeriod,
+  listBillPeriods,
+  type BillPeriod,
+} from '@/domain/bills';
 import { addMonths, getMonth, toLocalDate } from '@/domain/dates';
 import type { Bill } from '@/generated/api';
 import { useFormat, useTranslation } from '@/i18n';
@@ -36,12 +41,22 @@ function BillView({ record: bill }: { record: Bill }): ReactElement {
       editHref={`/edit/bill?id=${bill.id}`}
       footer={
         currentPeriod.status !== 'paid' && (
-          <Button icon={Check} label={t('bills.markPaid', { month: formatMonth(currentPeriod.month, 'long') })} onPress={() => setPaid(currentPeriod, true)} />
+          <Button
+            icon={Check}
+            label={t('bills.markPaid', { month: formatMonth(currentPeriod.month, 'long') })}
+            onPress={() => setPaid(currentPeriod, true)}
+          />
         )
       }
     >
       <GroupedList
-        header={<HeroFigure label={t('common:recordKinds.bill')} amountMinor={bill.amountMinor} caption={t('common:repeat.monthlyOn', { day: bill.dueDay })} />}
+        header={
+          <HeroFigure
+            label={t('common:recordKinds.bill')}
+            amountMinor={bill.amountMinor}
+            caption={t('common:repeat.monthlyOn', { day: bill.dueDay })}
+          />
+        }
         sections={[{ key: 'history', title: t('bills.history'), items: periods }]}
         getItemKey={({ month }) => month}
         renderItem={(period) => <PeriodRow period={period} />}
@@ -61,7 +76,11 @@ function PeriodRow({ period }: { period: BillPeriod }): ReactElement {
     <ListRow
       leading={<DateTile date={dueDate} tone={BILL_STATUS_TONES[status]} />}
       title={formatMonth(month)}
-      subtitle={payment ? t('bills.paidOn', { date: formatDate(toLocalDate(payment.createdAt, timeZone)) }) : due.text}
+      subtitle={
+        payment
+          ? t('bills.paidOn', { date: formatDate(toLocalDate(payment.createdAt, timeZone)) })
+          : due.text
+      }
       subtitleColor={payment ? 'accent' : due.color}
       trailingControl={<PaidCheckbox period={period} />}
     />

@@ -37,7 +37,10 @@ export function MoneyScreen(): ReactElement {
       actions={<AmountMaskButton />}
       toolbar={
         <SegmentedControl
-          segments={segmentSchema.options.map((value) => ({ value, label: t(`segments.${value}`) }))}
+          segments={segmentSchema.options.map((value) => ({
+            value,
+            label: t(`segments.${value}`),
+          }))}
           value={segment}
           onChange={(value) => router.setParams({ segment: value })}
         />
@@ -46,7 +49,12 @@ export function MoneyScreen(): ReactElement {
       {segment === 'savings' && <SavingsSegment addAction={addAction} />}
       {segment === 'bills' && <BillsSegment addAction={addAction} />}
       {segment === 'receivables' && <ReceivablesSegment addAction={addAction} />}
-      {segment === 'transactions' && <TransactionsSegment month={month} onMonthChange={(value) => router.setParams({ month: value })} />}
+      {segment === 'transactions' && (
+        <TransactionsSegment
+          month={month}
+          onMonthChange={(value) => router.setParams({ month: value })}
+        />
+      )}
       <FloatingAddButton {...addAction} />
     </TabScreen>
   );

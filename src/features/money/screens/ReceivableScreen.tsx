@@ -2,7 +2,18 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { Amount, Avatar, Button, GroupedList, HeroFigure, ListRow, RECORD_APPEARANCE, RowGroup, Toggle, useFormatAmount } from '@/components';
+import {
+  Amount,
+  Avatar,
+  Button,
+  GroupedList,
+  HeroFigure,
+  ListRow,
+  RECORD_APPEARANCE,
+  RowGroup,
+  Toggle,
+  useFormatAmount,
+} from '@/components';
 import { Column } from '@/design-system';
 import { getPercent } from '@/domain/progress';
 import { getReceivableBalance, type ReceivableBalance } from '@/domain/receivables';
@@ -26,7 +37,9 @@ function ReceivableView({ record: receivable }: { record: Receivable }): ReactEl
   const { t } = useTranslation('money');
   const { formatDay } = useFormat();
   const formatAmount = useFormatAmount();
-  const repayments = useRecords('repayment').filter(({ receivableId }) => receivableId === receivable.id);
+  const repayments = useRecords('repayment').filter(
+    ({ receivableId }) => receivableId === receivable.id,
+  );
   const balance = getReceivableBalance(receivable, repayments);
   const { repaidMinor, balanceMinor } = balance;
 
@@ -34,7 +47,15 @@ function ReceivableView({ record: receivable }: { record: Receivable }): ReactEl
     <MoneyDetailScreen
       title={receivable.personName}
       editHref={`/edit/receivable?id=${receivable.id}`}
-      footer={balanceMinor > 0 && <Button icon={Plus} label={t('repayments.add')} onPress={() => router.push(`/edit/repayment?receivableId=${receivable.id}`)} />}
+      footer={
+        balanceMinor > 0 && (
+          <Button
+            icon={Plus}
+            label={t('repayments.add')}
+            onPress={() => router.push(`/edit/repayment?receivableId=${receivable.id}`)}
+          />
+        )
+      }
     >
       <GroupedList
         header={
@@ -43,12 +64,17 @@ function ReceivableView({ record: receivable }: { record: Receivable }): ReactEl
               label={t('receivables.balance')}
               amountMinor={balanceMinor}
               percent={getPercent(repaidMinor, receivable.amountMinor)}
-              caption={t('receivables.repaid', { amount: formatAmount(repaidMinor), total: formatAmount(receivable.amountMinor) })}
+              caption={t('receivables.repaid', {
+                amount: formatAmount(repaidMinor),
+                total: formatAmount(receivable.amountMinor),
+              })}
             />
             <ReceivableFacts balance={balance} />
           </Column>
         }
-        sections={[{ key: 'history', title: t('repayments.history'), items: sortNewestFirst(repayments) }]}
+        sections={[
+          { key: 'history', title: t('repayments.history'), items: sortNewestFirst(repayments) },
+        ]}
         getItemKey={({ id }) => id}
         renderItem={({ id, date, amountMinor }) => (
           <ListRow
@@ -75,10 +101,17 @@ function ReceivableFacts({ balance }: { balance: ReceivableBalance }): ReactElem
   return (
     <RowGroup>
       {purpose !== '' && <ListRow title={t('receivables.purpose')} value={purpose} />}
-      <ListRow title={t('receivables.dueDate')} subtitle={due?.text} subtitleColor={due?.color} value={dueDate ? formatDate(dueDate) : t('receivables.noDueDate')} />
+      <ListRow
+        title={t('receivables.dueDate')}
+        subtitle={due?.text}
+        subtitleColor={due?.color}
+        value={dueDate ? formatDate(dueDate) : t('receivables.noDueDate')}
+      />
       <ListRow
         title={t('receivables.settled')}
-        subtitle={t(settledToggle.disabled ? 'receivables.repaidInFull' : 'receivables.settledHint')}
+        subtitle={t(
+          settledToggle.disabled ? 'receivables.repaidInFull' : 'receivables.settledHint',
+        )}
         trailingControl={<Toggle {...settledToggle} />}
       />
       {person && (

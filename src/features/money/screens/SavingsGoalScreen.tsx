@@ -3,7 +3,15 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { Amount, Button, GroupedList, HeroFigure, ListRow, RowGroup, useFormatAmount } from '@/components';
+import {
+  Amount,
+  Button,
+  GroupedList,
+  HeroFigure,
+  ListRow,
+  RowGroup,
+  useFormatAmount,
+} from '@/components';
 import { Column, Row } from '@/design-system';
 import { getSavingsProgress } from '@/domain/progress';
 import type { SavingsDeposit, SavingsGoal } from '@/generated/api';
@@ -23,8 +31,14 @@ function SavingsGoalView({ record: goal }: { record: SavingsGoal }): ReactElemen
   const { t } = useTranslation('money');
   const { today, formatDate } = useFormat();
   const formatAmount = useFormatAmount();
-  const deposits = useRecords('savingsDeposit').filter(({ savingsGoalId }) => savingsGoalId === goal.id);
-  const { savedMinor, remainingMinor, percent, monthlyNeededMinor } = getSavingsProgress(goal, deposits, today);
+  const deposits = useRecords('savingsDeposit').filter(
+    ({ savingsGoalId }) => savingsGoalId === goal.id,
+  );
+  const { savedMinor, remainingMinor, percent, monthlyNeededMinor } = getSavingsProgress(
+    goal,
+    deposits,
+    today,
+  );
   const depositHref = `/edit/deposit?savingsGoalId=${goal.id}`;
 
   return (
@@ -33,8 +47,20 @@ function SavingsGoalView({ record: goal }: { record: SavingsGoal }): ReactElemen
       editHref={`/edit/savings-goal?id=${goal.id}`}
       footer={
         <Row>
-          <Button flex={1} variant="secondary" icon={Minus} label={t('deposits.withdraw')} disabled={savedMinor <= 0} onPress={() => router.push(`${depositHref}&type=withdrawal`)} />
-          <Button flex={1} icon={Plus} label={t('deposits.add')} onPress={() => router.push(depositHref)} />
+          <Button
+            flex={1}
+            variant="secondary"
+            icon={Minus}
+            label={t('deposits.withdraw')}
+            disabled={savedMinor <= 0}
+            onPress={() => router.push(`${depositHref}&type=withdrawal`)}
+          />
+          <Button
+            flex={1}
+            icon={Plus}
+            label={t('deposits.add')}
+            onPress={() => router.push(depositHref)}
+          />
         </Row>
       }
     >
@@ -45,18 +71,34 @@ function SavingsGoalView({ record: goal }: { record: SavingsGoal }): ReactElemen
               label={t(remainingMinor > 0 ? 'savings.total' : 'savings.reached')}
               amountMinor={savedMinor}
               percent={percent}
-              caption={t('amountOfTotal', { amount: `${percent}%`, total: formatAmount(goal.targetMinor) })}
+              caption={t('amountOfTotal', {
+                amount: `${percent}%`,
+                total: formatAmount(goal.targetMinor),
+              })}
             />
             <RowGroup>
-              {remainingMinor > 0 && <ListRow title={t('savings.remaining')} value={<Amount amountMinor={remainingMinor} />} />}
-              {monthlyNeededMinor !== null && (
-                <ListRow title={t('savings.monthlyNeeded')} value={<Amount amountMinor={monthlyNeededMinor} color="accent" />} />
+              {remainingMinor > 0 && (
+                <ListRow
+                  title={t('savings.remaining')}
+                  value={<Amount amountMinor={remainingMinor} />}
+                />
               )}
-              <ListRow title={t('savings.deadline')} value={goal.deadline ? formatDate(goal.deadline) : t('savings.noDeadline')} />
+              {monthlyNeededMinor !== null && (
+                <ListRow
+                  title={t('savings.monthlyNeeded')}
+                  value={<Amount amountMinor={monthlyNeededMinor} color="accent" />}
+                />
+              )}
+              <ListRow
+                title={t('savings.deadline')}
+                value={goal.deadline ? formatDate(goal.deadline) : t('savings.noDeadline')}
+              />
             </RowGroup>
           </Column>
         }
-        sections={[{ key: 'history', title: t('savings.history'), items: sortNewestFirst(deposits) }]}
+        sections={[
+          { key: 'history', title: t('savings.history'), items: sortNewestFirst(deposits) },
+        ]}
         getItemKey={({ id }) => id}
         renderItem={(deposit) => <DepositRow deposit={deposit} />}
         empty={<EmptyHistory message={t('savings.noHistory')} />}
@@ -75,7 +117,14 @@ function DepositRow({ deposit }: { deposit: SavingsDeposit }): ReactElement {
       tone={isDeposit ? 'accent' : 'danger'}
       title={t(isDeposit ? 'deposits.deposit' : 'deposits.withdrawal')}
       subtitle={formatDay(deposit.date)}
-      value={<Amount amountMinor={deposit.amountMinor} variant="small" hasPlusSign color={isDeposit ? 'accent' : 'text'} />}
+      value={
+        <Amount
+          amountMinor={deposit.amountMinor}
+          variant="small"
+          hasPlusSign
+          color={isDeposit ? 'accent' : 'text'}
+        />
+      }
       onPress={() => router.push(`/edit/deposit?id=${deposit.id}`)}
     />
   );

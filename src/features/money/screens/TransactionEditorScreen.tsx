@@ -43,7 +43,14 @@ export function TransactionEditorScreen(): ReactElement {
       </DetailScreen>
     );
   }
-  return <RecordEditor entity="transaction" Form={FormWithRuleOffer} createDraft={createDraft} deletedMessage={t('transactions.deleted')} />;
+  return (
+    <RecordEditor
+      entity="transaction"
+      Form={FormWithRuleOffer}
+      createDraft={createDraft}
+      deletedMessage={t('transactions.deleted')}
+    />
+  );
 }
 
 function FormWithRuleOffer(props: RecordFormProps<Transaction>): ReactElement {

@@ -22,7 +22,13 @@ export function SavingsGoalEditorScreen(): ReactElement {
     <RecordEditor
       entity="savingsGoal"
       Form={SavingsGoalForm}
-      createDraft={() => ({ ...writer.createBaseFields(), name: '', targetMinor: 0, currency: 'IDR', deadline: null })}
+      createDraft={() => ({
+        ...writer.createBaseFields(),
+        name: '',
+        targetMinor: 0,
+        currency: 'IDR',
+        deadline: null,
+      })}
       deletedMessage={t('savings.deleted')}
     />
   );
@@ -32,14 +38,22 @@ export function SavingsDepositEditorScreen(): ReactElement {
   const { t } = useTranslation('money');
   const { writer } = useAccount();
   const today = useToday();
-  const { id, savingsGoalId = '' } = useLocalSearchParams<{ id?: string; savingsGoalId?: string }>();
+  const { id, savingsGoalId = '' } = useLocalSearchParams<{
+    id?: string;
+    savingsGoalId?: string;
+  }>();
   const goal = useRecord('savingsGoal', savingsGoalId);
   if (!id && !goal) return <MissingRecordScreen />;
   return (
     <RecordEditor
       entity="savingsDeposit"
       Form={RoutedDepositForm}
-      createDraft={() => ({ ...writer.createBaseFields(), savingsGoalId, date: today, amountMinor: 0 })}
+      createDraft={() => ({
+        ...writer.createBaseFields(),
+        savingsGoalId,
+        date: today,
+        amountMinor: 0,
+      })}
       deletedMessage={t('deposits.deleted')}
     />
   );
@@ -58,7 +72,14 @@ export function BillEditorScreen(): ReactElement {
     <RecordEditor
       entity="bill"
       Form={BillForm}
-      createDraft={() => ({ ...writer.createBaseFields(), name: '', amountMinor: 0, currency: 'IDR', dueDay: 0, startMonth })}
+      createDraft={() => ({
+        ...writer.createBaseFields(),
+        name: '',
+        amountMinor: 0,
+        currency: 'IDR',
+        dueDay: 0,
+        startMonth,
+      })}
       deletedMessage={t('bills.deleted')}
     />
   );
@@ -71,7 +92,15 @@ export function ReceivableEditorScreen(): ReactElement {
     <RecordEditor
       entity="receivable"
       Form={ReceivableForm}
-      createDraft={() => ({ ...writer.createBaseFields(), personId: null, personName: '', purpose: '', amountMinor: 0, dueDate: null, settled: false })}
+      createDraft={() => ({
+        ...writer.createBaseFields(),
+        personId: null,
+        personName: '',
+        purpose: '',
+        amountMinor: 0,
+        dueDate: null,
+        settled: false,
+      })}
       deletedMessage={t('receivables.deleted')}
     />
   );
@@ -88,7 +117,12 @@ export function RepaymentEditorScreen(): ReactElement {
     <RecordEditor
       entity="repayment"
       Form={RepaymentForm}
-      createDraft={() => ({ ...writer.createBaseFields(), receivableId, date: today, amountMinor: 0 })}
+      createDraft={() => ({
+        ...writer.createBaseFields(),
+        receivableId,
+        date: today,
+        amountMinor: 0,
+      })}
       deletedMessage={t('repayments.deleted')}
     />
   );

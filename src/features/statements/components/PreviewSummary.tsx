@@ -1,0 +1,73 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+
+import { Amount, Banner, HeroCard, useFormatAmount } from '@/components';
+import { Column, Row, Text } from '@/design-system';
+import type { StatementPreview } from '@/generated/api';
+import { useTranslation } from '@/i18n';
+
+import { useFormatPeriod } from '../hooks/useFormatPeriod';
+
+export function PreviewSummary({ preview }: { preview: StatementPreview }): ReactElement {
+  const { t } = useTranslation('statements');
+  const formatPeriod = useFormatPeriod();
+  return (
+    <HeroCard>
+      <Column gap={2}>
+        <Text variant="small" weight="medium" color="heroAccent" numberOfLines={1}>
+          {preview.statement.fileName}
+        </Text>
+        <Text role="heading" variant="display" weight="bold" color="onHero">
+          {t('preview.newRows', { count: preview.newCount })}
+        </Text>
+        <Text color="onHero">{formatPeriod(preview.statement)}</Text>
+        <Text variant="small" color="onHeroSecondary">
+          {t('preview.duplicates', { count: preview.duplicateCount })}
+        </Text>
+      </Column>
+      <Row wrap>
+        <TotalTile label={t('preview.moneyIn')} amountMinor={preview.moneyInMinor} />
+        <TotalTile label={t('preview.moneyOut')} amountMinor={preview.moneyOutMinor} />
+      </Row>
+    </HeroCard>
+  );
+}
+
+function TotalTile({ label, amountMinor }: { label: string; amountMinor: number }): ReactElement {
+  return (
+    <Column
+      accessible
+      gap={0}
+      padding={12}
+      radius="control"
+      background="heroMuted"
+      style={{ flexGrow: 1 }}
+    >
+      <Text variant="caption" color="onHero">
+        {label}
+      </Text>
+      <Amount amountMinor={amountMinor} color="onHero" isTabular={false} />
+    </Column>
+  );
+}
+
+export function ReconciliationBanner({ preview }: { preview: StatementPreview }): ReactElement {
+  const { t } = useTranslation('statements');
+  const formatAmount = useFormatAmount();
+  switch (preview.reconciliation) {
+    case 'matched':
+      return <Banner tone="accent" icon={CircleCheck} message={t('reconciliation.matched')} />;
+    case 'unavailable':
+      return <Banner tone="neutral" message={t('reconciliation.unavailable')} />;
+    case 'mismatched': {
+      const amount = formatAmount(Math.abs(preview.differenceMinor));
+      return (
+        <Banner
+          tone="warning"
+          title={t('reconciliation.mismatchedTitle')}
+          message={t('reconciliation.mismatched', { amount })}
+        />
+      );
+    }
+  }
+}

@@ -1,0 +1,2 @@
+export { ImportHistoryScreen } from './screens/ImportHistoryScreen';
+export { ImportScreen } from './screens/ImportScreen';
