@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
 import { createExpoDeviceServices } from '@/services/device/expoDeviceServices';
 
-import { createBrowserStandIns } from './standIns/browser';
+import { createBrowserStandIns, enableGrowingTextareas } from './standIns/browser';
 
 const DEV_SERVER_PORT = 8080;
 
@@ -21,4 +21,5 @@ function findDevServerUrl(): string {
 
 const device = createExpoDeviceServices(Constants.expoConfig?.extra?.apiUrl ?? findDevServerUrl());
 
+if (isBrowser) enableGrowingTextareas();
 registerApp(isBrowser ? { ...device, ...createBrowserStandIns() } : device);

@@ -45,3 +45,10 @@ const files: Files = {
 export function createBrowserStandIns(): Partial<DeviceServices> {
   return { storage, secrets, files };
 }
+
+/** A phone's multiline input grows with its text. A textarea does so only with this rule. */
+export function enableGrowingTextareas(): void {
+  const style = document.createElement('style');
+  style.textContent = 'textarea { field-sizing: content; }';
+  document.head.append(style);
+}

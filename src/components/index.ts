@@ -1,5 +1,6 @@
 export { Button } from './controls/Button';
 export { Checkbox } from './controls/Checkbox';
+export { CheckMark } from './controls/CheckMark';
 export { Chip, ChipGroup } from './controls/Chip';
 export { FloatingAddButton } from './controls/FloatingAddButton';
 export { IconButton } from './controls/IconButton';
