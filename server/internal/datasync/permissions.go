@@ -1,6 +1,10 @@
 package datasync
 
 import (
+	"context"
+	"slices"
+	"strconv"
+
 	"github.com/samber/lo"
 
 	"beres/server/internal/domain"
@@ -50,12 +54,32 @@ var permissions = map[domain.Entity]permission{
 	},
 }
 
-// checkPermission returns ErrorCodeReadOnly unless a device may apply mutation, whose decoded
-// record is record.
-func checkPermission(mutation domain.Mutation, record domain.Record) error {
+// checkMessagePermission lets a device delete an assistant's message, but not create or edit one.
+func checkMessagePermission(ctx context.Context, tx *records.Tx, edit records.Edit) error {
+	contents, err := tx.LoadJSON(ctx, []domain.RecordKey{edit.Key})
+	if err != nil {
+		return err
+	}
+	values := edit.Values
+	if contents[0] != nil {
+		if slices.Equal(edit.ChangedFields, []string{records.DeletedAtField}) {
+			return nil
+		}
+		if values, err = domain.ParseFields(contents[0]); err != nil {
+			return err
+		}
+	}
+	if string(values["role"]) != strconv.Quote(string(domain.MessageRoleUser)) {
+		return domain.Errorf(domain.ErrorCodeReadOnly, "message %s does not have the role user", edit.Key.ID)
+	}
+	return nil
+}
+
+// checkPermission returns ErrorCodeReadOnly unless a device may write the fields of mutation.
+func checkPermission(mutation domain.Mutation) error {
 	permission, ok := permissions[mutation.Entity]
-	if message, isMessage := record.(domain.Message); !ok || isMessage && message.Role != domain.MessageRoleUser {
-		return domain.Errorf(domain.ErrorCodeReadOnly, "%s %s is written only by the server", mutation.Entity, record.Key().ID)
+	if !ok {
+		return domain.Errorf(domain.ErrorCodeReadOnly, "%s is written only by the server", mutation.Entity)
 	}
 	readOnlyFields := lo.Without(mutation.Fields, permission.editableFields...)
 	if !permission.isServerCreated {

@@ -64,7 +64,7 @@ func buildEdit(mutation domain.Mutation, stamp records.Stamp, now time.Time) (re
 	if mutation.ID == uuid.Nil || record.Key().ID == uuid.Nil || !mutation.Operation.Valid() {
 		return records.Edit{}, domain.Errorf(domain.ErrorCodeInvalidRecord, "mutation needs id, operation and record.id")
 	}
-	if err := checkPermission(mutation, record); err != nil {
+	if err := checkPermission(mutation); err != nil {
 		return records.Edit{}, err
 	}
 	// Encoding the typed record again drops unknown keys and other spellings of known ones.
@@ -95,10 +95,16 @@ func buildEdit(mutation domain.Mutation, stamp records.Stamp, now time.Time) (re
 }
 
 func applyEdit(ctx context.Context, tx *records.Tx, edit records.Edit) error {
-	if permissions[edit.Key.Entity].isServerCreated {
-		if _, err := tx.GetJSON(ctx, edit.Key); err != nil {
-			return err
-		}
+	var err error
+	switch {
+	case edit.Key.Entity == domain.EntityMessage:
+		err = checkMessagePermission(ctx, tx, edit)
+	case permissions[edit.Key.Entity].isServerCreated:
+		// Merge would create a missing record.
+		_, err = tx.GetJSON(ctx, edit.Key)
+	}
+	if err != nil {
+		return err
 	}
 	return tx.Merge(ctx, edit)
 }

@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"fmt"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -83,12 +82,4 @@ func (q *Queries) ListRecords(ctx context.Context, table RecordTable, userID uui
 		return nil, err
 	}
 	return pgx.CollectRows(rows, pgx.RowToStructByPos[RecordRow])
-}
-
-// EraseDeletedRecords removes the content of the rows that were deleted before deletedBefore.
-func (q *Queries) EraseDeletedRecords(ctx context.Context, table RecordTable, deletedBefore time.Time) error {
-	_, err := q.db.Exec(ctx, `UPDATE `+table.name+` SET content = NULL WHERE (user_id, id) IN (
-		SELECT user_id, id FROM `+table.name+`
-		WHERE deleted_at < $1 AND content IS NOT NULL FOR NO KEY UPDATE SKIP LOCKED)`, deletedBefore)
-	return err
 }

@@ -62,7 +62,7 @@ func (tx *Tx) runAfterSaveHooks(ctx context.Context) error {
 	for index := 0; index < len(tx.savedEntries); index++ {
 		entry := tx.savedEntries[index]
 		content, previousContent := entry.content, entry.hookedContent
-		if bytes.Equal(content, previousContent) {
+		if content == nil || bytes.Equal(content, previousContent) {
 			continue
 		}
 		entry.hookedContent = content

@@ -52,11 +52,16 @@ func (tx *Tx) stageRecord(ctx context.Context, entry *entry, record domain.Recor
 	if err != nil {
 		return err
 	}
-	definition := definitions[entry.key.Entity]
-	if err := tx.checkReferences(ctx, definition.references, values); err != nil {
+	if err := tx.checkReferences(ctx, definitions[entry.key.Entity].references, values); err != nil {
 		return err
 	}
-	plainColumns, err := json.Marshal(lo.MapEntries(definition.table.PlainColumns, func(field, column string) (string, any) {
+	return tx.bufferEntry(entry, content, values)
+}
+
+// bufferEntry sets the state of entry to content, with plain columns taken from values.
+func (tx *Tx) bufferEntry(entry *entry, content json.RawMessage, values map[string]any) error {
+	columnNames := definitions[entry.key.Entity].table.PlainColumns
+	plainColumns, err := json.Marshal(lo.MapEntries(columnNames, func(field, column string) (string, any) {
 		return column, values[field]
 	}))
 	if err != nil {

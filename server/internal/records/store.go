@@ -18,9 +18,6 @@ import (
 	"beres/server/internal/postgres"
 )
 
-// deletedContentRetention is how long a deleted record can still be restored.
-const deletedContentRetention = 30 * 24 * time.Hour
-
 // Store opens transactions on one user's records.
 type Store struct {
 	// Queries runs outside any transaction. Inside Read or Write, use Tx.Queries.
@@ -78,17 +75,6 @@ func (s *Store) Write(ctx context.Context, userID uuid.UUID, run func(tx *Tx) er
 	}
 	for _, callback := range tx.commitCallbacks {
 		callback()
-	}
-	return nil
-}
-
-// EraseDeletedContent erases the records that were deleted more than 30 days ago. Their rows
-// stay, so that a late create cannot bring them back.
-func (s *Store) EraseDeletedContent(ctx context.Context) error {
-	for entity, definition := range definitions {
-		if err := s.Queries.EraseDeletedRecords(ctx, definition.table, s.Now().Add(-deletedContentRetention)); err != nil {
-			return fmt.Errorf("erase deleted %s records: %w", entity, err)
-		}
 	}
 	return nil
 }

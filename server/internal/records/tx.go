@@ -107,7 +107,10 @@ func (tx *Tx) buildBatch() (*postgres.RecordBatch, error) {
 			return nil, fmt.Errorf("encode field stamps of %s %s: %w", entry.key.Entity, entry.key.ID, err)
 		}
 		tx.revision++
-		row := postgres.RecordRow{ID: entry.key.ID, Content: tx.Key.Encrypt(string(entry.key.Entity), entry.key.ID, entry.content)}
+		row := postgres.RecordRow{ID: entry.key.ID}
+		if entry.content != nil {
+			row.Content = tx.Key.Encrypt(string(entry.key.Entity), entry.key.ID, entry.content)
+		}
 		writes[entry.key.Entity] = append(writes[entry.key.Entity], postgres.RecordWrite{
 			VersionedRow: postgres.VersionedRow{RecordRow: row, FieldStamps: stamps},
 			PlainColumns: entry.plainColumns,
