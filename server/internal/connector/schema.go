@@ -47,7 +47,7 @@ var typeSchemas = map[reflect.Type]*jsonschema.Schema{
 }
 
 func newTextSchema(maxLength int) *jsonschema.Schema {
-	return &jsonschema.Schema{Type: "string", Pattern: `\S`, MaxLength: &maxLength}
+	return &jsonschema.Schema{Type: "string", Pattern: `^\s*\S[\s\S]*$`, MaxLength: &maxLength}
 }
 
 func buildInputSchema[Input any]() *jsonschema.Schema {

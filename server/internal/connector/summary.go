@@ -15,6 +15,8 @@ var summaryTool = &mcp.Tool{
 	Description: "Returns the user's agenda for today: overdue and due tasks, appointments, unpaid bills due within 3 days, " +
 		"money owed to the user that is due, and goals with a deadline within 7 days. Each entry has the id that " +
 		"create_proposal and submit_checkin need to change it. Also returns the user's local date, time and language.",
+	// The inferred schema would omit "properties", which some clients require.
+	InputSchema: map[string]any{"type": "object", "properties": map[string]any{}, "additionalProperties": false},
 	Annotations: &mcp.ToolAnnotations{ReadOnlyHint: true, IdempotentHint: true, DestructiveHint: new(false), OpenWorldHint: new(false)},
 }
 
