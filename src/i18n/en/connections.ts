@@ -55,7 +55,7 @@ export const connections = {
     title: 'Enter the code',
     message: 'It’s on the Beres page that opened when you connected from Claude or ChatGPT.',
     label: 'Linking code',
-    hint: 'Eight letters. Never enter a code that someone sent you.',
+    hint: 'Eight letters. Never use a code sent to you.',
     invalid: 'That code is wrong or has expired. Check the page in your browser.',
   },
   approval: {

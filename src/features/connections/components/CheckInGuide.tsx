@@ -25,7 +25,12 @@ export function CheckInGuide(): ReactElement {
             {prompt}
           </Text>
         </Box>
-        <CopyButton text={prompt} label={t('checkIn.copy')} copiedMessage={t('checkIn.copied')} />
+        <CopyButton
+          variant="secondary"
+          text={prompt}
+          label={t('checkIn.copy')}
+          copiedMessage={t('checkIn.copied')}
+        />
       </Column>
     </RowGroup>
   );

@@ -39,7 +39,7 @@ export function CodeEntryStep({ onFound }: CodeEntryStepProps): ReactElement {
           onChangeText={changeCode}
           onSubmitEditing={submitCode}
           isInvalid={error !== undefined}
-          placeholder="····-····"
+          placeholder="XXXX-XXXX"
           autoFocus
           autoCapitalize="characters"
           autoComplete="off"

@@ -9,9 +9,10 @@ interface CopyButtonProps {
   text: string;
   label: string;
   copiedMessage: string;
+  variant: 'secondary' | 'onHero';
 }
 
-export function CopyButton({ text, label, copiedMessage }: CopyButtonProps): ReactElement {
+export function CopyButton({ text, label, copiedMessage, variant }: CopyButtonProps): ReactElement {
   const { t } = useTranslation('connections');
   const { showToast } = useToast();
 
@@ -20,5 +21,5 @@ export function CopyButton({ text, label, copiedMessage }: CopyButtonProps): Rea
     showToast({ message: isCopied ? copiedMessage : t('copyFailed'), isError: !isCopied });
   }
 
-  return <Button icon={Copy} label={label} variant="secondary" size="small" onPress={copyText} />;
+  return <Button icon={Copy} label={label} variant={variant} size="small" onPress={copyText} />;
 }

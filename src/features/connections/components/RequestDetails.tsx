@@ -25,7 +25,8 @@ export function RequestDetails({ request }: { request: ConnectionRequest }): Rea
         <Logo size={72} />
       </Row>
       <Column gap={4}>
-        <Text role="heading" variant="title" align="center">
+        {/* The client chooses its name, which must not push the host off the screen. */}
+        <Text role="heading" variant="title" align="center" numberOfLines={3}>
           {t('approval.question', { name: request.clientName })}
         </Text>
         <Text color="textSecondary" weight="medium" align="center">

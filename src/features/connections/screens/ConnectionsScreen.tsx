@@ -32,7 +32,12 @@ export function ConnectionsScreen(): ReactElement {
         <Text variant="small" color="onHeroSecondary">
           {t('address.message')}
         </Text>
-        <CopyButton text={address} label={t('address.copy')} copiedMessage={t('address.copied')} />
+        <CopyButton
+          variant="onHero"
+          text={address}
+          label={t('address.copy')}
+          copiedMessage={t('address.copied')}
+        />
       </HeroCard>
       <RowGroup title={t('clients.title')}>
         {clients.map((client) => (
