@@ -145,6 +145,14 @@ func TestFirstDepositStartsASavingsGoal(t *testing.T) {
 	}
 }
 
+func TestFirstDepositsForTwoPurposesStartTwoSavingsGoals(t *testing.T) {
+	phone := startPhone(t)
+
+	sendAndSave(t, phone, "nabung 400rb buat laptop dan nabung 200rb buat mudik")
+
+	assert.Len(t, servertest.List[domain.SavingsGoal](phone), 2)
+}
+
 func TestMemoryCardAddsToTheExistingEntry(t *testing.T) {
 	phone := startPhone(t)
 	phone.Create(newPerson("Rina", "Istri"))

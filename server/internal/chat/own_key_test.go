@@ -178,6 +178,17 @@ func TestJobFinishesAMessageWhoseReplicaStoppedAnswering(t *testing.T) {
 	assert.Equal(t, "current", getCardTitle(phone))
 }
 
+func TestBuiltInParserAnswersAfterThreeInterruptedAttempts(t *testing.T) {
+	phone, _, _ := startDelayedCall(t)
+	_, err := phone.Server.Pool.Exec(t.Context(), "UPDATE parse_requests SET attempt_count = 3")
+	require.NoError(t, err)
+
+	phone.Server.Clock.Advance(2 * time.Minute)
+	phone.Server.RunJobs()
+
+	assert.Equal(t, "susu", getCardTitle(phone))
+}
+
 func TestReplyToTheTextBeforeAnEditIsDiscarded(t *testing.T) {
 	phone, message, release := startDelayedCall(t)
 

@@ -1,6 +1,7 @@
 package chat_test
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/samber/lo"
@@ -146,4 +147,11 @@ func TestUpdateWithNoMatchBecomesANewItemWithAnExplanation(t *testing.T) {
 
 	assert.Equal(t, domain.OperationCreate, getOnlyCard(t, actual).Change.Operation)
 	assert.Contains(t, getOnlyReply(t, actual), "“lemari”")
+}
+
+func TestUpdatesPastTheLimitAreNamedInAReply(t *testing.T) {
+	actual := sendText(startPhone(t), strings.Repeat("laporan udah selesai\n", 20)+"skripsi udah selesai")
+
+	assert.Len(t, actual.cards, 20)
+	assert.Contains(t, getOnlyReply(t, actual), "from “skripsi” onward")
 }

@@ -19,6 +19,8 @@ import (
 
 const (
 	maxChoiceCount = 10
+	// maxUpdateCount bounds the time under the user's lock, because each update searches all open items.
+	maxUpdateCount = 20
 	// maxNoticeNameLength shortens the user's words where a notice quotes them.
 	maxNoticeNameLength = 60
 )
@@ -90,7 +92,10 @@ type builder struct {
 // saved is ErrorCodeInvalidRecord.
 func Build(ctx context.Context, tx *records.Tx, source Source, result parser.Result) (Preview, error) {
 	b := newBuilder(ctx, tx, source)
-	for _, update := range result.Updates {
+	if len(result.Updates) > maxUpdateCount {
+		b.addNotice("chat.tooManyUpdates", result.Updates[maxUpdateCount].Subject)
+	}
+	for _, update := range lo.Slice(result.Updates, 0, maxUpdateCount) {
 		if err := b.addUpdate(update); err != nil {
 			return Preview{}, err
 		}

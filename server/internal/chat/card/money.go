@@ -112,7 +112,7 @@ func (b *builder) hasPurpose(item parser.Item) bool {
 }
 
 // addDeposit lets the user choose among all savings goals if none matches by name. If the user has
-// none, it adds a card for a first one.
+// none, it adds a card that starts one.
 func (b *builder) addDeposit(item parser.Item) error {
 	stored, err := b.listSavingsGoals()
 	if err != nil {
@@ -126,7 +126,7 @@ func (b *builder) addDeposit(item parser.Item) error {
 	matches := textmatch.FindBest(item.Title, goals, func(goal domain.SavingsGoal) string { return goal.Name })
 	switch {
 	case len(matches) > 0:
-	case len(goals) == 0:
+	case len(goals) == 0, len(stored) == 0 && b.hasPurpose(item):
 		matches = []domain.SavingsGoal{b.buildSavingsGoal(item)}
 		b.addCreateCard(matches[0])
 		b.addNotice("chat.firstSavingsGoal", matches[0].Name)
