@@ -14,8 +14,8 @@ import (
 )
 
 const (
-	minYear       = 1990
-	maxYear       = 2100
+	MinYear       = 1990
+	MaxYear       = 2100
 	leapYear      = 2000
 	maxDateLength = 64
 	// The spreadsheet serial numbers of 1 January 2000 in the 1904 system and 2060 in the 1900 system.
@@ -171,7 +171,7 @@ func matchDate(text string) (Date, int) {
 			date.Year = parseYear(match[form.year])
 		}
 		isValid := date.IsValidIn(domain.DateOrderDayFirst) || date.IsValidIn(domain.DateOrderMonthFirst)
-		if isValid && (form.year == 0 || date.Year >= minYear && date.Year <= maxYear) {
+		if isValid && (form.year == 0 || date.Year >= MinYear && date.Year <= MaxYear) {
 			return date, len(match[0])
 		}
 		// Only digits without separators can fit a later form; "29 Feb 2027" must not lose its year.

@@ -20,7 +20,7 @@ const MaxFileBytes = 10 << 20
 
 const (
 	maxRowCount    = 300_000
-	maxColumnCount = 256
+	MaxColumnCount = 256
 	maxCellCount   = 4_000_000
 	decodeTimeout  = 25 * time.Second
 	// A PDF's signature can follow up to this many bytes of other data.

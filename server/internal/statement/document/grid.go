@@ -25,8 +25,8 @@ func (b *gridBuilder) addRow(cells []string) error {
 	if len(cells) == 0 {
 		return nil
 	}
-	if len(cells) > maxColumnCount {
-		return newLimitError("column count", maxColumnCount)
+	if len(cells) > MaxColumnCount {
+		return newLimitError("column count", MaxColumnCount)
 	}
 	if b.rowCount++; b.rowCount > maxRowCount {
 		return newLimitError("row count", maxRowCount)

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"log/slog"
 	"os"
 	"path/filepath"
 	"sync"
@@ -33,10 +34,11 @@ const (
 
 var getPool = sync.OnceValues(createPool)
 
-// CompilePDFEngine does the several seconds of work that the first PDF would otherwise wait for.
-func CompilePDFEngine() error {
-	_, err := getPool()
-	return err
+// WarmUpPDFEngine does the several seconds of work that the first PDF would otherwise wait for.
+func WarmUpPDFEngine() {
+	if _, err := getPool(); err != nil {
+		slog.Error("PDFium failed to compile", "error", err)
+	}
 }
 
 // createPool sets PDFium up in a WebAssembly sandbox with no file system and one instance per file.

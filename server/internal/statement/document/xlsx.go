@@ -145,7 +145,7 @@ func readSheet(ctx context.Context, workbook *excelize.File, name string, grid *
 // padThreeDecimals rewrites 12.345 as 12.3450 in columns of numeric cells, so that it does not parse
 // as the text for twelve thousand. The row iterator does not expose cell types.
 func padThreeDecimals(rows [][]string) {
-	var numericVotes [maxColumnCount]int
+	var numericVotes [MaxColumnCount]int
 	for _, row := range rows {
 		for index, text := range row {
 			if rawNumberPattern.MatchString(text) {

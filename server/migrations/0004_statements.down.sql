@@ -1,0 +1,1 @@
+DROP TABLE statement_preferences, statement_merges, statement_uploads;
