@@ -9,7 +9,10 @@ import type {
   Unsubscribe,
 } from '@/services/device/types';
 
+import { MemoryBackgroundWork } from './MemoryBackgroundWork';
+import { MemoryNotifications } from './MemoryNotifications';
 import { MemoryStorage } from './MemoryStorage';
+import { RecordingPushGateway } from './RecordingPushGateway';
 
 const NONCE_LENGTH = 12;
 const TAG_LENGTH = 16;
@@ -42,6 +45,9 @@ export class MemoryDevice implements DeviceServices {
   timeZone = 'Asia/Jakarta';
   readonly storage = new MemoryStorage();
   readonly cryptography = nodeCryptography;
+  readonly notifications = new MemoryNotifications();
+  readonly backgroundWork = new MemoryBackgroundWork();
+  readonly pushGateway = new RecordingPushGateway();
   readonly sharedFiles = new Map<string, string>();
 
   readonly files: Files = {

@@ -3,6 +3,10 @@ import { delMany, getMany, keys, setMany } from 'idb-keyval';
 
 import type { KeyValueStorage } from '@/data/EncryptedStorage';
 import type { DeviceServices, Files, SecretStore } from '@/services/device/types';
+import { createLocalPushGateway } from '@/services/reminders/localPushGateway';
+
+import { BrowserNotifications } from './BrowserNotifications';
+import { MemoryBackgroundWork } from './MemoryBackgroundWork';
 
 // AsyncStorage uses localStorage in a browser, which holds only 5 MB.
 const storage: KeyValueStorage = {
@@ -43,7 +47,15 @@ const files: Files = {
 
 /** Replaces the phone's services that a browser lacks. */
 export function createBrowserStandIns(): Partial<DeviceServices> {
-  return { storage, secrets, files };
+  const notifications = new BrowserNotifications();
+  return {
+    storage,
+    secrets,
+    files,
+    notifications,
+    backgroundWork: new MemoryBackgroundWork(),
+    pushGateway: createLocalPushGateway(notifications, () => crypto.randomUUID()),
+  };
 }
 
 /** A phone's multiline input grows with its text. A textarea does so only with this rule. */

@@ -11,12 +11,18 @@ export interface Preferences {
   areAmountsMasked: boolean;
   /** The values that this device last wrote to the profile. */
   reportedProfile: { userId: string; timeZone: string; locale: Locale } | null;
+  /** The instant at which this device announces the summary of each date. */
+  summaryFireTimes: Record<string, string>;
+  /** How far a user has come through onboarding on this device. */
+  onboarding: { userId: string; completedStepCount: number } | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   language: 'system',
   areAmountsMasked: false,
   reportedProfile: null,
+  summaryFireTimes: {},
+  onboarding: null,
 };
 
 export function resolveLanguage(language: Preferences['language']): Locale {

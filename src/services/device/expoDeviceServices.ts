@@ -3,6 +3,9 @@ import { getCalendars } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 
+import { expoBackgroundWork } from '../reminders/expoBackgroundWork';
+import { expoNotifications } from '../reminders/expoNotifications';
+import { createLocalPushGateway } from '../reminders/localPushGateway';
 import { expoCryptography } from './expoCryptography';
 import { expoFiles } from './expoFiles';
 import { createExpoNetwork } from './expoNetwork';
@@ -24,6 +27,9 @@ export function createExpoDeviceServices(apiUrl: string): DeviceServices {
     cryptography: expoCryptography,
     network: createExpoNetwork(apiUrl),
     files: expoFiles,
+    notifications: expoNotifications,
+    backgroundWork: expoBackgroundWork,
+    pushGateway: createLocalPushGateway(expoNotifications, expoCryptography.generateId),
     getTimeZone: () => getCalendars()[0].timeZone ?? DEFAULT_TIME_ZONE,
     subscribeToForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => {

@@ -2,6 +2,8 @@ import type { AxiosAdapter } from 'axios';
 
 import type { Cipher, KeyValueStorage } from '@/data/EncryptedStorage';
 
+import type { BackgroundWork, Notifications, PushGateway } from '../reminders/types';
+
 export type Unsubscribe = () => void;
 
 export interface SecretStore {
@@ -54,6 +56,9 @@ export interface DeviceServices {
   cryptography: Cryptography;
   network: Network;
   files: Files;
+  notifications: Notifications;
+  backgroundWork: BackgroundWork;
+  pushGateway: PushGateway;
   getTimeZone(): string;
   subscribeToForeground(listener: () => void): Unsubscribe;
 }

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ListRow, OptionSheet, RowGroup, TimeSheet } from '@/components';
+import { NotificationsRow } from '@/features/reminders';
 import { useFormat, useTranslation } from '@/i18n';
 import { useAccount, useProfile, useServices } from '@/services';
 
@@ -29,6 +30,7 @@ export function PreferenceRows(): ReactElement {
           hasChevron
           onPress={() => setOpenSheet('summaryTime')}
         />
+        <NotificationsRow />
         <ListRow
           icon={Languages}
           tone="info"

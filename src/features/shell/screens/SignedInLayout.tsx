@@ -4,6 +4,8 @@ import { useStore } from 'zustand';
 
 import { SignInScreen } from '@/features/auth';
 import { formScreenOptions, stackScreenOptions } from '@/features/navigation';
+import { OnboardingGate } from '@/features/onboarding';
+import { NotificationNavigator } from '@/features/reminders';
 import { SyncAlerts } from '@/features/sync';
 import { useTranslation } from '@/i18n';
 import { AccountContext, useServices } from '@/services';
@@ -27,12 +29,15 @@ export function SignedInLayout(): ReactElement {
     <AccountContext value={state.account}>
       <FirstSyncGate>
         <SyncAlerts />
-        <Stack
-          screenOptions={({ route }) => ({
-            ...stackScreenOptions,
-            ...(route.name.startsWith(FORM_ROUTE_PREFIX) && formScreenOptions),
-          })}
-        />
+        <OnboardingGate>
+          <Stack
+            screenOptions={({ route }) => ({
+              ...stackScreenOptions,
+              ...(route.name.startsWith(FORM_ROUTE_PREFIX) && formScreenOptions),
+            })}
+          />
+          <NotificationNavigator />
+        </OnboardingGate>
       </FirstSyncGate>
     </AccountContext>
   );

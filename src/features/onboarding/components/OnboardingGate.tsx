@@ -1,0 +1,30 @@
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler } from 'react-native';
+
+import { useOnboardingViewModel } from '../hooks/useOnboardingViewModel';
+import { NotificationsStep } from './NotificationsStep';
+import { SummaryTimeStep } from './SummaryTimeStep';
+
+/** Shows the remaining onboarding steps in place of `children`. */
+export function OnboardingGate({ children }: { children: ReactNode }): ReactNode {
+  const { stepName, ...stepProps } = useOnboardingViewModel();
+  const { onBack } = stepProps;
+
+  useEffect(() => {
+    if (!onBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+
+  switch (stepName) {
+    case 'summaryTime':
+      return <SummaryTimeStep {...stepProps} />;
+    case 'notifications':
+      return <NotificationsStep {...stepProps} />;
+    case undefined:
+      return children;
+  }
+}

@@ -1,0 +1,52 @@
+import { useStore } from 'zustand';
+
+import { usePermissionProblem } from '@/features/reminders';
+import { getNow, useAccount, useProfile, useServices } from '@/services';
+
+const STEP_NAMES = ['summaryTime', 'notifications'] as const;
+
+export interface StepProps {
+  progress: { step: number; stepCount: number };
+  onBack: (() => void) | undefined;
+  onDone: () => void;
+}
+
+interface OnboardingViewModel extends StepProps {
+  /** Undefined when nothing is left to ask. */
+  stepName: (typeof STEP_NAMES)[number] | undefined;
+}
+
+export function useOnboardingViewModel(): OnboardingViewModel {
+  const { preferences } = useServices();
+  const { writer } = useAccount();
+  const { id: userId, onboardedAt } = useProfile();
+  const problem = usePermissionProblem();
+  const stepIndex = useStore(preferences, ({ onboarding }) =>
+    onboarding?.userId === userId ? onboarding.completedStepCount : 0,
+  );
+
+  function goToStep(completedStepCount: number): void {
+    if (completedStepCount === STEP_NAMES.length && !onboardedAt) {
+      writer.updateRecords('profile', [userId], { onboardedAt: getNow() });
+    }
+    preferences.setState({ onboarding: { userId, completedStepCount } });
+  }
+
+  if (onboardedAt) {
+    // The permission belongs to the device, so each further device asks for it once.
+    const shouldAsk =
+      stepIndex < STEP_NAMES.length && (problem === 'requestable' || problem === 'inexact');
+    return {
+      stepName: shouldAsk ? 'notifications' : undefined,
+      progress: { step: 1, stepCount: 1 },
+      onBack: undefined,
+      onDone: () => goToStep(STEP_NAMES.length),
+    };
+  }
+  return {
+    stepName: STEP_NAMES[stepIndex],
+    progress: { step: stepIndex + 1, stepCount: STEP_NAMES.length },
+    onBack: stepIndex > 0 ? () => goToStep(stepIndex - 1) : undefined,
+    onDone: () => goToStep(stepIndex + 1),
+  };
+}
