@@ -11,6 +11,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"beres/server/internal/jobs"
+	"beres/server/internal/statement/document"
 )
 
 const (
@@ -26,6 +27,7 @@ const (
 func (a *Application) Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	stopWorkers := a.StartWorkers()
 	defer stopWorkers()
+	go document.WarmUpPDFEngine()
 
 	server := &http.Server{
 		Handler:           withRequestTimeout(handler),

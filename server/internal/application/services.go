@@ -16,6 +16,7 @@ import (
 	"beres/server/internal/proposal"
 	"beres/server/internal/ratelimit"
 	"beres/server/internal/routine"
+	"beres/server/internal/statement"
 	"beres/server/internal/summary"
 )
 
@@ -36,6 +37,7 @@ func (a *Application) buildServices(settings config.Config, dependencies Depende
 		Routines:     routine.NewService(store),
 		Proposals:    proposal.NewService(store),
 		OAuth:        oauth.NewService(store, a.Keyring, limiter, settings.PublicURL),
+		Statements:   statement.NewService(store, limiter),
 		Connector:    connector.NewService(store, limiter),
 	}
 	a.workers = append(a.workers, a.Handlers.Events.Run, messages.RunWorker)
@@ -44,6 +46,7 @@ func (a *Application) buildServices(settings config.Config, dependencies Depende
 		{Name: "run routines", Schedule: jobs.EveryMinute, Run: a.Handlers.Routines.RunAllDue},
 		{Name: "expire proposals", Schedule: jobs.EveryMinute, Run: a.Handlers.Proposals.ExpirePending},
 		{Name: "resume interrupted messages", Schedule: jobs.EveryMinute, Run: messages.ResumeInterrupted},
+		{Name: "delete abandoned statement previews", Schedule: jobs.EveryMinute, Run: a.Handlers.Statements.DeleteAbandonedPreviews},
 		{Name: "purge deleted accounts", Schedule: jobs.EveryMinute, Run: a.Handlers.Account.PurgeDeleted},
 		{Name: "erase deleted records", Schedule: jobs.Nightly, Run: store.EraseDeletedContent},
 		{Name: "delete old mutation ids", Schedule: jobs.Nightly, Run: a.Handlers.Sync.DeleteOldMutations},

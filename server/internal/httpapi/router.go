@@ -18,6 +18,7 @@ import (
 	"beres/server/internal/oauth"
 	"beres/server/internal/proposal"
 	"beres/server/internal/routine"
+	"beres/server/internal/statement"
 )
 
 // minCompressedBytes keeps gzip's cost off the small responses, which are most of them.
@@ -25,7 +26,6 @@ const minCompressedBytes = 4096
 
 // Handlers implements the contract's operations with the services.
 type Handlers struct {
-	ServerInterface
 	PingDatabase func(ctx context.Context) error
 	Auth         *auth.Service
 	Account      *account.Service
@@ -36,6 +36,7 @@ type Handlers struct {
 	Proposals    *proposal.Service
 	OAuth        *oauth.Service
 	Connector    *connector.Service
+	Statements   *statement.Service
 }
 
 // NewRouter returns the server's routes. It reads X-Forwarded-For only from trustedProxies.
