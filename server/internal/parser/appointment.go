@@ -38,7 +38,7 @@ func hasEvent(words token.List, classes ...lexicon.Class) bool {
 // trimScheduleVerb turns "schedule a meeting" into "meeting". It returns c.words when the verb is the task itself.
 func trimScheduleVerb(c *clause) token.List {
 	const maxModifierCount = 1 // "team meeting"
-	length := c.words.Match(0, lexicon.ScheduleVerb)
+	length := c.words.Match(0, lexicon.ScheduleVerb, lexicon.CalendarVerb)
 	if c.schedule.HasClock() && !c.isRequest {
 		length = max(length, c.words.Match(0, lexicon.BookingVerb))
 	}
@@ -49,7 +49,7 @@ func trimScheduleVerb(c *clause) token.List {
 	start, _ := rest.Find(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
 	// "buat kue arisan" makes something for the event.
 	modifiesOtherNoun := start > maxModifierCount || start > 0 && c.words.Is(0, lexicon.MakeVerb)
-	if start < 0 || modifiesOtherNoun || rest.Is(0, lexicon.TaskNoun) {
+	if start < 0 || modifiesOtherNoun || rest.Is(0, lexicon.TaskNoun) || rest.Is(start, lexicon.Artifact) && !c.words.Is(0, lexicon.CalendarVerb) {
 		return c.words
 	}
 	return rest

@@ -21,7 +21,8 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 	if !isSavings || !isTarget && (c.isRequest || c.schedule.Repeat() != "" || c.words.Contains(lexicon.Withdrawal)) {
 		return Item{}, false
 	}
-	purpose := trimPhrases(removeAmount(removeTemporalTokens(c.words)), lexicon.SavingsWord, lexicon.CollectVerb, lexicon.SavingsFiller, lexicon.GoalMarker,
+	purpose := trimPhrases(removeAmount(removeTemporalTokens(c.words)),
+		lexicon.SavingsWord, lexicon.CollectVerb, lexicon.SavingsFiller, lexicon.GoalMarker,
 		lexicon.Purpose, lexicon.Determiner, lexicon.Intent, lexicon.Self, lexicon.DonePrefix, lexicon.TrailingFiller)
 	item := Item{Type: TypeSavingsGoal, Title: purpose.String(), AmountMinor: c.getAmountMinor()}
 	m.applyDeadline(&item, c)

@@ -41,7 +41,7 @@ func (m *message) readGroceries(c *clause) []Item {
 func (m *message) continuesProductList(c *clause) bool {
 	previous, _ := lo.Last(m.result.Items)
 	return previous.Type == TypeGrocery && c.schedule.IsEmpty() && !c.isPlanned && skipQuantity(c.words, 1) == len(c.words) &&
-		c.words[0].Kind == token.Word && lexicon.Lookup(c.words[0].Normal) == nil && !startsWithVerb(c.words)
+		c.words[0].IsUnlisted() && !startsWithVerb(c.words)
 }
 
 // findBuyingVerb returns the bounds of the verb, which may follow a few words: "pulang kerja beli". Both are zero without one.

@@ -1,6 +1,7 @@
 package parser
 
 import (
+	"cmp"
 	"strings"
 
 	"beres/server/internal/parser/lexicon"
@@ -22,8 +23,8 @@ func readMemory(c *clause) (Item, bool) {
 	if len(facts) == 0 {
 		return Item{}, false
 	}
-	subject := trimPhrases(words[start:end], lexicon.Self)
-	return Item{Type: TypeMemory, Title: trimPossessive(subject.String()), Facts: facts.String()}, true
+	subject := cmp.Or(trimPhrases(words[start:end], lexicon.Self).String(), words[start:end].String())
+	return Item{Type: TypeMemory, Title: trimPossessive(subject), Facts: facts.String()}, true
 }
 
 // isMemory separates a fact from a reminder that uses the same marker: "ingat bayar listrik besok".
@@ -33,7 +34,8 @@ func isMemory(c *clause) bool {
 		return words.Is(1, lexicon.PersonalTrait) && !startsWithVerb(words) && c.schedule.IsEmpty() && !c.hasAmount() && !words.Is(0, lexicon.Product)
 	}
 	statesFact := words.Contains(lexicon.Attribute, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
-	isAction := c.isPlanned || startsWithVerb(words) && !words.Is(0, lexicon.Attribute) && !words.Is(1, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
+	startsWithSubject := words.Is(0, lexicon.Attribute) || words.Is(1, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
+	isAction := c.isPlanned || startsWithVerb(words) && !startsWithSubject
 	isEvent := !c.schedule.IsEmpty() && hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) && !words.Contains(lexicon.Attribute)
 	return !isAction && !isEvent && (statesFact || c.listType == TypeMemory && !c.schedule.IsRelative() && !c.schedule.HasClock())
 }
@@ -50,11 +52,12 @@ func findSubject(words token.List) (start, end int) {
 			return index, index + measureName(words[index:min(limit, len(words)-1)])
 		}
 	}
+	startsWithThing := words.Is(0, lexicon.Attribute, lexicon.DurableGood)
 	switch {
-	case words.Is(0, lexicon.PersonalAttribute) && limit < len(words) && lexicon.Lookup(words[limit-1].Normal) == nil:
-		return limit - 1, limit
-	case !words.Is(0, lexicon.Attribute, lexicon.DurableGood) && (limit >= len(words) || words.Is(1, lexicon.Attribute) && !words.Is(limit, lexicon.Copula)):
-		return 0, min(1, len(words))
+	case words.Is(0, lexicon.PersonalAttribute) && limit < len(words) && words[limit-1].IsUnlisted():
+		return limit - 1, limit // "ultah caca 9 Januari"
+	case !startsWithThing && (limit >= len(words) || words.Is(1, lexicon.Attribute) && !words.Is(limit, lexicon.Copula)):
+		return 0, min(1, len(words)) // "caca ultah 9 Januari"
 	case limit >= len(words):
 		return 0, len(words) - 1
 	}
@@ -64,7 +67,8 @@ func findSubject(words token.List) (start, end int) {
 // startsFact reports whether the token at index is a predicate or looks like a value: "is", "suka", "B 1234".
 func startsFact(words token.List, index int) bool {
 	current := words.At(index)
-	isCode := current.IsCapitalized() && len(current.Text) <= 2 && words.At(index+1).Kind == token.Number && !words.Is(index, lexicon.DurableGood, lexicon.Attribute)
+	isCode := current.IsCapitalized() && len(current.Text) <= 2 && words.At(index+1).Kind == token.Number &&
+		!words.Is(index, lexicon.DurableGood, lexicon.Attribute)
 	return current.Kind != token.Word || current.HasDigit() || isCode || words.Is(index, lexicon.Copula, lexicon.Predicate, lexicon.PersonalTrait)
 }
 

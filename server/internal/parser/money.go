@@ -51,16 +51,17 @@ func isSpent(c *clause) bool {
 
 // isPaymentPlanned decides for a payment whose wording has no tense.
 func (m *message) isPaymentPlanned(c *clause) bool {
-	if c.isPlanned || c.hasImpossibleDate || c.listType == TypeTask || c.words.Is(0, lexicon.PlannedPaymentVerb) || c.words.Contains(lexicon.UnpaidWord) {
+	isStillToPay := c.isPlanned || c.words.Is(0, lexicon.PlannedPaymentVerb) || c.words.Contains(lexicon.UnpaidWord)
+	if isStillToPay || c.listType == TypeTask || c.hasImpossibleDate || c.schedule.HasClock() {
 		return true
 	}
-	occurrence := c.schedule.Resolve(m.now, findImpliedHour(c.words))
-	if c.schedule.HasClock() || occurrence.Start.After(m.now) && getDate(occurrence) == civil.DateOf(m.now) {
-		return true
+	schedule := c.schedule
+	schedule.InheritDate(&m.sharedDate)
+	today, next := civil.DateOf(m.now), schedule.Resolve(m.now, 0)
+	if !getDate(next).After(today) {
+		return next.Start.After(m.now)
 	}
 	// With "Jumat" or "tanggal 5", an obligation lies ahead and a purchase lies behind.
-	hasOtherDay := getDate(occurrence).After(civil.DateOf(m.now)) || c.schedule.IsEmpty() && m.sharedDate.HasDate() && !m.sharedDate.IsPast && !m.sharedDate.IsRelative()
-	pastDate := c.schedule.ResolvePastDate(m.now)
-	return hasOtherDay && (civil.DateOf(m.now).DaysSince(pastDate) > maxExpenseAgeDays ||
-		c.words.Is(0, lexicon.PayVerb, lexicon.BillNoun) || hasEvent(c.words, lexicon.NounEvent))
+	return c.words.Is(0, lexicon.PayVerb, lexicon.BillNoun) || hasEvent(c.words, lexicon.NounEvent) ||
+		today.DaysSince(schedule.ResolvePastDate(m.now)) > maxExpenseAgeDays
 }

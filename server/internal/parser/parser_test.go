@@ -112,6 +112,10 @@ func TestReceivableTitleIsItsPurpose(t *testing.T) {
 		parser.Item{Type: parser.TypeReceivable, Title: "tiket futsal", PersonName: "Reno", AmountMinor: 120_000_00})
 }
 
+func TestMakingAnArtifactIsATask(t *testing.T) {
+	assertItems(t, "buat presentasi besok jam 9", parser.Item{Type: parser.TypeTask, Title: "buat presentasi", DueAt: parseInstant("2027-01-12 09:00")})
+}
+
 func TestIncomeIsNotAnExpense(t *testing.T) {
 	assertItems(t, "dapet bonus 2jt", parser.Item{Type: parser.TypeTask, Title: "dapet bonus 2jt"})
 }

@@ -33,7 +33,8 @@ func (m *message) readReceivable(c *clause) (Item, bool) {
 // findBorrower reads the name in "Sari 1jt" or "1jt ke Sari", and returns the other words as rest.
 func findBorrower(words token.List) (name, rest token.List) {
 	start := 0
-	for words.At(start).Kind == token.Amount || words.At(start).Kind == token.Punctuation || words.Is(start, lexicon.LoanFiller, lexicon.Purpose, lexicon.AmountPrefix) {
+	for words.At(start).Kind == token.Amount || words.At(start).Kind == token.Punctuation ||
+		words.Is(start, lexicon.LoanFiller, lexicon.Purpose, lexicon.AmountPrefix) {
 		start++
 	}
 	if !words.At(start).IsCapitalized() && !words.Is(start, lexicon.Honorific, lexicon.Self, lexicon.Relative) {
@@ -51,7 +52,7 @@ func measureName(words token.List) int {
 		return 0
 	}
 	length := 1
-	if words.Is(0, lexicon.Honorific) && words.At(1).Kind == token.Word && lexicon.Lookup(words[1].Normal) == nil {
+	if words.Is(0, lexicon.Honorific) && words.At(1).IsUnlisted() {
 		length++
 	}
 	for length < maxNameWordCount && words.At(length).IsTitleCase() && trimPossessive(words[length-1].Text) == words[length-1].Text {

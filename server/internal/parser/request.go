@@ -50,7 +50,8 @@ func (c *clause) consumePrefix() int {
 		c.isRequest, c.listType = true, TypeAppointment
 	case length == words.Match(0, lexicon.Intent):
 		c.isPlanned = true
-	case length == words.Match(0, lexicon.Announcement) && !words.Is(length, lexicon.SpentVerb, lexicon.DoneVerb, lexicon.DonePrefix, lexicon.SavingsWord):
+	case length == words.Match(0, lexicon.Announcement) &&
+		!words.Is(length, lexicon.SpentVerb, lexicon.DoneVerb, lexicon.DonePrefix, lexicon.SavingsWord):
 		c.isPlanned, c.isAnnounced = true, true
 	case length == words.Match(0, lexicon.MemoryMarker):
 		c.listType = TypeMemory
@@ -88,7 +89,8 @@ func measurePreamble(words token.List) int {
 		return 0
 	}
 	preamble := words[:start]
-	hasContent := startsWithVerb(preamble) && !preamble.Contains(lexicon.Self) || preamble.Is(0, lexicon.Continuation) || preamble.FindKind(token.Amount) >= 0 ||
+	hasContent := startsWithVerb(preamble) && !preamble.Contains(lexicon.Self) ||
+		preamble.Is(0, lexicon.Continuation) || preamble.FindKind(token.Amount) >= 0 ||
 		preamble.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.TaskNoun, lexicon.Product, lexicon.BillNoun, lexicon.Attribute)
 	if hasContent {
 		return 0
@@ -99,5 +101,6 @@ func measurePreamble(words token.List) int {
 // isAddressedToOther reports whether the user is the one who reminds: "ingetin mama", "kirim reminder ke klien".
 func isAddressedToOther(words token.List, requestLength int) bool {
 	next := words.At(requestLength).Normal
-	return requestLength == 1 && words.Is(1, lexicon.Relative, lexicon.Honorific) || words.Is(0, lexicon.LookupVerb) && (next == "ke" || next == "kepada")
+	return requestLength == 1 && words.Is(1, lexicon.Relative, lexicon.Honorific) ||
+		words.Is(0, lexicon.LookupVerb) && (next == "ke" || next == "kepada")
 }

@@ -13,57 +13,67 @@ const maxOtherScheduleCount = 6
 
 // extractSchedule merges the temporal tokens of c into its schedules, and copies the other tokens to c.words.
 func (m *message) extractSchedule(c *clause) {
+	c.words = c.tokens
 	if c.tokens.FindKind(token.Temporal) < 0 {
-		c.words = c.tokens
 		return
 	}
-	all := m.mergeExpressions(c.tokens)
-	if !all.IsPossible(m.now) {
-		c.words, c.hasImpossibleDate = c.tokens, true
+	merged := m.mergeExpressions(c.tokens)
+	if c.hasImpossibleDate = !merged.IsPossible(m.now); c.hasImpossibleDate {
 		return
 	}
-	isRoutine := all.Repeat() != "" && c.tokens.Contains(lexicon.ReportVerb, lexicon.Topic)
-	c.schedule.IsUnsupportedRepeat = all.IsUnsupportedRepeat
+	c.schedule.IsUnsupportedRepeat = merged.IsUnsupportedRepeat
 	c.words = make(token.List, 0, len(c.tokens))
-	current, previousIndex := &c.schedule, -1
+	start := 0
 	for index, next := range c.tokens {
-		if next.Kind != token.Temporal {
-			c.words = append(c.words, next)
+		if next.Kind != token.Temporal || m.belongsToTitle(c.tokens, index, &merged) {
 			continue
 		}
 		expression := &m.expressions[next.Value]
-		gap := c.tokens[previousIndex+1 : index]
-		hasConflict := current.ConflictsWith(expression) || len(trimSymbols(gap)) > 0 && current.NamesOtherDay(expression)
-		switch {
-		case expression.IsUnsupportedRepeat, expression.IsDuration() && !all.HasClock(), isRoutine && expression.IsRelative(),
-			expression.IsPeriod() && c.tokens.At(index-1).Kind != token.Temporal && c.tokens.At(index+1).Kind != token.Temporal:
-			c.words = append(c.words, next)
-			continue
-		case hasConflict && isScheduleSeparator(gap) && len(c.otherSchedules) < maxOtherScheduleCount:
-			c.words = c.words[:len(c.words)-len(gap)]
-			c.otherSchedules = append(c.otherSchedules, *expression)
-			current = &c.otherSchedules[len(c.otherSchedules)-1]
-		case hasConflict:
-			c.words = append(c.words, next)
-		default:
-			if previousIndex < 0 {
-				c.opensWithSchedule = isOnlyPrefix(gap)
-			}
-			if previousIndex >= 0 && len(gap) == 1 && gap[0].IsSymbol(",") {
-				c.words = c.words[:len(c.words)-1] // "Sabtu, 16 Januari"
-			}
-			current.Merge(expression)
-			if expression.IsDateRange {
-				c.words = append(c.words, next)
-			}
-		}
-		previousIndex = index
+		c.addExpression(expression, c.tokens[start:index], next)
+		start = index + 1
 	}
+	c.words = append(c.words, c.tokens[start:]...)
 	for index := range c.otherSchedules {
 		c.schedule.ShareWith(&c.otherSchedules[index])
 	}
 	for index := range c.otherSchedules {
 		c.otherSchedules[index].ShareWith(&c.schedule)
+	}
+}
+
+// belongsToTitle reports whether the temporal token at index has no field to go to. merged is the whole clause's expression.
+func (m *message) belongsToTitle(tokens token.List, index int, merged *temporal.Expression) bool {
+	expression := &m.expressions[tokens[index].Value]
+	isAlone := tokens.At(index-1).Kind != token.Temporal && tokens.At(index+1).Kind != token.Temporal
+	// In "tiap malam tampilkan agenda besok", "besok" is part of the instruction.
+	isInstruction := merged.Repeat() != "" && expression.IsRelative() &&
+		tokens.Contains(lexicon.ReportVerb, lexicon.LookupVerb) && tokens[:index].Contains(lexicon.Topic, lexicon.ReportVerb)
+	return expression.IsUnsupportedRepeat || expression.IsDuration() && !merged.HasClock() || expression.IsPeriod() && isAlone || isInstruction
+}
+
+// addExpression adds the expression of phrase to the latest schedule, or starts another. gap is the text since the previous phrase.
+func (c *clause) addExpression(expression *temporal.Expression, gap token.List, phrase token.Token) {
+	current := &c.schedule
+	if len(c.otherSchedules) > 0 {
+		current = &c.otherSchedules[len(c.otherSchedules)-1]
+	}
+	if current.IsEmpty() {
+		c.opensWithSchedule = isOnlyPrefix(gap)
+	}
+	isAdjacent := !current.IsEmpty() && isScheduleSeparator(gap)
+	hasConflict := current.ConflictsWith(expression) || len(trimSymbols(gap)) > 0 && current.NamesOtherDay(expression)
+	isOtherSchedule := hasConflict && isAdjacent && len(c.otherSchedules) < maxOtherScheduleCount
+	staysInTitle := hasConflict && !isOtherSchedule || expression.IsDateRange
+	if !isAdjacent || staysInTitle {
+		c.words = append(c.words, gap...)
+	}
+	if staysInTitle {
+		c.words = append(c.words, phrase)
+	}
+	if isOtherSchedule {
+		c.otherSchedules = append(c.otherSchedules, *expression)
+	} else if !hasConflict {
+		current.Merge(expression)
 	}
 }
 

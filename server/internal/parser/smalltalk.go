@@ -39,9 +39,11 @@ func isSmallTalk(c *clause) bool {
 		return c.tokens.Is(opening, lexicon.Thanks) && c.schedule.IsEmpty() && len(c.words.RemovePhrases(lexicon.Pleasantry)) == 0
 	case len(c.words) == 0:
 		return isPolite || c.schedule.IsEmpty()
+	case !isPolite || startsWithAction(c.words):
+		return false
 	}
 	rest := c.words.RemovePhrases(lexicon.Greeting, lexicon.Thanks, lexicon.Pleasantry, lexicon.StopWord, lexicon.TrailingFiller)
 	rest = trimSymbols(rest)
-	isAddressee := len(rest) == 1 && c.tokens.FindSymbol(",.") < 0 && lexicon.Lookup(rest[0].Normal) == nil // "makasih Rina"
-	return isPolite && !startsWithAction(c.words) && (len(rest) == 0 || isAddressee)
+	isAddressee := len(rest) == 1 && c.tokens.FindSymbol(",.") < 0 && rest[0].IsUnlisted() // "makasih Rina"
+	return len(rest) == 0 || isAddressee
 }

@@ -69,7 +69,8 @@ func readCancellation(c *clause) Update {
 	verbLength := c.words.Match(0, lexicon.CancelVerb)
 	namesRecord := verbLength > 0 &&
 		(startsWithVerb(c.words[verbLength:]) || c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity, lexicon.RecordNoun))
-	if c.isPlanned || c.words.Contains(lexicon.ExternalService) || !namesRecord && c.words.MatchSuffix(lexicon.Cancelled) == 0 && !c.words.Is(0, lexicon.Cancelled) {
+	isCancelled := c.words.Is(0, lexicon.Cancelled) || c.words.MatchSuffix(lexicon.Cancelled) > 0
+	if c.isPlanned || c.words.Contains(lexicon.ExternalService) || !namesRecord && !isCancelled {
 		return Update{}
 	}
 	return Update{Action: ActionCancel, Subject: formatSubject(c.words, lexicon.CancelVerb, lexicon.Cancelled)}
@@ -83,7 +84,8 @@ func (m *message) readRepayment(c *clause) Update {
 	}
 	name := trimPhrases(c.words[:start], lexicon.Auxiliary, lexicon.DonePrefix, lexicon.BorrowVerb)
 	rest := trimPhrases(removeAmount(c.words[end:]), lexicon.LoanFiller, lexicon.BorrowVerb, lexicon.RepayVerb, lexicon.Self, lexicon.TrailingFiller)
-	if !isPersonName(name) || name.Contains(lexicon.BillNoun, lexicon.UnpaidWord, lexicon.Product, lexicon.IntransitiveVerb, lexicon.TimedEvent) || len(rest) > 0 {
+	namesThing := name.Contains(lexicon.BillNoun, lexicon.Product, lexicon.IntransitiveVerb, lexicon.TimedEvent)
+	if !isPersonName(name) || namesThing || name.Contains(lexicon.UnpaidWord) || len(rest) > 0 {
 		return Update{}
 	}
 	return Update{Action: ActionRepay, Subject: name.String(), AmountMinor: c.getAmountMinor()}
@@ -91,27 +93,35 @@ func (m *message) readRepayment(c *clause) Update {
 
 // readCompletion reads "udah bayar listrik" and "laporan udah selesai". With an amount the clause is an expense.
 func readCompletion(c *clause) Update {
-	isDone := c.words.Is(0, lexicon.DonePrefix, lexicon.DoneVerb, lexicon.SpentVerb) || c.schedule.IsPast && c.words.Is(0, lexicon.PayVerb)
-	if length := c.words.MatchSuffix(lexicon.DoneSuffix, lexicon.PaidSuffix); length > 0 && !isDone {
-		// "laporan harus selesai Jumat" is still to be done.
-		isDone = (c.schedule.IsEmpty() || c.schedule.IsPast || c.words.Contains(lexicon.DonePrefix)) && !c.words.Contains(lexicon.UnpaidWord, lexicon.GoalMarker)
-	}
-	if start, end := c.words.Find(lexicon.DonePrefix); start > 0 && end == len(c.words)-1 && !startsWithVerb(c.words) {
-		isDone = isDone || startsWithVerb(c.words[end:]) // "paket udah dikirim"
-	}
 	switch {
-	case !isDone || c.isPlanned || c.hasAmount():
+	case c.isPlanned || c.hasAmount() || !isDone(c):
 		return Update{}
 	case c.words.Contains(lexicon.PayVerb, lexicon.PaidSuffix):
-		return Update{Action: ActionPayBill, Subject: formatSubject(c.words, lexicon.PayVerb, lexicon.PaidSuffix, lexicon.DoneVerb, lexicon.DoneSuffix)}
+		subject := formatSubject(c.words, lexicon.DoneVerb, lexicon.DoneSuffix, lexicon.PayVerb, lexicon.PaidSuffix)
+		return Update{Action: ActionPayBill, Subject: subject}
 	}
-	return Update{Action: ActionComplete, Subject: formatSubject(c.words, lexicon.DoneVerb, lexicon.DoneSuffix, lexicon.BuyVerb, lexicon.SpentVerb)}
+	subject := formatSubject(c.words, lexicon.DoneVerb, lexicon.DoneSuffix, lexicon.BuyVerb, lexicon.SpentVerb)
+	return Update{Action: ActionComplete, Subject: subject}
+}
+
+func isDone(c *clause) bool {
+	start, end := c.words.Find(lexicon.DonePrefix)
+	switch {
+	case start == 0, c.words.Is(0, lexicon.DoneVerb, lexicon.SpentVerb), c.schedule.IsPast && c.words.Is(0, lexicon.PayVerb):
+		return true
+	case c.words.MatchSuffix(lexicon.DoneSuffix, lexicon.PaidSuffix) > 0:
+		// "laporan selesai Jumat" and "laporan harus selesai" are still to be done.
+		return (c.schedule.IsEmpty() || c.schedule.IsPast || start > 0) && !c.words.Contains(lexicon.UnpaidWord, lexicon.GoalMarker)
+	}
+	return start > 0 && end == len(c.words)-1 && startsWithVerb(c.words[end:]) && !startsWithVerb(c.words) // "paket udah dikirim"
 }
 
 // formatSubject returns the words that identify a record, without the verbs of verbClasses.
 func formatSubject(words token.List, verbClasses ...lexicon.Class) string {
 	words = removeTemporalTokens(words).RemovePhrases(lexicon.DonePrefix)
-	classes := append([]lexicon.Class{lexicon.Determiner, lexicon.Copula, lexicon.Auxiliary, lexicon.Preposition, lexicon.Self, lexicon.TrailingFiller}, verbClasses...)
+	classes := append([]lexicon.Class{
+		lexicon.Determiner, lexicon.Copula, lexicon.Auxiliary, lexicon.Preposition, lexicon.Self, lexicon.TrailingFiller,
+	}, verbClasses...)
 	words = trimPhrases(words, classes...)
 	if named := trimPhrases(words, append(classes, lexicon.RecordNoun)...); len(named) > 0 {
 		return named.String()

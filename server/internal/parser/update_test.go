@@ -69,6 +69,7 @@ func TestBoughtGroceriesAreCompletedSeparately(t *testing.T) {
 func TestItemsThatResembleUpdatesOrReports(t *testing.T) {
 	for text, expected := range map[string]parser.ItemType{
 		"udah bayar listrik 350rb":       parser.TypeExpense,
+		"mark the essays":                parser.TypeTask,
 		"cancel the free trial":          parser.TypeTask,
 		"batalin langganan netflix":      parser.TypeTask,
 		"pindahin file ke drive besok":   parser.TypeTask,

@@ -8,7 +8,7 @@ const maxClassCount = 256
 var classesByName = map[string]Class{}
 
 func declareClass(name string) Class {
-	classesByName[name] = Class(len(classesByName)) //nolint:gosec // There are fewer than maxClassCount classes.
+	classesByName[name] = Class(len(classesByName))
 	return classesByName[name]
 }
 
@@ -104,8 +104,10 @@ var (
 	SocialActivity = declareClass("socialActivity")
 	AttendVerb     = declareClass("attendVerb")
 	ScheduleVerb   = declareClass("scheduleVerb")
+	CalendarVerb   = declareClass("calendarVerb")
 	BookingVerb    = declareClass("bookingVerb")
 	MakeVerb       = declareClass("makeVerb")
+	Artifact       = declareClass("artifact")
 	TaskNoun       = declareClass("taskNoun")
 )
 

@@ -11,8 +11,10 @@ type Value struct {
 type Node struct {
 	children map[string]*Node
 	entries  []entry
-	// reachable holds the classes of the phrases that end at or below this node, and below those of longer phrases only.
-	reachable, below ClassSet
+	// reachable holds the classes of the phrases that end at or below this node.
+	reachable ClassSet
+	// below holds the classes of the phrases that continue past this node.
+	below ClassSet
 }
 
 type entry struct {

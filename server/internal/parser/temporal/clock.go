@@ -163,7 +163,8 @@ func (s scanner) readHourAndMinutes(index int) (clock, int) {
 	switch {
 	case length > 0 && minutesEnd > end+length:
 		result.minutes, end = addDialMinutes(hour, sign.Number*minutes), minutesEnd
-	case minutes >= minSpokenMinutes && !s.Is(minutesEnd, lexicon.Month, lexicon.Unit) && (s.At(end).Kind == token.Word || s.Is(minutesEnd, lexicon.Meridiem)):
+	case minutes >= minSpokenMinutes && !s.Is(minutesEnd, lexicon.Month, lexicon.Unit) &&
+		(s.At(end).Kind == token.Word || s.Is(minutesEnd, lexicon.Meridiem)):
 		result.minutes, end = result.minutes+minutes, minutesEnd
 		result.isCertain = s.hasPrefix || s.followsPhrase
 	}

@@ -17,28 +17,38 @@ type scanner struct {
 	hasPrefix bool
 }
 
+// bounds is the token range of a phrase.
+type bounds struct{ start, end int }
+
 // Recognize replaces each temporal phrase with one Temporal token, whose Value indexes the returned expressions.
+// It reuses the storage of tokens.
 func Recognize(tokens token.List) (token.List, []Expression) {
-	result := make(token.List, 0, len(tokens))
-	var expressions []Expression
-	for index := 0; index < len(tokens); {
+	const usualPhraseCount = 2
+	phrases, expressions := make([]bounds, 0, usualPhraseCount), make([]Expression, 0, usualPhraseCount)
+	for index, previousEnd := 0, -1; index < len(tokens); {
 		if length := max(tokens.Match(index, lexicon.FixedPhrase), measureProperName(tokens, index)); length > 0 {
-			result = append(result, tokens[index:index+length]...)
 			index += length
 			continue
 		}
-		s := scanner{List: tokens, followsPhrase: result.At(len(result)-1).Kind == token.Temporal}
-		expression, end := s.readPrefixedPhrase(index)
+		expression, end := scanner{List: tokens, followsPhrase: index == previousEnd}.readPrefixedPhrase(index)
 		if end == 0 {
-			result = append(result, tokens[index])
 			index++
 			continue
 		}
-		result = append(result, tokens[index:end].Collapse(token.Temporal, int64(len(expressions))))
-		expressions = append(expressions, expression)
-		index = end
+		phrases, expressions = append(phrases, bounds{index, end}), append(expressions, expression)
+		index, previousEnd = end, end
 	}
-	return result, expressions
+	return collapsePhrases(tokens, phrases), expressions
+}
+
+func collapsePhrases(tokens token.List, phrases []bounds) token.List {
+	result, start := tokens[:0], 0
+	for index, phrase := range phrases {
+		result = append(result, tokens[start:phrase.start]...)
+		result = append(result, tokens[phrase.start:phrase.end].Collapse(token.Temporal, int64(index)))
+		start = phrase.end
+	}
+	return append(result, tokens[start:]...)
 }
 
 // measureProperName returns the token count of "Senin Pagi" in "novel Senin Pagi", or zero.

@@ -15,7 +15,8 @@ func (s scanner) readRepeat(index int) (Expression, int) {
 	if weekday, length := s.Lookup(index, lexicon.PluralWeekday); length > 0 {
 		return Expression{fields: fieldRepeat | fieldWeekday, repeat: repeatWeekly, weekday: time.Weekday(weekday.Number)}, index + length
 	}
-	if unit, length := s.Lookup(index, lexicon.SingleTimeUnit); unit.Label == unitMonth && s.At(index-1).Kind == token.Amount && !s.Is(index+length, lexicon.OffsetSuffix) {
+	unit, length := s.Lookup(index, lexicon.SingleTimeUnit)
+	if unit.Label == unitMonth && s.At(index-1).Kind == token.Amount && !s.Is(index+length, lexicon.OffsetSuffix) {
 		return newRepeat(repeatMonthly), index + length // "1,5jt sebulan"
 	}
 	next := index + s.Match(index, lexicon.Every)

@@ -54,6 +54,11 @@ func (t *Token) HasDigit() bool {
 	return strings.ContainsFunc(t.Text, isDigit)
 }
 
+// IsUnlisted reports whether the token is a word that starts no lexicon phrase.
+func (t *Token) IsUnlisted() bool {
+	return t.Kind == Word && t.node == nil
+}
+
 // IsAlphanumeric reports whether the token is a Word or a Number.
 func (t *Token) IsAlphanumeric() bool {
 	return t.Kind == Word || t.Kind == Number

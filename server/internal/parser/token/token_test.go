@@ -13,6 +13,7 @@ import (
 func TestTokenize(t *testing.T) {
 	for text, expected := range map[string][]string{
 		"Rp45.000,- 1,5jt":          {"Rp", "45.000", ",", "-", "1,5", "jt"},
+		"cek cv.pdf.  susu.besok":   {"cek", "cv.pdf", ".", "susu", ".", "besok"},
 		"jam9 cetak A3 v2.10":       {"jam", "9", "cetak", "A3", "v2.10"},
 		"ke Jl. Merdeka. Besok":     {"ke", "Jl.", "Merdeka", ".", "Besok"},
 		"don't email a.b@x.co.id":   {"don't", "email", "a.b@x.co.id"},

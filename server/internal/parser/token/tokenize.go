@@ -56,24 +56,32 @@ func readToken(text string) Token {
 	return Token{Kind: kind, Text: text[:size], Normal: text[:size]}
 }
 
-// readWord keeps digits inside a code ("A3", "v2.10") and dots inside an address or "p.m", but splits after a marker ("jam9", "Rp5.000").
+// readWord keeps digits inside a code ("A3") and dots inside an address, but splits "jam9" and "Rp5.000".
 func readWord(text string) Token {
 	size := measureRun(text, isLetter, "'’")
 	if strings.HasPrefix(text[size-1:], "s' ") {
 		size++ // A plural possessive: "parents' evening".
 	}
-	normal := lexicon.Normalize(text[:size])
-	isCode := startsWith(text[size:], isDigit) && !lexicon.Lookup(normal).CanReach(lexicon.NumberPrefix)
-	isAddress := size < len(text) && strings.ContainsRune(".@_", rune(text[size])) && startsWith(text[size+1:], unicode.IsLower)
+	normal, rest := lexicon.Normalize(text[:size]), text[size:]
 	switch {
-	case strings.HasPrefix(text[size:], "://"):
+	case strings.HasPrefix(rest, "://"):
 		size = measureRun(text, func(r rune) bool { return unicode.IsGraphic(r) && !unicode.IsSpace(r) }, "")
-	case isCode, isAddress:
+	case startsWith(rest, isDigit) && !lexicon.Lookup(normal).CanReach(lexicon.NumberPrefix), continuesAddress(rest):
 		size = measureRun(text, func(r rune) bool { return isLetter(r) || isDigit(r) }, ".@_'’")
 	default:
 		return Token{Kind: Word, Text: text[:size], Normal: normal}
 	}
 	return Token{Kind: Word, Text: text[:size], Normal: lexicon.Normalize(text[:size])}
+}
+
+// continuesAddress separates ".pdf" and "@mail" from a sentence typed without a space: ".besok".
+func continuesAddress(text string) bool {
+	const maxExtensionLength = 3
+	if text == "" || !strings.ContainsRune(".@_", rune(text[0])) || !startsWith(text[1:], unicode.IsLower) {
+		return false
+	}
+	word := text[1 : 1+measureRun(text[1:], isLetter, "@")]
+	return text[0] != '.' || len(word) <= maxExtensionLength || lexicon.Lookup(lexicon.Normalize(word)) == nil
 }
 
 // measureRun returns the byte length of the leading members of text. A joiner between two members is included.
