@@ -98,6 +98,10 @@ func TestUnlistedHeadingGoesToNotes(t *testing.T) {
 	assertItems(t, "persiapan camping:\n- cek tenda", parser.Item{Type: parser.TypeTask, Title: "cek tenda", Notes: "persiapan camping"})
 }
 
+func TestEmptyListEntryGivesNoItem(t *testing.T) {
+	assertItems(t, "belanja:\n- telur\n-\ndan", parser.Item{Type: parser.TypeGrocery, Title: "telur"})
+}
+
 func TestWordsBeforeTheBuyingVerbGoToNotes(t *testing.T) {
 	assertItems(t, "pulang kerja beli susu", parser.Item{Type: parser.TypeGrocery, Title: "susu", Notes: "pulang kerja"})
 }

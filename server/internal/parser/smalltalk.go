@@ -33,12 +33,12 @@ func isSmallTalk(c *clause) bool {
 	opening := c.tokens.Skip(0, lexicon.LeadingFiller)
 	isPolite := c.tokens.Is(opening, lexicon.Greeting, lexicon.Thanks)
 	switch {
+	case len(c.words) == 0 && c.schedule.IsEmpty() && !c.isRequest:
+		return true
 	case c.listType != "" || c.hasAmount() || c.schedule.HasClock():
 		return false
 	case c.isRequest:
 		return c.tokens.Is(opening, lexicon.Thanks) && c.schedule.IsEmpty() && len(c.words.RemovePhrases(lexicon.Pleasantry)) == 0
-	case len(c.words) == 0:
-		return isPolite || c.schedule.IsEmpty()
 	case !isPolite || startsWithAction(c.words):
 		return false
 	}
