@@ -1,6 +1,7 @@
 import { DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -25,30 +26,33 @@ export function UiProvider({
   onAmountsMaskedChange,
   children,
 }: UiProviderProps): ReactElement {
-  const navigationTheme = useNavigationTheme();
+  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <ThemeProvider value={navigationTheme}>
-          <LanguageProvider language={language} timeZone={timeZone}>
-            <AmountMaskContext value={{ areAmountsMasked, onAmountsMaskedChange }}>
-              <StatusBar style="auto" />
-              <DialogProvider>
-                <ToastProvider>{children}</ToastProvider>
-              </DialogProvider>
-            </AmountMaskContext>
-          </LanguageProvider>
-        </ThemeProvider>
+        <ThemeContext value={themeName}>
+          <NavigationThemeProvider>
+            <LanguageProvider language={language} timeZone={timeZone}>
+              <AmountMaskContext value={{ areAmountsMasked, onAmountsMaskedChange }}>
+                <StatusBar style="auto" />
+                <DialogProvider>
+                  <ToastProvider>{children}</ToastProvider>
+                </DialogProvider>
+              </AmountMaskContext>
+            </LanguageProvider>
+          </NavigationThemeProvider>
+        </ThemeContext>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }
 
-function useNavigationTheme(): Theme {
+function NavigationThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const { accent, background, surface, text, border, danger } = useColors();
-  return {
+  const theme: Theme = {
     ...DefaultTheme,
     dark: useThemeName() === 'dark',
     colors: { primary: accent, background, card: surface, text, border, notification: danger },
   };
+  return <ThemeProvider value={theme}>{children}</ThemeProvider>;
 }

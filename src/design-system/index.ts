@@ -4,6 +4,6 @@ export { playHaptic } from './haptics';
 export { Icon } from './Icon';
 export { durations, transitions, useEasedValue } from './motion';
 export { Text, type TextProps } from './Text';
-export { useChartColors, useColors, useThemeName } from './theme';
+export { ThemeContext, useChartColors, useColors, useThemeName } from './theme';
 export { DISABLED_OPACITY, GUTTER, radii, shadows, sizes } from './tokens';
 export { CHROME_MAX_FONT_SCALE, fonts, textStyles, useAppFonts } from './typography';
