@@ -1,0 +1,68 @@
+import { createItem } from '@/domain/items';
+
+import { EMAIL, expect, getVisibleText, NOW, openTab, pressButton } from '../support/fixtures';
+import { test } from './fixtures';
+
+const TYPES = ['task', 'grocery', 'appointment'];
+const LONG_TITLE =
+  'Urus perpanjangan sertifikat rumah senilai Rp1.250.000.000 di kantor pertanahan Jakarta Selatan';
+
+function buildItem(type, title, input = {}) {
+  return createItem({ id: crypto.randomUUID(), type, title, ...input }, NOW, 'Asia/Jakarta');
+}
+
+test('lists', async ({ app, server, t, captureScreen }) => {
+  await server.seedDemoAccount(EMAIL);
+  const cancelled = { ...buildItem('task', 'Book hotel in Bandung'), status: 'cancelled' };
+  const page = await app.openPhone({ path: '/lists', records: { item: [cancelled] } });
+  for (const type of TYPES) {
+    await openTab(page, t(`lists:${type}.segment`));
+    await captureScreen(page, `lists-${type}`);
+  }
+
+  await getVisibleText(page, 'Weekly sync tim produk').click();
+  await captureScreen(page, 'lists-form-edit');
+  await pressButton(page, `${t('lists:form.date')}, ${t('dates.today')}`);
+  await page.getByRole('radio', { name: t('dates.tomorrow') }).click();
+  await pressButton(page, t('actions.save'));
+  await captureScreen(page, 'lists-form-scope');
+  await pressButton(page, t('lists:scope.occurrence'));
+
+  await openTab(page, t('lists:task.segment'));
+  await pressButton(page, t('lists:search.open'));
+  await page.getByRole('searchbox').fill('book');
+  await captureScreen(page, 'lists-search');
+  await page.getByRole('searchbox').fill('zebra');
+  await captureScreen(page, 'lists-search-empty');
+});
+
+test('empty lists', async ({ app, t, captureScreen }) => {
+  const page = await app.openPhone({ path: '/lists' });
+  for (const type of TYPES.toReversed()) {
+    await openTab(page, t(`lists:${type}.segment`));
+    await captureScreen(page, `lists-empty-${type}`);
+  }
+
+  await pressButton(page, t('lists:task.add'));
+  await captureScreen(page, 'lists-form-new');
+  await pressButton(page, t('dates.today'));
+  await pressButton(page, t('actions.save'));
+  await captureScreen(page, 'lists-form-error');
+
+  await page.getByRole('textbox', { name: t('lists:form.title') }).fill('Bayar kos');
+  await pressButton(page, t('actions.save'));
+  await page.getByRole('checkbox', { name: 'Bayar kos' }).click();
+  await captureScreen(page, 'lists-finished');
+});
+
+test('lists with long text, offline', async ({ app, t, captureScreen }) => {
+  const schedule = { date: '2027-01-06', time: '09:00', endTime: '11:30', repeat: 'weekly' };
+  const item = TYPES.map((type) => buildItem(type, LONG_TITLE, { schedule, notes: LONG_TITLE }));
+  const page = await app.openPhone({ path: '/lists', records: { item } });
+  await expect(page.getByRole('checkbox')).toBeVisible();
+  await page.context().setOffline(true);
+  for (const type of TYPES) {
+    await openTab(page, t(`lists:${type}.segment`));
+    await captureScreen(page, `lists-offline-${type}`);
+  }
+});
