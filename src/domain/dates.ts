@@ -36,6 +36,7 @@ const getDayOffsetLookup = memoize((timeZone: string) =>
 const formatDayIndex = memoize((dayIndex: number) =>
   dayjs.utc(dayIndex * MS_PER_DAY).format(DATE_FORMAT),
 );
+const countDaysInMonth = memoize((month: string) => dayjs.utc(month).daysInMonth());
 
 /** Returns the milliseconds since the epoch on the wall clock of `timeZone`. */
 function toLocalMs(instant: string, timeZone: string): number {
@@ -74,7 +75,14 @@ export function toLocalTime(instant: string, timeZone: string): string {
 
 /** A time in a DST gap moves forward by the gap. A time that occurs twice means the first. */
 export function toInstant(date: string, time: string, timeZone: string): string {
-  return dayjs.tz(`${date}T${time}`, timeZone).toISOString();
+  const localMs = Date.parse(`${date}T${time}Z`);
+  const dayIndex = Math.floor(localMs / MS_PER_DAY);
+  const getDayOffset = getDayOffsetLookup(timeZone);
+  const offset = getDayOffset(dayIndex - 1);
+  const hasTransition = offset !== getDayOffset(dayIndex + 2);
+  return hasTransition
+    ? dayjs.tz(`${date}T${time}`, timeZone).toISOString()
+    : new Date(localMs - offset * MS_PER_MINUTE).toISOString();
 }
 
 /** A sort comparator for dates, months or times. It avoids the collation cost of localeCompare. */
@@ -84,7 +92,7 @@ export function compareDates(first: string, second: string): number {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+  return formatDayIndex(Date.parse(date) / MS_PER_DAY + dayCount);
 }
 
 /** Returns a negative number if `to` is before `from`. */
@@ -106,7 +114,9 @@ export function getMonth(date: string): string {
 }
 
 export function addMonths(month: string, monthCount: number): string {
-  return dayjs.utc(month).add(monthCount, 'month').format('YYYY-MM');
+  const firstDay = new Date(`${month}-01`);
+  const epochMs = firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return getMonth(formatDayIndex(epochMs / MS_PER_DAY));
 }
 
 export function countMonthsBetween(fromMonth: string, toMonth: string): number {
@@ -115,6 +125,5 @@ export function countMonthsBetween(fromMonth: string, toMonth: string): number {
 
 /** Returns the date of `day` in `month`, clamped to the last day of a short month. */
 export function getDateInMonth(month: string, day: number): string {
-  const firstDay = dayjs.utc(month);
-  return firstDay.date(Math.min(day, firstDay.daysInMonth())).format(DATE_FORMAT);
+  return addDays(`${month}-01`, Math.min(day, countDaysInMonth(month)) - 1);
 }
