@@ -1,0 +1,2 @@
+export { CardEditorScreen } from './screens/CardEditorScreen';
+export { ChatScreen } from './screens/ChatScreen';
