@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { useColors, useThemeName } from '@/design-system';
+import { ThemeContext, useColors, useThemeName } from '@/design-system';
 import { LanguageProvider, type Language } from '@/i18n';
 
 import { AmountMaskContext, type AmountMask } from './display/Amount';
