@@ -26,7 +26,7 @@ export const money: Translation<typeof english> = {
     deleted: 'Tabungan dihapus',
     emptyTitle: 'Mulai menabung',
     emptyMessage:
-      'Tentukan target dan tanggalnya, lalu lihat berapa yang perlu disisihkan tiap bulan.',
+      'Ketuk + untuk menentukan target dan tanggalnya, lalu lihat berapa yang perlu disisihkan tiap bulan.',
     namePlaceholder: 'Dana darurat',
     target: 'Target',
     deadline: 'Tenggat',
@@ -62,7 +62,7 @@ export const money: Translation<typeof english> = {
     deleted: 'Tagihan dihapus',
     emptyTitle: 'Jangan sampai telat bayar',
     emptyMessage:
-      'Catat kos, listrik, atau langganan sekali saja, lalu dapat pengingat tiap bulan.',
+      'Ketuk + untuk mencatat kos, listrik, atau langganan, lalu dapat pengingat tiap bulan.',
     namePlaceholder: 'Listrik',
     dueDay: 'Tanggal jatuh tempo',
     firstDue: 'Jatuh tempo pertama {{date}}.',
@@ -90,7 +90,8 @@ export const money: Translation<typeof english> = {
     edit: 'Ubah piutang',
     deleted: 'Piutang dihapus',
     emptyTitle: 'Belum ada piutang',
-    emptyMessage: 'Meminjamkan uang atau menalangi teman? Catat di sini dan pantau pembayarannya.',
+    emptyMessage:
+      'Meminjamkan uang atau menalangi teman? Ketuk + untuk mencatat dan memantau pembayarannya.',
     person: 'Siapa yang berutang',
     personPlaceholder: 'Budi',
     linkedHint: 'Terhubung dengan orang ini di Memori.',
@@ -126,7 +127,7 @@ export const money: Translation<typeof english> = {
     edit: 'Ubah transaksi',
     deleted: 'Transaksi dihapus',
     emptyTitle: '{{month}} masih kosong',
-    emptyMessage: 'Impor mutasi rekening, atau catat pengeluaran di sini atau lewat Chat.',
+    emptyMessage: 'Impor mutasi rekening, atau ketuk + untuk mencatat sendiri.',
     showMonth: 'Buka {{month}}',
     search: 'Cari transaksi',
     closeSearch: 'Tutup pencarian',

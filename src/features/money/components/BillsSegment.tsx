@@ -5,7 +5,6 @@ import {
   GroupedList,
   HeroFigure,
   RECORD_APPEARANCE,
-  type Action,
   type ListSection,
 } from '@/components';
 import type { BillPeriod, BillStatus } from '@/domain/bills';
@@ -19,7 +18,7 @@ import { SectionTotal } from './SectionTotal';
 
 const SECTION_ORDER: readonly BillStatus[] = ['overdue', 'due', 'upcoming', 'paid'];
 
-export function BillsSegment({ addAction }: { addAction: Action }): ReactElement {
+export function BillsSegment(): ReactElement {
   const { t } = useTranslation('money');
   const { periods, unpaidMinor, paidCount, totalCount } = buildBillOverview(
     useRecords('bill'),
@@ -58,7 +57,6 @@ export function BillsSegment({ addAction }: { addAction: Action }): ReactElement
           {...RECORD_APPEARANCE.bill}
           title={t('bills.emptyTitle')}
           message={t('bills.emptyMessage')}
-          action={addAction}
         />
       }
     />

@@ -6,7 +6,6 @@ import {
   HeroFigure,
   RECORD_APPEARANCE,
   useFormatAmount,
-  type Action,
 } from '@/components';
 import { compareInstants } from '@/domain/dates';
 import { sumAmounts } from '@/domain/money';
@@ -26,7 +25,7 @@ function sumBalances(balances: readonly ReceivableBalance[]): number {
   return sumAmounts(balances.map(({ balanceMinor }) => balanceMinor));
 }
 
-export function ReceivablesSegment({ addAction }: { addAction: Action }): ReactElement {
+export function ReceivablesSegment(): ReactElement {
   const { t } = useTranslation('money');
   const formatAmount = useFormatAmount();
   const today = useToday();
@@ -83,7 +82,6 @@ export function ReceivablesSegment({ addAction }: { addAction: Action }): ReactE
           {...RECORD_APPEARANCE.receivable}
           title={t('receivables.emptyTitle')}
           message={t('receivables.emptyMessage')}
-          action={addAction}
         />
       }
     />

@@ -6,7 +6,6 @@ import {
   HeroFigure,
   RECORD_APPEARANCE,
   useFormatAmount,
-  type Action,
 } from '@/components';
 import { compareDates, compareInstants, NO_DATE_SORT_KEY } from '@/domain/dates';
 import { subtractAmounts, sumAmounts } from '@/domain/money';
@@ -16,7 +15,7 @@ import { useRecords, useToday } from '@/services';
 
 import { SavingsCard } from './SavingsCard';
 
-export function SavingsSegment({ addAction }: { addAction: Action }): ReactElement {
+export function SavingsSegment(): ReactElement {
   const { t } = useTranslation('money');
   const formatAmount = useFormatAmount();
   const today = useToday();
@@ -64,7 +63,6 @@ export function SavingsSegment({ addAction }: { addAction: Action }): ReactEleme
           {...RECORD_APPEARANCE.savingsGoal}
           title={t('savings.emptyTitle')}
           message={t('savings.emptyMessage')}
-          action={addAction}
         />
       }
     />

@@ -28,7 +28,6 @@ export function MoneyScreen(): ReactElement {
     receivables: '/edit/receivable',
     transactions: `/edit/transaction?month=${month}`,
   };
-  const addAction = { label: t(`${segment}.add`), onPress: () => router.push(addHrefs[segment]) };
 
   return (
     <TabScreen
@@ -46,16 +45,19 @@ export function MoneyScreen(): ReactElement {
         />
       }
     >
-      {segment === 'savings' && <SavingsSegment addAction={addAction} />}
-      {segment === 'bills' && <BillsSegment addAction={addAction} />}
-      {segment === 'receivables' && <ReceivablesSegment addAction={addAction} />}
+      {segment === 'savings' && <SavingsSegment />}
+      {segment === 'bills' && <BillsSegment />}
+      {segment === 'receivables' && <ReceivablesSegment />}
       {segment === 'transactions' && (
         <TransactionsSegment
           month={month}
           onMonthChange={(value) => router.setParams({ month: value })}
         />
       )}
-      <FloatingAddButton {...addAction} />
+      <FloatingAddButton
+        label={t(`${segment}.add`)}
+        onPress={() => router.push(addHrefs[segment])}
+      />
     </TabScreen>
   );
 }

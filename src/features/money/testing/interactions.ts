@@ -1,0 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function pressControl(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
