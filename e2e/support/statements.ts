@@ -4,6 +4,8 @@ import { ROOT_DIRECTORY } from './build';
 import { pressButton } from './fixtures';
 
 export const TRANSACTIONS_PATH = '/money?segment=transactions';
+/** The server compiles its PDF reader on first use. */
+export const PDF_TIMEOUT = { timeout: 60_000 };
 
 export function getSamplePath(fileName) {
   return path.join(ROOT_DIRECTORY, 'server/internal/statement/testdata/samples', fileName);

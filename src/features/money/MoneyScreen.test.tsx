@@ -166,7 +166,7 @@ describe('bills', () => {
     await fillField('Name', 'Listrik');
     await fillField('Amount', '400000');
     await pressButton(/^Due day/);
-    await pressControl('radio', 'Day 5 of the month');
+    await pressControl('radio', 'Due day 5');
 
     await pressButton('Save');
 

@@ -1,5 +1,6 @@
 export { CATEGORY_APPEARANCE, useCategoryLabel } from './categories';
 export { BillRow } from './components/BillRow';
+export { HeroAmount } from './components/HeroAmount';
 export { ReceivableRow } from './components/ReceivableRow';
 export { TransactionRow } from './components/TransactionRow';
 export { BillForm } from './forms/BillForm';

@@ -40,6 +40,17 @@ test('I6: a card payment is not counted as spending', async () => {
   expect(screen.queryByText(/6\.000\.000/)).toBeNull();
 });
 
+test('the current month is compared with the same days of the previous month', async () => {
+  await openTransactions([
+    COFFEE,
+    buildTransaction('Bakso', -40_000_00, 'food', '2026-12-11'),
+    buildTransaction('Sate', -60_000_00, 'food', '2026-12-12'),
+  ]);
+
+  expect(await screen.findByText('Spent 1–11 Dec')).toBeOnTheScreen();
+  expect(screen.getByText('Rp40.000')).toBeOnTheScreen();
+});
+
 test('a legend entry filters the rows', async () => {
   await openTransactions([COFFEE, RIDE]);
 
@@ -96,7 +107,7 @@ test('a link opens a transaction whose month is not loaded', async () => {
 test('a correction for one transaction creates no rule', async () => {
   const phone = await openTransactions([COFFEE]);
 
-  await correctCoffeeCategory('Only this transaction');
+  await correctCoffeeCategory('Just once');
 
   expect(getCategory(phone, COFFEE)).toBe('entertainment');
   expect(phone.listRecords('categoryRule')).toEqual([]);
@@ -105,7 +116,7 @@ test('a correction for one transaction creates no rule', async () => {
 test('a correction from now on creates a rule for the merchant', async () => {
   const phone = await openTransactions([COFFEE]);
 
-  await correctCoffeeCategory('This merchant from now on');
+  await correctCoffeeCategory('From now on');
 
   expect(phone.listRecords('categoryRule')).toMatchObject([
     { merchant: 'kopi kenangan', category: 'entertainment' },
@@ -115,7 +126,7 @@ test('a correction from now on creates a rule for the merchant', async () => {
 test('a correction that includes the past changes only that merchant, until Undo', async () => {
   const phone = await openTransactions([COFFEE, RIDE, OLD_COFFEE]);
 
-  await correctCoffeeCategory('This merchant, past and future');
+  await correctCoffeeCategory('Past ones too');
   await screen.findByText('This merchant now goes under Entertainment');
   expect(getCategory(phone, OLD_COFFEE)).toBe('entertainment');
   expect(getCategory(phone, RIDE)).toBe('transport');

@@ -94,6 +94,7 @@ export const money = {
     settled: 'Settled',
     settledToggle: '{{name}} settled',
     settledHint: 'Turn on when nothing more is owed',
+    percentRepaid: '{{percent}}% repaid',
     repaidInFull: 'Repaid in full',
     markedSettled: 'Settled with {{name}}',
     markedOpen: '{{name}} owes this again',
@@ -111,7 +112,7 @@ export const money = {
   },
   transactions: {
     total: 'Spent in {{month}}',
-    income: 'Income {{amount}}',
+    totalToDay: 'Spent 1–{{day}} {{month}}',
     add: 'Add transaction',
     new: 'New transaction',
     edit: 'Edit transaction',
@@ -142,11 +143,11 @@ export const money = {
     filteredBy: 'Only {{category}}',
   },
   categoryRules: {
-    scope: 'Use this category for',
+    scope: 'Use this category for this merchant',
     scopes: {
-      single: 'Only this transaction',
-      future: 'This merchant from now on',
-      all: 'This merchant, past and future',
+      single: 'Just once',
+      future: 'From now on',
+      all: 'Past ones too',
     },
     saved: 'This merchant now goes under {{category}}',
     failed: 'Couldn’t apply the category to this merchant. Try again.',

@@ -104,6 +104,7 @@ export const money: Translation<typeof english> = {
     settled: 'Lunas',
     settledToggle: '{{name}} lunas',
     settledHint: 'Nyalakan jika tak ada sisa lagi',
+    percentRepaid: 'Terbayar {{percent}}%',
     repaidInFull: 'Sudah dibayar penuh',
     markedSettled: 'Utang {{name}} lunas',
     markedOpen: 'Utang {{name}} belum lunas',
@@ -121,7 +122,7 @@ export const money: Translation<typeof english> = {
   },
   transactions: {
     total: 'Pengeluaran {{month}}',
-    income: 'Pemasukan {{amount}}',
+    totalToDay: 'Pengeluaran 1–{{day}} {{month}}',
     add: 'Tambah transaksi',
     new: 'Transaksi baru',
     edit: 'Ubah transaksi',
@@ -152,11 +153,11 @@ export const money: Translation<typeof english> = {
     filteredBy: 'Hanya {{category}}',
   },
   categoryRules: {
-    scope: 'Pakai kategori ini untuk',
+    scope: 'Pakai kategori ini untuk penjual ini',
     scopes: {
-      single: 'Transaksi ini saja',
-      future: 'Penjual ini mulai sekarang',
-      all: 'Penjual ini, termasuk yang lalu',
+      single: 'Sekali ini',
+      future: 'Seterusnya',
+      all: 'Yang lalu juga',
     },
     saved: 'Penjual ini sekarang masuk {{category}}',
     failed: 'Kategori belum bisa diterapkan ke penjual ini. Coba lagi.',

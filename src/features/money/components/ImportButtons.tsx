@@ -14,6 +14,7 @@ export function ImportButtons(): ReactElement {
       <Button
         flex={1}
         variant="secondary"
+        size="small"
         icon={FileUp}
         label={t('title')}
         onPress={() => router.push('/import')}

@@ -1,25 +1,18 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import {
-  Banner,
-  Button,
-  EmptyState,
-  HeroFigure,
-  RECORD_APPEARANCE,
-  useFormatAmount,
-} from '@/components';
+import { Banner, Button, EmptyState, RECORD_APPEARANCE } from '@/components';
 import { Column } from '@/design-system';
 import { getMonth } from '@/domain/dates';
-import { sumAmounts } from '@/domain/money';
 import { getSpendingCategory, summarizeSpending } from '@/domain/spending';
 import type { Category } from '@/generated/api';
 import { useFormat, useTranslation } from '@/i18n';
 import { useMonths, useRecords, useUnloadedMonths } from '@/services';
 
-import { getDisplayCategory, useCategoryLabel } from '../categories';
+import { useCategoryLabel } from '../categories';
 import { ImportButtons } from './ImportButtons';
 import { SpendingChart } from './SpendingChart';
+import { SpendingHero } from './SpendingHero';
 import { TransactionList } from './TransactionList';
 
 export interface MonthProps {
@@ -30,21 +23,14 @@ export interface MonthProps {
 export function MonthTransactions({ month, onMonthChange }: MonthProps): ReactElement {
   const { t } = useTranslation('money');
   const { formatMonth } = useFormat();
-  const formatAmount = useFormatAmount();
   const getCategoryLabel = useCategoryLabel();
   const monthsState = useMonths('transaction', [month]);
   const transactions = useRecords('transaction').filter(({ date }) => date.startsWith(month));
   const spending = summarizeSpending(transactions);
-  const incomeMinor = sumAmounts(
-    transactions
-      .filter((transaction) => getDisplayCategory(transaction) === 'income')
-      .map(({ amountMinor }) => amountMinor),
-  );
   const [selectedCategory, setSelectedCategory] = useState<Category | null>(null);
   // An edit can remove the selected category from the legend.
   const filterCategory =
     spending.categories.find(({ category }) => category === selectedCategory)?.category ?? null;
-  const monthName = formatMonth(month, 'long');
 
   return (
     <TransactionList
@@ -58,14 +44,10 @@ export function MonthTransactions({ month, onMonthChange }: MonthProps): ReactEl
       }
       header={
         <Column>
-          <HeroFigure
-            label={t('transactions.total', { month: monthName })}
-            amountMinor={spending.totalMinor}
-            caption={
-              incomeMinor > 0
-                ? t('transactions.income', { amount: formatAmount(incomeMinor) })
-                : undefined
-            }
+          <SpendingHero
+            month={month}
+            transactions={transactions}
+            spentMinor={spending.totalMinor}
           />
           <ImportButtons />
           {spending.totalMinor > 0 && (
@@ -88,7 +70,7 @@ export function MonthTransactions({ month, onMonthChange }: MonthProps): ReactEl
       empty={
         <EmptyState
           icon={RECORD_APPEARANCE.transaction.icon}
-          title={t('transactions.emptyTitle', { month: monthName })}
+          title={t('transactions.emptyTitle', { month: formatMonth(month, 'long') })}
           message={t('transactions.emptyMessage')}
         >
           <ImportButtons />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Amount, Avatar, Checkbox, ListRow } from '@/components';
 import { Text } from '@/design-system';
+import { getPercent } from '@/domain/progress';
 import type { ReceivableBalance } from '@/domain/receivables';
 import { getRecordHref } from '@/features/records';
 import { useTranslation } from '@/i18n';
@@ -20,7 +21,7 @@ export function ReceivableRow({ balance, isGroupedByPerson }: ReceivableRowProps
   const { t } = useTranslation('money');
   const describeDue = useDescribeDue();
   const settledToggle = useSettledToggle(balance);
-  const { receivable, balanceMinor } = balance;
+  const { receivable, repaidMinor, balanceMinor } = balance;
   const { personName, purpose, dueDate, amountMinor } = receivable;
   const isSettled = settledToggle.isChecked;
   const due = dueDate && !isSettled ? describeDue(dueDate) : null;
@@ -33,6 +34,11 @@ export function ReceivableRow({ balance, isGroupedByPerson }: ReceivableRowProps
           {!isGroupedByPerson && purpose !== '' && (
             <Text variant="small" color="textSecondary" numberOfLines={2}>
               {purpose}
+            </Text>
+          )}
+          {!isSettled && repaidMinor > 0 && (
+            <Text variant="small" color="textSecondary">
+              {t('receivables.percentRepaid', { percent: getPercent(repaidMinor, amountMinor) })}
             </Text>
           )}
           {due && (

@@ -1,8 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
-import { Amount, Banner, HeroCard, useFormatAmount } from '@/components';
+import { Banner, HeroCard, useFormatAmount } from '@/components';
 import { Column, Row, Text } from '@/design-system';
+import { HeroAmount } from '@/features/money';
 import type { StatementPreview } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 
@@ -26,28 +27,10 @@ export function PreviewSummary({ preview }: { preview: StatementPreview }): Reac
         </Text>
       </Column>
       <Row wrap>
-        <TotalTile label={t('preview.moneyIn')} amountMinor={preview.moneyInMinor} />
-        <TotalTile label={t('preview.moneyOut')} amountMinor={preview.moneyOutMinor} />
+        <HeroAmount label={t('preview.moneyIn')} amountMinor={preview.moneyInMinor} />
+        <HeroAmount label={t('preview.moneyOut')} amountMinor={preview.moneyOutMinor} />
       </Row>
     </HeroCard>
-  );
-}
-
-function TotalTile({ label, amountMinor }: { label: string; amountMinor: number }): ReactElement {
-  return (
-    <Column
-      accessible
-      gap={0}
-      padding={12}
-      radius="control"
-      background="heroMuted"
-      style={{ flexGrow: 1 }}
-    >
-      <Text variant="caption" color="onHero">
-        {label}
-      </Text>
-      <Amount amountMinor={amountMinor} color="onHero" isTabular={false} />
-    </Column>
   );
 }
 
