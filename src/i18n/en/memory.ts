@@ -1,1 +1,25 @@
-export const memory = {} as const;
+export const memory = {
+  title: 'Memory',
+  add: 'Add to memory',
+  search: 'Search memory',
+  emptyTitle: 'Say it once',
+  emptyMessage:
+    'Keep facts about people and things here, or tell Chat: “remember, Rina is allergic to peanuts”.',
+  deleted: 'Removed from memory',
+  person: {
+    label: 'Person',
+    section: 'People',
+    namePlaceholder: 'Rina',
+    factsPlaceholder: 'Wife\nAllergic to peanuts',
+    factsHint:
+      'One fact a line. Add who they are to you, like “wife”, and Chat knows who you mean.',
+  },
+  thing: {
+    label: 'Thing',
+    section: 'Things',
+    namePlaceholder: 'Car plate',
+    factsPlaceholder: 'B 1234 XY',
+    factsHint: 'One fact a line. Ask Chat for it by name whenever you need it.',
+  },
+  form: { new: 'New memory', edit: 'Edit memory', kind: 'Kind', name: 'Name', facts: 'Facts' },
+} as const;

@@ -1,1 +1,37 @@
-export const routines = {} as const;
+export const routines = {
+  title: 'Routines',
+  add: 'Add routine',
+  emptyTitle: 'Hand over a regular job',
+  emptyMessage:
+    'Beres can list your unpaid bills every Friday, or propose the usual groceries every Saturday.',
+  deleted: 'Routine deleted',
+  paused: 'Paused',
+  nextRun: 'Next: {{day}}, {{time}}',
+  lastRun: 'Last run · {{time}}',
+  neverRun: 'Hasn’t run yet',
+  runNow: 'Run now',
+  runFailed: 'Couldn’t run this routine',
+  reviewProposals_one: 'Review proposal',
+  reviewProposals_other: 'Review {{count}} proposals',
+  examples: {
+    bills: 'List unpaid bills',
+    spending: 'Show this month’s spending',
+    groceries: 'Buy eggs and rice',
+    task: 'Add task water the plants',
+  },
+  form: {
+    new: 'New routine',
+    edit: 'Edit routine',
+    instruction: 'Instruction',
+    placeholder: 'What should Beres do?',
+    hint: 'A routine posts a report to Chat, or proposes things to add for you to approve.',
+    offlineHint:
+      'You can save offline. Beres checks the instruction when it syncs, and tells you if it can’t do it.',
+    unsupported: 'Beres can’t do that. Ask for a report or for something to add.',
+    examples: 'Try one of these',
+    repeat: 'Repeat',
+    weekday: 'Day',
+    date: 'Date',
+    time: 'Time',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { MemoryEditorScreen as default } from '@/features/memory';

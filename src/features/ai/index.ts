@@ -1,0 +1,2 @@
+export { ChooseAiStep } from './components/ChooseAiStep';
+export { AiScreen } from './screens/AiScreen';

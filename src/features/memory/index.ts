@@ -1,0 +1,2 @@
+export { MemoryForm } from './components/MemoryForm';
+export { MemoryEditorScreen } from './screens/MemoryEditorScreen';

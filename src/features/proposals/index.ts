@@ -1,0 +1,2 @@
+export { usePendingProposals } from './hooks/useProposals';
+export { ProposalsScreen } from './screens/ProposalsScreen';

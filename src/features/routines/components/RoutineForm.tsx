@@ -1,0 +1,104 @@
+import { useSelector } from '@tanstack/react-form';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+
+import { FormScreen, useAppForm } from '@/components';
+import type { RecordFormProps } from '@/features/records';
+import type { Routine } from '@/generated/api';
+import { zRepeat } from '@/generated/api/zod.gen';
+import { useFormat, useTranslation } from '@/i18n';
+import { useIsOffline } from '@/services';
+
+import { useCheckInstruction } from '../hooks/useCheckInstruction';
+import { useDescribeNextRun } from '../hooks/useDescribeNextRun';
+import { buildSchedule, getRoutineFormValues, routineFormSchema } from '../routineFormValues';
+import { InstructionExamples } from './InstructionExamples';
+
+const REPEATS = zRepeat.exclude(['none']).options;
+const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+export function RoutineForm({
+  record,
+  isNew,
+  onSubmit,
+  onDelete,
+}: RecordFormProps<Routine>): ReactElement {
+  const { t } = useTranslation('routines');
+  const { today, formatRepeat, formatWeekday } = useFormat();
+  const isOffline = useIsOffline();
+  const checkInstruction = useCheckInstruction();
+  const describeNextRun = useDescribeNextRun();
+  const form = useAppForm({
+    defaultValues: getRoutineFormValues(record),
+    validators: {
+      onChange: routineFormSchema,
+      onSubmitAsync: async ({ value }) => {
+        const { instruction } = routineFormSchema.parse(value);
+        if (instruction === record.instruction) return undefined;
+        const error = await checkInstruction(instruction);
+        return error ? { fields: { instruction: error } } : undefined;
+      },
+    },
+    onSubmit: ({ value }) => {
+      const { instruction } = routineFormSchema.parse(value);
+      onSubmit({ ...record, instruction, schedule: buildSchedule(record, value, today) });
+    },
+  });
+  const values = useSelector(form.store, (state) => state.values);
+  const isValid = useSelector(form.store, (state) => state.isValid);
+  const nextRun = describeNextRun({ ...record, schedule: buildSchedule(record, values, today) });
+
+  return (
+    <FormScreen form={form} title={t(isNew ? 'form.new' : 'form.edit')} onDelete={onDelete}>
+      <form.AppField name="instruction">
+        {(field) => (
+          <>
+            <field.MultilineField
+              label={t('form.instruction')}
+              placeholder={t('form.placeholder')}
+              hint={t(isOffline ? 'form.offlineHint' : 'form.hint')}
+            />
+            {(values.instruction === '' || !isValid) && (
+              <InstructionExamples onSelect={field.handleChange} />
+            )}
+          </>
+        )}
+      </form.AppField>
+      <form.AppField name="repeat">
+        {(field) => (
+          <field.SelectField
+            label={t('form.repeat')}
+            icon={Repeat}
+            options={REPEATS.map((value) => ({ value, label: formatRepeat(value) }))}
+          />
+        )}
+      </form.AppField>
+      {values.repeat === 'weekly' && (
+        <form.AppField name="weekday">
+          {(field) => (
+            <field.ChipsField
+              label={t('form.weekday')}
+              options={WEEKDAYS_FROM_MONDAY.map((value) => ({
+                value,
+                label: formatWeekday(value),
+              }))}
+            />
+          )}
+        </form.AppField>
+      )}
+      {values.repeat === 'monthly' && (
+        <form.AppField name="dayOfMonth">
+          {(field) => <field.DayOfMonthField label={t('form.date')} />}
+        </form.AppField>
+      )}
+      {values.repeat === 'yearly' && (
+        <form.AppField name="yearlyDate">
+          {(field) => <field.DateField label={t('form.date')} />}
+        </form.AppField>
+      )}
+      <form.AppField name="time">
+        {(field) => <field.TimeField label={t('form.time')} hint={nextRun} />}
+      </form.AppField>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export { RoutineForm } from './components/RoutineForm';
+export { RoutineEditorScreen } from './screens/RoutineEditorScreen';
+export { RoutinesScreen } from './screens/RoutinesScreen';
