@@ -1,2 +1,3 @@
 export { MemoryForm } from './components/MemoryForm';
 export { MemoryEditorScreen } from './screens/MemoryEditorScreen';
+export { MemoryScreen } from './screens/MemoryScreen';
