@@ -59,6 +59,17 @@ test('the lead time can be changed', async () => {
   expect(phone.listRecords('item')).toMatchObject([{ reminder: { leadMinutes: 60 } }]);
 });
 
+test('a task with no time can remind whole days ahead', async () => {
+  const phone = await openApp('/edit/item?date=2027-01-20');
+  await fillField('Title', 'Renew passport');
+
+  await pressButton('Remind me, That morning');
+  await pressControl('radio', '2 days before');
+  await pressButton('Save');
+
+  expect(phone.listRecords('item')).toMatchObject([{ reminder: { leadMinutes: 2880 } }]);
+});
+
 test('the reminder can be turned off', async () => {
   const phone = await openWeeklyTask();
 

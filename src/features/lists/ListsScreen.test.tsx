@@ -42,12 +42,22 @@ test('a done task is reopened from the collapsed Done section', async () => {
   expect(phone.listRecords('item')).toEqual([task]);
 });
 
+test('a completed task shows its check mark before it leaves its section', async () => {
+  await openApp('/lists', { item: [buildTask('Pay rent')] });
+
+  await pressControl('checkbox', 'Pay rent');
+  expect(screen.getByRole('checkbox', { name: 'Pay rent' })).toBeChecked();
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.queryByText('Pay rent')).toBeNull();
+});
+
 test('R1: a monthly task on the 31st returns to the 31st after a short month', async () => {
   const task = buildTask('Pay rent', { schedule: { date: '2027-01-31', repeat: 'monthly' } });
   const phone = await openApp('/lists', { item: [task] });
 
   for (const dueDate of ['2027-02-28', '2027-03-31', '2027-04-30']) {
-    await pressControl('checkbox', 'Pay rent');
+    await fireEvent.press(await screen.findByRole('checkbox', { checked: false }));
     expect(listOpenItems(phone)).toMatchObject([{ dueDate }]);
   }
 });
@@ -133,6 +143,16 @@ test('the inline field adds each submitted grocery and ignores a blank one', asy
   expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('');
 });
 
+test('the inline field keeps its text while another segment is selected', async () => {
+  await openApp('/lists?type=grocery');
+  await fillField('Add an item', 'Oat mi');
+
+  await pressControl('tab', 'Tasks');
+  await pressControl('tab', 'Groceries');
+
+  expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('Oat mi');
+});
+
 test('the inline field refuses a title over 200 characters', async () => {
   const phone = await openApp('/lists?type=grocery');
 
@@ -152,5 +172,5 @@ test('"Clear checked" deletes only checked groceries, and Undo restores them', a
   expect(phone.listRecords('item').map((item) => item.title)).toEqual(['Eggs', 'Pay rent']);
 
   await pressButton('Undo');
-  expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
+  expect(await screen.findByRole('checkbox', { name: 'Milk' })).toBeChecked();
 });

@@ -72,7 +72,7 @@ export const lists = {
     endsNextDay: 'Ends the next day',
     repeat: 'Repeat',
     reminder: 'Reminder',
-    morningReminder: 'In the morning of that day',
+    morningReminder: 'That morning',
     leadTime: 'Remind me',
     atTime: 'On time',
     before: '{{duration}} before',

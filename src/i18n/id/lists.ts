@@ -75,7 +75,7 @@ export const lists: Translation<typeof english> = {
     endsNextDay: 'Selesai esok harinya',
     repeat: 'Ulangi',
     reminder: 'Pengingat',
-    morningReminder: 'Pagi hari pada tanggal itu',
+    morningReminder: 'Pagi harinya',
     leadTime: 'Ingatkan',
     atTime: 'Tepat waktu',
     before: '{{duration}} sebelumnya',

@@ -22,6 +22,9 @@ import { applyItemFormValues, getItemFormValues, itemFormSchema } from '../itemF
 import { ReminderFields } from './ReminderFields';
 import { ScheduleFields } from './ScheduleFields';
 
+/** A longer title wraps, because the form is the only screen that shows all of it. */
+const SINGLE_LINE_TITLE_LENGTH = 32;
+
 interface ItemFormProps extends RecordFormProps<Item> {
   /** Completes or reopens a stored item, after the form's edits are saved. */
   statusAction?: Action;
@@ -104,6 +107,8 @@ export function ItemForm({
             label={t('form.title')}
             placeholder={t(`${type}.placeholder`)}
             autoFocus={record.title === ''}
+            multiline={record.title.length > SINGLE_LINE_TITLE_LENGTH}
+            submitBehavior="blurAndSubmit"
           />
         )}
       </form.AppField>

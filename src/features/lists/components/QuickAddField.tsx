@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
 
-import { FieldError, IconButton, Input } from '@/components';
+import { FieldError, IconButton, Input, useLeaveGuard } from '@/components';
 import { Column, Icon, playHaptic } from '@/design-system';
 import { createItem, type ItemInput } from '@/domain/items';
 import { zTitle } from '@/generated/api/zod.gen';
@@ -25,6 +25,7 @@ export function QuickAddField({ label, type, goalId }: QuickAddFieldProps): Reac
   const title = text.trim();
   const isValid = zTitle.safeParse(title).success;
   const isTooLong = title !== '' && !isValid;
+  useLeaveGuard(title !== '');
 
   function addItem(): void {
     if (!isValid) return;

@@ -8,7 +8,19 @@ import { useFormat, useTranslation } from '@/i18n';
 
 import type { ItemFormValues } from '../itemFormValues';
 
-const LEAD_MINUTES_PRESETS = [0, 5, 15, 30, 60, 120, 1440];
+const MINUTES_PER_DAY = 1440;
+const SAME_DAY_LEAD_MINUTES = [0, 5, 15, 30, 60, 120];
+const WHOLE_DAY_LEAD_MINUTES = [1, 2, 7].map((dayCount) => dayCount * MINUTES_PER_DAY);
+
+/**
+ * Includes `current`, which a chat message can set to any value. An item with no time reminds in
+ * the morning, so all its leads under a day are one option.
+ */
+function listLeadMinutes(current: number, hasTime: boolean): number[] {
+  const sameDayLeads = hasTime ? SAME_DAY_LEAD_MINUTES : [current < MINUTES_PER_DAY ? current : 0];
+  const leads = new Set([...sameDayLeads, ...WHOLE_DAY_LEAD_MINUTES, current]);
+  return [...leads].sort((first, second) => first - second);
+}
 
 export const ReminderFields = withForm({
   defaultValues: {} as ItemFormValues,
@@ -21,26 +33,22 @@ export const ReminderFields = withForm({
     );
     if (date === null) return null;
 
-    // A chat message can set a leadMinutes that is not a preset.
-    const leadOptions = [...new Set([...LEAD_MINUTES_PRESETS, leadMinutes])]
-      .sort((first, second) => first - second)
-      .map((value) => ({
-        value,
-        label:
-          value === 0 ? t('form.atTime') : t('form.before', { duration: formatDuration(value) }),
-      }));
+    function describeLead(minuteCount: number): string {
+      if (time === null && minuteCount < MINUTES_PER_DAY) return t('form.morningReminder');
+      if (minuteCount === 0) return t('form.atTime');
+      return t('form.before', { duration: formatDuration(minuteCount) });
+    }
+
+    const leadOptions = listLeadMinutes(leadMinutes, time !== null).map((value) => ({
+      value,
+      label: describeLead(value),
+    }));
     return (
       <>
         <form.AppField name="hasReminder">
-          {(field) => (
-            <field.ToggleField
-              label={t('form.reminder')}
-              hint={hasReminder && time === null ? t('form.morningReminder') : undefined}
-              icon={Bell}
-            />
-          )}
+          {(field) => <field.ToggleField label={t('form.reminder')} icon={Bell} />}
         </form.AppField>
-        {hasReminder && time !== null && (
+        {hasReminder && (
           <form.AppField name="leadMinutes">
             {(field) => (
               <field.SelectField

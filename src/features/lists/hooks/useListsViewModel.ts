@@ -4,10 +4,10 @@ import { useState } from 'react';
 import type { Item, ItemType } from '@/generated/api';
 import { zItemType } from '@/generated/api/zod.gen';
 import { useFormat } from '@/i18n';
-import { useRecords } from '@/services';
 
 import { searchItems } from '../searchItems';
 import { isPending } from '../sections';
+import { useListedItems } from './useListedItems';
 
 interface ListsViewModel {
   type: ItemType;
@@ -22,17 +22,19 @@ interface ListsViewModel {
   countByType: Record<ItemType, number>;
 }
 
+function countItemsByType(items: readonly Item[]): Record<ItemType, number> {
+  const countByType = { task: 0, grocery: 0, appointment: 0 };
+  for (const item of items) countByType[item.type] += 1;
+  return countByType;
+}
+
 export function useListsViewModel(): ListsViewModel {
   const { timeZone, today } = useFormat();
   const type = zItemType.catch('task').parse(useLocalSearchParams().type);
   const [searchText, setSearchText] = useState<string | null>(null);
   const query = searchText?.trim() ?? '';
-  const matches = searchItems(useRecords('item'), query);
-
-  const countByType = { task: 0, grocery: 0, appointment: 0 };
-  for (const item of matches) {
-    if (query !== '' || isPending(item, today, timeZone)) countByType[item.type] += 1;
-  }
+  const matches = searchItems(useListedItems(), query);
+  const countedItems = query ? matches : matches.filter((item) => isPending(item, today, timeZone));
 
   return {
     type,
@@ -41,6 +43,6 @@ export function useListsViewModel(): ListsViewModel {
     setSearchText,
     query,
     items: matches.filter((item) => item.type === type),
-    countByType,
+    countByType: countItemsByType(countedItems),
   };
 }

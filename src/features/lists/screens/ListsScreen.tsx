@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { Activity, type ReactElement } from 'react';
 
 import {
   FloatingAddButton,
@@ -50,9 +50,9 @@ export function ListsScreen(): ReactElement {
             />
           )}
           <SegmentedControl segments={segments} value={type} onChange={selectType} />
-          {type === 'grocery' && !isSearchOpen && (
-            <QuickAddField type={type} label={t('grocery.quickAdd')} />
-          )}
+          <Activity mode={type === 'grocery' && !isSearchOpen ? 'visible' : 'hidden'}>
+            <QuickAddField type="grocery" label={t('grocery.quickAdd')} />
+          </Activity>
         </>
       }
     >

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+import { durations } from '@/design-system';
+import type { Item } from '@/generated/api';
+import { useRecords } from '@/services';
+
+function countDone(items: readonly Item[]): number {
+  return items.filter((item) => item.status === 'done').length;
+}
+
+/**
+ * Returns the items to group into sections. Completions are debounced, so that a row shows its
+ * check mark before it moves, and rows keep their positions during consecutive taps.
+ */
+export function useListedItems(): readonly Item[] {
+  const items = useRecords('item');
+  const [debouncedItems, setDebouncedItems] = useState(items);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setDebouncedItems(items), durations.slow);
+    return () => clearTimeout(timeout);
+  }, [items]);
+
+  return countDone(items) > countDone(debouncedItems) ? debouncedItems : items;
+}
