@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/components/testing/pressButton';
@@ -49,6 +51,13 @@ test('the current month is compared with the same days of the previous month', a
 
   expect(await screen.findByText('Spent 1–11 Dec')).toBeOnTheScreen();
   expect(screen.getByText('Rp40.000')).toBeOnTheScreen();
+});
+
+test('an imported row with reference numbers is titled by its merchant', async () => {
+  const description = 'TRANSAKSI DEBIT TGL: 08/01 QR 360 00000.00KOPI KENANGAN';
+  await openTransactions([{ ...COFFEE, description, statementId: randomUUID() }]);
+
+  expect(await screen.findByText('Kopi Kenangan')).toBeOnTheScreen();
 });
 
 test('a legend entry filters the rows', async () => {

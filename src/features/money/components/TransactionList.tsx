@@ -12,6 +12,8 @@ import { groupByDate } from '../transactionQueries';
 import { SectionTotal } from './SectionTotal';
 import { TransactionRow } from './TransactionRow';
 
+const REFERENCE_NUMBER_PATTERN = /\d{5}/;
+
 type MonthsState = ReturnType<typeof useMonths>;
 
 interface TransactionListProps {
@@ -20,6 +22,12 @@ interface TransactionListProps {
   monthsState: MonthsState;
   header: ReactElement;
   empty: ReactElement;
+}
+
+/** A bank's description can bury the merchant under reference numbers. The form still shows it. */
+function getTitle({ statementId, merchant, description }: Transaction): string {
+  if (!statementId || !merchant || !REFERENCE_NUMBER_PATTERN.test(description)) return description;
+  return merchant.replace(/(^| )\S/g, (initial) => initial.toUpperCase());
 }
 
 export function TransactionList({
@@ -44,6 +52,7 @@ export function TransactionList({
       renderItem={(record) => (
         <TransactionRow
           transaction={record}
+          title={getTitle(record)}
           onPress={() => router.push(getRecordHref({ entity: 'transaction', record }))}
         />
       )}

@@ -9,6 +9,8 @@ import { CATEGORY_APPEARANCE, getDisplayCategory, useCategoryLabel } from '../ca
 
 interface TransactionRowProps {
   transaction: Pick<Transaction, 'description' | 'amountMinor' | 'category'>;
+  /** Replaces the description. */
+  title?: string;
   /** Replaces the category's name. */
   subtitle?: string;
   onPress?: () => void;
@@ -21,6 +23,7 @@ function getAmountColor(amountMinor: number, category: Category): ColorName {
 
 export function TransactionRow({
   transaction,
+  title,
   subtitle,
   onPress,
 }: TransactionRowProps): ReactElement {
@@ -31,7 +34,7 @@ export function TransactionRow({
   return (
     <ListRow
       {...CATEGORY_APPEARANCE[category]}
-      title={description || t('transactions.noDescription')}
+      title={title || description || t('transactions.noDescription')}
       subtitle={subtitle ?? getCategoryLabel(category)}
       value={
         <Amount

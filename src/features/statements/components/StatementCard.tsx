@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Badge, Button } from '@/components';
-import { Row, Text, type Tone } from '@/design-system';
+import { Box, Row, Text, type Tone } from '@/design-system';
 import type { Statement, StatementStatus } from '@/generated/api';
 import { zErrorCode } from '@/generated/api/zod.gen';
 import { useFormat, useTranslation } from '@/i18n';
@@ -37,10 +37,20 @@ export function StatementCard({
   const details =
     status === 'failed'
       ? [describeFailure(zErrorCode.catch('internal').parse(error)).title]
-      : [bankAccount?.name, t('history.rowCount', { count: rowCount }), formatPeriod(statement)];
+      : [bankAccount?.name, t('history.rowCount', { count: rowCount })];
+  const period = formatPeriod(statement);
   return (
     <FileCard fileName={fileName} subtitle={formatInstant(createdAt)} tone={STATUS_TONES[status]}>
-      <Text variant="small">{details.filter(Boolean).join(' · ')}</Text>
+      <Box>
+        <Text variant="small" weight="medium">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+        {period ? (
+          <Text variant="small" color="textSecondary">
+            {period}
+          </Text>
+        ) : null}
+      </Box>
       <Row wrap justify="space-between">
         <Badge label={t(`history.statuses.${status}`)} tone={STATUS_TONES[status]} />
         <Button
