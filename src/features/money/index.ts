@@ -1,4 +1,4 @@
-export { CATEGORY_APPEARANCE, useCategoryLabel } from './categories';
+export { useCategoryLabel } from './categories';
 export { BillRow } from './components/BillRow';
 export { HeroAmount } from './components/HeroAmount';
 export { ReceivableRow } from './components/ReceivableRow';
@@ -9,7 +9,6 @@ export { RepaymentForm } from './forms/RepaymentForm';
 export { SavingsDepositForm } from './forms/SavingsDepositForm';
 export { SavingsGoalForm } from './forms/SavingsGoalForm';
 export { TransactionForm } from './forms/TransactionForm';
-export { useBillActions } from './hooks/useBillActions';
 export { BillScreen } from './screens/BillScreen';
 export {
   BillEditorScreen,
