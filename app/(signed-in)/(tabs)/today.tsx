@@ -1,14 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/components';
-import { SyncStatus } from '@/features/sync';
-import { useTranslation } from '@/i18n';
-
-export default function Tab(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <TabScreen title={t('tabs.today')} status={<SyncStatus />}>
-      {null}
-    </TabScreen>
-  );
-}
+export { TodayScreen as default } from '@/features/today';

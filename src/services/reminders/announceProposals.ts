@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { compareInstants } from '@/domain/dates';
+import { isProposalPending } from '@/domain/proposals';
 import { i18n } from '@/i18n';
 
 import { getNow } from '../clock';
@@ -26,9 +26,8 @@ export function announceProposals(
       if (!hasSynced || tables.proposal === previous.tables.proposal) return;
       const t = i18n.getFixedT(resolveLanguage(preferences.getState().language), 'reminders');
       for (const proposal of database.listRecords('proposal')) {
-        const isPending =
-          proposal.status === 'pending' && compareInstants(proposal.expiresAt, getNow()) > 0;
-        if (!isPending || previous.tables.proposal.has(proposal.id)) continue;
+        if (!isProposalPending(proposal, getNow()) || previous.tables.proposal.has(proposal.id))
+          continue;
         void pushGateway.send(
           userId,
           t('proposalTitle', { name: proposal.proposerName }),

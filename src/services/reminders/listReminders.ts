@@ -8,7 +8,7 @@ import type { Item } from '@/generated/api';
 import type { NotificationTarget } from './types';
 
 /** When a record that has a date but no time reminds. */
-export const MORNING_REMINDER_TIME = '09:00';
+const MORNING_REMINDER_TIME = '09:00';
 
 const BILL_LEAD_DAYS = 3;
 const MINUTES_PER_DAY = 1440;

@@ -3,11 +3,13 @@ import {
   addDays,
   addMinutes,
   compareInstants,
+  NO_DATE_SORT_KEY,
   toEpochMs,
   toInstant,
   toLocalDate,
 } from '@/domain/dates';
 import { formatRupiah } from '@/domain/money';
+import { getDueDate, isOpen } from '@/domain/occurrences';
 import type { Locale } from '@/generated/api';
 import { createFormatter, i18n } from '@/i18n';
 
@@ -27,9 +29,9 @@ const SEARCH_DAY_COUNTS = [1, 7, 60, 400];
 const MAX_DELIVERY_DELAY_MINUTES = 60;
 
 /** The instant at which the summary of each date was, or will be, announced on this device. */
-export type SummaryFireTimes = Record<string, string>;
+type SummaryFireTimes = Record<string, string>;
 
-export interface PlanInput {
+interface PlanInput {
   records: AgendaRecords;
   summaryTime: string;
   /** From the previous plan. */
@@ -114,6 +116,17 @@ function planSummaryFireTimes({
   return fireTimes;
 }
 
+/** Drops the items that no planned summary can mention, because each summary scans the rest. */
+function selectSummaryRecords({ records, now, timeZone }: PlanInput): AgendaRecords {
+  const lastDate = addDays(toLocalDate(now, timeZone), SUMMARY_COUNT + 1);
+  const items = records.items.filter(
+    (item) =>
+      isOpen(item) &&
+      (item.recurrence || (getDueDate(item, timeZone) ?? NO_DATE_SORT_KEY) <= lastDate),
+  );
+  return { ...records, items };
+}
+
 function describeSummary(
   date: string,
   { records, language, timeZone }: PlanInput,
@@ -134,11 +147,12 @@ export function planNotifications(input: PlanInput): NotificationPlan {
   const dueIds = reminders.due.map(getNotificationId);
 
   const summaryFireTimes = planSummaryFireTimes(input);
+  const summaryInput = { ...input, records: selectSummaryRecords(input) };
   for (const [date, fireAt] of Object.entries(summaryFireTimes)) {
     const target = { kind: 'summary', date } as const;
     const id = getNotificationId({ target, fireAt });
     if (compareInstants(fireAt, input.now) <= 0) dueIds.push(id);
-    else upcoming.push({ id, target, fireAt, ...describeSummary(date, input) });
+    else upcoming.push({ id, target, fireAt, ...describeSummary(date, summaryInput) });
   }
   return { upcoming, dueIds, summaryFireTimes };
 }

@@ -1,6 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
 
+import { ChooseAiStep } from '@/features/ai';
+
 import { useOnboardingViewModel } from '../hooks/useOnboardingViewModel';
 import { NotificationsStep } from './NotificationsStep';
 import { SummaryTimeStep } from './SummaryTimeStep';
@@ -20,6 +22,8 @@ export function OnboardingGate({ children }: { children: ReactNode }): ReactNode
   }, [onBack]);
 
   switch (stepName) {
+    case 'ai':
+      return <ChooseAiStep {...stepProps} />;
     case 'summaryTime':
       return <SummaryTimeStep {...stepProps} />;
     case 'notifications':

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { usePermissionProblem } from '@/features/reminders';
 import { getNow, useAccount, useProfile, useServices } from '@/services';
 
-const STEP_NAMES = ['summaryTime', 'notifications'] as const;
+const STEP_NAMES = ['ai', 'summaryTime', 'notifications'] as const;
 
 export interface StepProps {
   progress: { step: number; stepCount: number };

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -32,6 +32,8 @@ function findTargetHref(database: LocalDatabase, target: NotificationTarget): st
 
 /** Opens the target of a tapped notification. After a cold start, the tap waits for this to mount. */
 export function NotificationNavigator(): null {
+  // The imported `router` throws in an effect of the first render. This one queues the navigation.
+  const router = useRouter();
   const { store } = useServices().reminders;
   const { database } = useAccount();
   const target = useStore(store, ({ tappedTarget }) => tappedTarget);
@@ -43,7 +45,7 @@ export function NotificationNavigator(): null {
     if (href) router.push(href);
     else if (router.canDismiss()) router.dismissTo('/today');
     else router.navigate('/today');
-  }, [database, store, target]);
+  }, [database, router, store, target]);
 
   return null;
 }
