@@ -11,7 +11,7 @@ export { SearchField } from './controls/SearchField';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { Toggle } from './controls/Toggle';
 export type { Option, Action } from './controls/types';
-export { useFormatAmount, Amount, AmountMaskButton } from './display/Amount';
+export { useFormatAmount, useMaskAmounts, Amount, AmountMaskButton } from './display/Amount';
 export { Avatar } from './display/Avatar';
 export { Badge } from './display/Badge';
 export { Card } from './display/Card';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { addMinutes, compareInstants, toLocalDate, toLocalTime } from './dates';
+import { addMinutes, compareInstants, toInstant, toLocalDate, toLocalTime } from './dates';
 
 test('instants compare by time, whatever their offset and fraction', () => {
   expect(compareInstants('2027-01-11T10:00:00+07:00', '2027-01-11T03:00:00.000000Z')).toBe(0);
@@ -21,8 +21,11 @@ test.each([
   fc.assert(
     fc.property(fc.integer({ min: -3000, max: 3000 }), (minuteCount) => {
       const instant = addMinutes(center, minuteCount);
-      const actual = `${toLocalDate(instant, timeZone)} ${toLocalTime(instant, timeZone)}`;
-      expect(actual).toBe(formatter.format(new Date(instant)));
+      const date = toLocalDate(instant, timeZone);
+      const time = toLocalTime(instant, timeZone);
+      const expected = formatter.format(new Date(instant));
+      expect(`${date} ${time}`).toBe(expected);
+      expect(formatter.format(new Date(toInstant(date, time, timeZone)))).toBe(expected);
     }),
     { seed: 1 },
   );

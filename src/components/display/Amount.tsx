@@ -10,6 +10,7 @@ import { IconButton } from '../controls/IconButton';
 import { useUiContext } from '../useUiContext';
 
 const MASKED_AMOUNT = 'Rp••••••';
+const AMOUNT_PATTERN = /Rp ?\d+([.,]\d+)*/g;
 
 export interface AmountMask {
   areAmountsMasked: boolean;
@@ -22,6 +23,12 @@ export const AmountMaskContext = createContext<AmountMask | null>(null);
 export function useFormatAmount(): (amountMinor: number) => string {
   const { areAmountsMasked } = useUiContext(AmountMaskContext);
   return areAmountsMasked ? () => MASKED_AMOUNT : formatRupiah;
+}
+
+/** Returns a function that hides the amounts in the server's text while amounts are masked. */
+export function useMaskAmounts(): (text: string) => string {
+  const { areAmountsMasked } = useUiContext(AmountMaskContext);
+  return (text) => (areAmountsMasked ? text.replace(AMOUNT_PATTERN, MASKED_AMOUNT) : text);
 }
 
 interface AmountProps extends Omit<TextProps, 'children'> {

@@ -3,13 +3,12 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components';
+import { Button, useMaskAmounts } from '@/components';
 import { Box, Icon, Row, Text } from '@/design-system';
 import { usePendingProposals } from '@/features/proposals';
 import type { Summary } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 
-import { useMaskAmounts } from '../hooks/useMaskAmounts';
 import { ExpandableCard } from './ExpandableCard';
 
 export function CheckInCard({ checkIn }: { checkIn: Summary }): ReactElement {

@@ -1,6 +1,7 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 
+import { useMaskAmounts } from '@/components';
 import { Column, Text } from '@/design-system';
 import type { Agenda } from '@/domain/agenda';
 import type { Summary } from '@/generated/api';
@@ -11,7 +12,6 @@ import {
   type SummarySection,
 } from '@/services/reminders/summaryText';
 
-import { useMaskAmounts } from '../hooks/useMaskAmounts';
 import { ExpandableCard } from './ExpandableCard';
 
 /** A summary with more entries than fit in the preview is previewed as counts. */
