@@ -8,6 +8,8 @@ test('onboarding', async ({ app, server, t, captureScreen }) => {
   await page.evaluate((json) => localStorage.setItem('session', json), session);
   await setNotificationPermission(page, { status: 'requestable', areAlarmsExact: false });
   await page.reload();
+  await page.getByRole('heading', { name: t('ai:step.title') }).waitFor();
+  await captureScreen(page, 'onboarding-ai');
 
   await pressButton(page, t('actions.continue'));
   await captureScreen(page, 'onboarding-summary-time');

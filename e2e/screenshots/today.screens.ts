@@ -38,6 +38,9 @@ test('an empty day', async ({ app, t, captureScreen }) => {
   await expect(getVisibleText(page, t('today:nothingPlanned.title'))).toBeVisible();
   await captureScreen(page, 'today-empty');
 
+  await setNotificationPermission(page, { areAlarmsExact: false });
+  await captureScreen(page, 'today-inexact-alarms');
+
   await setNotificationPermission(page, { status: 'blocked' });
   await page.context().setOffline(true);
   await expect(page.getByRole('button', { name: t('sync:offline.badge') })).toBeVisible();

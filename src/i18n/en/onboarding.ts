@@ -2,7 +2,7 @@ export const onboarding = {
   skip: 'Not now',
   summaryTime: {
     title: 'When does your day start?',
-    message: 'Each morning you get one summary of what’s due.',
+    message: 'Each morning you get one summary of your tasks, appointments and bills.',
     label: 'Summary time',
     example: 'Appointments: Dentist · 10:00\nBills: Electricity',
   },

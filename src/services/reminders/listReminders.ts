@@ -35,21 +35,17 @@ function getMorningBefore(date: string, dayCount: number, timeZone: string): str
 }
 
 function listFireTimes(
-  occurrence: Item,
+  { dueAt }: Item,
   dueDate: string,
   leadMinutes: number,
   timeZone: string,
 ): string[] {
-  const { type, dueAt, createdAt } = occurrence;
   const dueTime = dueAt ?? getMorningBefore(dueDate, 0, timeZone);
   const leadTime = dueAt
     ? addMinutes(dueAt, -leadMinutes)
     : getMorningBefore(dueDate, Math.floor(leadMinutes / MINUTES_PER_DAY), timeZone);
-  const hasLeadTime =
-    compareInstants(leadTime, dueTime) < 0 && compareInstants(leadTime, createdAt) > 0;
-  if (!hasLeadTime) return [dueTime];
-  // A task also reminds when it is due, because a snooze can leave its lead time in the past.
-  return type === 'appointment' ? [leadTime] : [leadTime, dueTime];
+  // The due time always reminds too, because an edit or a snooze can leave the lead time in the past.
+  return compareInstants(leadTime, dueTime) < 0 ? [leadTime, dueTime] : [dueTime];
 }
 
 function listItemReminders(item: Item, { from, to, timeZone }: DateRange): Reminder[] {

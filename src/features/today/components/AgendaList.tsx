@@ -9,6 +9,7 @@ import { BillRow, ReceivableRow } from '@/features/money';
 import type { Goal, Item } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 
+import { OPEN_SECTION_NAMES } from '../agendaSections';
 import { GoalDeadlineRow } from './GoalDeadlineRow';
 import { Timeline } from './Timeline';
 
@@ -20,15 +21,7 @@ type AgendaRow = { key: string } & (
   | { kind: 'goal'; goal: Goal }
 );
 
-const SECTION_NAMES = [
-  'overdueTasks',
-  'appointments',
-  'dueTasks',
-  'bills',
-  'receivables',
-  'goals',
-  'doneTasks',
-] as const;
+const SECTION_NAMES = [...OPEN_SECTION_NAMES, 'doneTasks'] as const;
 
 function listRows(agenda: Agenda, name: (typeof SECTION_NAMES)[number]): AgendaRow[] {
   switch (name) {

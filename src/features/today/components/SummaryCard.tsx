@@ -12,18 +12,11 @@ import {
   type SummarySection,
 } from '@/services/reminders/summaryText';
 
+import { OPEN_SECTION_NAMES } from '../agendaSections';
 import { ExpandableCard } from './ExpandableCard';
 
 /** A summary with more entries than fit in the preview is previewed as counts. */
 const MAX_PREVIEW_ENTRY_COUNT = 2;
-const COUNTED_SECTIONS = [
-  'overdueTasks',
-  'appointments',
-  'dueTasks',
-  'bills',
-  'receivables',
-  'goals',
-] as const;
 
 /** The server writes each section as a paragraph: a heading, then bulleted lines. */
 function parseSections(body: string): SummarySection[] {
@@ -47,7 +40,7 @@ export function SummaryCard({ summary, agenda }: SummaryCardProps): ReactElement
     ? parseSections(maskAmounts(summary.body))
     : describeAgenda(agenda, format);
   const isLong = sections.flatMap(({ lines }) => lines).length > MAX_PREVIEW_ENTRY_COUNT;
-  const counts = COUNTED_SECTIONS.filter((name) => agenda[name].length > 0)
+  const counts = OPEN_SECTION_NAMES.filter((name) => agenda[name].length > 0)
     .map((name) => t(`counts.${name}`, { count: agenda[name].length }))
     .join(', ');
   const details = sections.map(({ heading, lines }) => (
