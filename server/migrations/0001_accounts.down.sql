@@ -1,1 +1,1 @@
-DROP TABLE rate_limits, sign_in_codes, sessions, users;
+DROP TABLE rate_limits, sign_in_codes, sessions, deletion_markers, users;

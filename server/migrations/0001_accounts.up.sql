@@ -6,6 +6,7 @@ CREATE TABLE users (
     -- The last revision assigned to one of the user's records, and the write that assigned it.
     revision bigint NOT NULL DEFAULT 0,
     last_mutation_id uuid NOT NULL DEFAULT gen_random_uuid(),
+    last_mutation_at timestamptz NOT NULL DEFAULT now(),
     created_at timestamptz NOT NULL,
     deleted_at timestamptz,
     CHECK ((deleted_at IS NULL) = (email_hash IS NOT NULL)),
@@ -13,6 +14,13 @@ CREATE TABLE users (
 ) WITH (fillfactor = 80);
 
 CREATE INDEX users_deleted ON users (deleted_at) WHERE deleted_at IS NOT NULL;
+
+-- Tells a deleted account's devices to erase their data. A user who is merely missing, as in a
+-- database that awaits its restore, must not have that effect.
+CREATE TABLE deletion_markers (
+    user_id_hash bytea PRIMARY KEY,
+    expires_at timestamptz NOT NULL
+);
 
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,

@@ -3,7 +3,6 @@ package account
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -49,10 +48,6 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
 				return err
 			}
 		}
-		if err := tx.Queries.DeleteUserSessions(ctx, userID); err != nil {
-			return fmt.Errorf("delete sessions of user %s: %w", userID, err)
-		}
-		tx.Publish(domain.EventTypeSessionEnded)
 		return tx.Queries.DestroyUserKey(ctx, postgres.DestroyUserKeyParams{ID: userID, Now: tx.Now})
 	})
 }

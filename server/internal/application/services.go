@@ -23,14 +23,15 @@ import (
 func (a *Application) buildServices(settings config.Config, dependencies Dependencies) {
 	store := a.Store
 	limiter := ratelimit.NewLimiter(store.Queries, a.Keyring, store.Now)
+	sessions := auth.NewService(store, a.Keyring, limiter, dependencies.CodeSender, settings.SessionKey)
 	summaries := summary.NewService(store)
 	model := llm.NewClient(settings.Providers)
 	messages := chat.NewService(store, model)
 
 	a.Handlers = &httpapi.Handlers{
 		PingDatabase: a.Pool.Ping,
-		Auth:         auth.NewService(store, a.Keyring, limiter, dependencies.CodeSender, settings.SessionKey),
-		Account:      account.NewService(store, oauth.DeleteUserGrants),
+		Auth:         sessions,
+		Account:      account.NewService(store, sessions.EndSessionsForDeletion, oauth.DeleteUserGrants),
 		Sync:         datasync.NewService(store, summaries.WriteIfDue),
 		Events:       events.NewHub(a.Pool),
 		AiKeys:       aikey.NewService(store, limiter, model),

@@ -165,3 +165,11 @@ func TestOnlyActiveSessionRenewsItself(t *testing.T) {
 	assert.Empty(t, getSyncErrorCode(activeDevice))
 	assert.Equal(t, domain.ErrorCodeUnauthorized, getSyncErrorCode(idleDevice))
 }
+
+func TestUserMissingFromDatabaseIsNotReportedAsDeleted(t *testing.T) {
+	phone := servertest.Start(t).SignIn(email)
+
+	phone.Server = servertest.Start(t)
+
+	assert.Equal(t, domain.ErrorCodeUnauthorized, getSyncErrorCode(phone))
+}

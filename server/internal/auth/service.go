@@ -30,8 +30,12 @@ func NewService(store *records.Store, keyring *encryption.Keyring, limiter *rate
 	return &Service{store: store, keyring: keyring, limiter: limiter, codeSender: codeSender, sessionKey: sessionKey[:]}
 }
 
-// DeleteExpiredCredentials removes expired sign-in codes and sessions.
+// DeleteExpiredCredentials removes expired sign-in codes, sessions and deletion markers.
 func (s *Service) DeleteExpiredCredentials(ctx context.Context) error {
 	now := s.store.Now()
-	return errors.Join(s.store.Queries.DeleteExpiredSignInCodes(ctx, now), s.store.Queries.DeleteExpiredSessions(ctx, now))
+	return errors.Join(
+		s.store.Queries.DeleteExpiredSignInCodes(ctx, now),
+		s.store.Queries.DeleteExpiredSessions(ctx, now),
+		s.store.Queries.DeleteExpiredDeletionMarkers(ctx, now),
+	)
 }

@@ -65,10 +65,7 @@ func (s *Service) CheckSession(ctx context.Context, session Session) error {
 	now := s.store.Now()
 	expiresAt, err := s.store.Queries.GetSessionExpiry(ctx, postgres.GetSessionExpiryParams{ID: session.ID, UserID: session.UserID, Now: now})
 	if errors.Is(err, pgx.ErrNoRows) {
-		// Read fails with ErrorCodeAccountDeleted before it calls the function.
-		return s.store.Read(ctx, session.UserID, func(*records.Tx) error {
-			return domain.Errorf(domain.ErrorCodeUnauthorized, "session %s has ended", session.ID)
-		})
+		return s.explainEndedSession(ctx, session)
 	}
 	if err != nil {
 		return fmt.Errorf("load session %s: %w", session.ID, err)

@@ -2,6 +2,7 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"net/url"
 	"strconv"
@@ -66,6 +67,9 @@ func ParseProduction(environment map[string]string) (Config, error) {
 	}
 	if publicURL, err := url.Parse(config.PublicURL); err != nil || config.PublicURL != "https://"+publicURL.Host {
 		return Config{}, fmt.Errorf("PUBLIC_URL %q must be an https origin with no path", config.PublicURL)
+	}
+	if len(config.TrustedProxies) == 0 {
+		return Config{}, errors.New("TRUSTED_PROXIES must name the TLS proxy, or all users would share its rate limits")
 	}
 	return config, nil
 }

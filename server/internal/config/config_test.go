@@ -12,12 +12,13 @@ import (
 
 func parseWith(name, value string) (config.Config, error) {
 	environment := standin.BuildEnvironment("postgres://localhost/beres", "https://beres.example.com")
+	environment["TRUSTED_PROXIES"] = "127.0.0.1"
 	environment[name] = value
 	return config.ParseProduction(environment)
 }
 
 func TestMissingVariableIsNamed(t *testing.T) {
-	for _, name := range []string{"DATABASE_URL", "PUBLIC_URL", "MASTER_KEYS", "LOOKUP_KEY", "SESSION_KEY", "SMTP_HOST", "SMTP_FROM"} {
+	for _, name := range []string{"DATABASE_URL", "PUBLIC_URL", "TRUSTED_PROXIES", "MASTER_KEYS", "LOOKUP_KEY", "SESSION_KEY", "SMTP_HOST", "SMTP_FROM"} {
 		_, err := parseWith(name, "")
 		assert.ErrorContains(t, err, name)
 	}

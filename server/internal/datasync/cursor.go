@@ -4,8 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strconv"
-	"strings"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -14,10 +13,12 @@ import (
 	"beres/server/internal/records"
 )
 
-// formatCursor joins a revision and the id of the user's last mutation. A restored database
-// assigns the same revisions again, but never the same mutation id.
-func formatCursor(revision int64, lastMutationID uuid.UUID) string {
-	return fmt.Sprintf("%d.%s", revision, lastMutationID)
+const cursorFormat = "%d.%d.%s"
+
+// formatCursor adds the time and id of the user's last mutation to revision. A restored database
+// assigns the same revisions again and may replay that mutation, but not at the same time.
+func formatCursor(tx *records.Tx, revision int64) string {
+	return fmt.Sprintf(cursorFormat, revision, tx.LastMutationAt.UnixMicro(), tx.LastMutationID)
 }
 
 // parseCursor returns the revision in cursor, or ErrorCodeCursorExpired if the cursor is not part
@@ -26,22 +27,20 @@ func parseCursor(ctx context.Context, tx *records.Tx, cursor string) (int64, err
 	if cursor == "" {
 		return 0, nil
 	}
-	revisionText, mutationText, _ := strings.Cut(cursor, ".")
-	revision, revisionErr := strconv.ParseInt(revisionText, 10, 64)
+	var revision, appliedAtMicros int64
+	var mutationText string
+	_, scanErr := fmt.Sscanf(cursor, cursorFormat, &revision, &appliedAtMicros, &mutationText)
 	mutationID, mutationErr := uuid.Parse(mutationText)
-	if errors.Join(revisionErr, mutationErr) != nil {
+	if errors.Join(scanErr, mutationErr) != nil {
 		return 0, domain.Errorf(domain.ErrorCodeCursorExpired, "since is not a cursor; sync again without it")
 	}
-	if mutationID == tx.LastMutationID {
-		return revision, nil
-	}
-	knownIDs, err := tx.Queries.ListAppliedMutationIDs(ctx, postgres.ListAppliedMutationIDsParams{
-		UserID: tx.UserID, Ids: []uuid.UUID{mutationID},
+	isKnown, err := tx.Queries.HasAppliedMutation(ctx, postgres.HasAppliedMutationParams{
+		UserID: tx.UserID, ID: mutationID, AppliedAt: time.UnixMicro(appliedAtMicros),
 	})
 	if err != nil {
 		return 0, fmt.Errorf("find mutation %s of the cursor: %w", mutationID, err)
 	}
-	if len(knownIDs) == 0 {
+	if !isKnown {
 		return 0, domain.Errorf(domain.ErrorCodeCursorExpired, "since names unknown mutation %s; sync again without it", mutationID)
 	}
 	return revision, nil

@@ -51,7 +51,7 @@ func readPage(ctx context.Context, tx *records.Tx, afterRevision int64) (domain.
 	page := domain.PullResponse{
 		Records: domain.RecordSet{},
 		Erased:  []domain.RecordKey{},
-		Cursor:  formatCursor(max(afterRevision, lo.LastOrEmpty(versions).Revision), tx.LastMutationID),
+		Cursor:  formatCursor(tx, max(afterRevision, lo.LastOrEmpty(versions).Revision)),
 		HasMore: len(versions) == pageSize,
 	}
 	for index, key := range keys {

@@ -59,12 +59,13 @@ func TestPullMissesNoConcurrentWrite(t *testing.T) {
 func TestCursorFromBeforeRestoreExpires(t *testing.T) {
 	phone, tablet, _ := startTwoDevices(t)
 	backup := phone.Server.DumpDatabase()
-	phone.Create(servertest.NewTask("lost in the restore"))
+	lostMutation := tablet.NewMutation(servertest.NewTask("lost in the restore"))
+	tablet.Push(lostMutation)
 	cursor := phone.Pull("").Cursor
 
 	restored := phone.Server.StartFromDump(backup)
 	phone.Server, tablet.Server = restored, restored
-	tablet.Create(servertest.NewTask("reuses the revision"), servertest.NewTask("passes it"))
+	tablet.Push(tablet.NewMutation(servertest.NewTask("reuses the revision")), lostMutation)
 
 	assert.Equal(t, domain.ErrorCodeCursorExpired, phone.SendJSON(http.MethodGet, "/sync?since="+cursor, nil).GetErrorCode())
 }

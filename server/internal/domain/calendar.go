@@ -2,6 +2,7 @@ package domain
 
 import (
 	"fmt"
+	"path"
 	"sync"
 	"time"
 
@@ -21,9 +22,9 @@ func LoadLocation(name TimeZone) (*time.Location, error) {
 	if cached, ok := locationCache.Load(name); ok {
 		return cached.(*time.Location), nil
 	}
-	// time.LoadLocation also accepts "" and "Local", which are not IANA names.
+	// time.LoadLocation also accepts "", "Local" and "Asia//Jakarta", which are not IANA names.
 	location, err := time.LoadLocation(name)
-	if err != nil || name == "" || name == "Local" {
+	if err != nil || name == "Local" || name != path.Clean(name) {
 		return nil, fmt.Errorf("unknown time zone %q", name)
 	}
 	locationCache.Store(name, location)

@@ -17,7 +17,8 @@ const upsertVersionsSQL = `INSERT INTO record_versions (user_id, entity, record_
 const advanceRevisionSQL = `WITH applied AS (
 		INSERT INTO applied_mutations (user_id, id, applied_at) SELECT $1, unnest($3::uuid[]), $4
 	)
-	UPDATE users SET revision = $2, last_mutation_id = ($3::uuid[])[cardinality($3::uuid[])] WHERE id = $1`
+	UPDATE users SET revision = $2, last_mutation_id = ($3::uuid[])[cardinality($3::uuid[])], last_mutation_at = $4
+	WHERE id = $1`
 
 // RecordWrite is the new state of one record.
 type RecordWrite struct {

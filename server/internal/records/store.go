@@ -4,8 +4,10 @@ package records
 
 import (
 	"context"
+	"encoding/binary"
 	"errors"
 	"fmt"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -30,6 +32,8 @@ type Store struct {
 	publisher       *events.Publisher
 	beforeSaveHooks map[domain.Entity][]beforeSaveHook
 	afterSaveHooks  map[domain.Entity][]afterSaveHook
+	// writeMutexes is indexed by the first two bytes of a user id.
+	writeMutexes [1 << 16]sync.Mutex
 }
 
 // NewStore returns a Store with no hooks.
@@ -60,8 +64,23 @@ func (s *Store) Read(ctx context.Context, userID uuid.UUID, run func(tx *Tx) err
 // Write calls run under the row lock of userID and commits unless it fails. The lock serializes
 // the user's writes, so revisions follow commit order.
 func (s *Store) Write(ctx context.Context, userID uuid.UUID, run func(tx *Tx) error) error {
-	var tx *Tx
-	err := pgx.BeginFunc(ctx, s.pool, func(databaseTx pgx.Tx) (err error) {
+	tx, err := s.commitWrite(ctx, userID, run)
+	if err != nil {
+		return err
+	}
+	for _, callback := range tx.commitCallbacks {
+		callback()
+	}
+	return nil
+}
+
+func (s *Store) commitWrite(ctx context.Context, userID uuid.UUID, run func(tx *Tx) error) (tx *Tx, err error) {
+	// Waiting here, without a connection, keeps one user's concurrent writes from exhausting the pool.
+	mutex := &s.writeMutexes[binary.BigEndian.Uint16(userID[:])]
+	mutex.Lock()
+	defer mutex.Unlock()
+
+	err = pgx.BeginFunc(ctx, s.pool, func(databaseTx pgx.Tx) (err error) {
 		if tx, err = s.openTx(ctx, databaseTx, userID, postgres.New(databaseTx).LockUser); err != nil {
 			return err
 		}
@@ -70,13 +89,7 @@ func (s *Store) Write(ctx context.Context, userID uuid.UUID, run func(tx *Tx) er
 		}
 		return tx.prepareCommit(ctx)
 	})
-	if err != nil {
-		return err
-	}
-	for _, callback := range tx.commitCallbacks {
-		callback()
-	}
-	return nil
+	return tx, err
 }
 
 type userQuery func(ctx context.Context, userID uuid.UUID) (postgres.User, error)
@@ -99,6 +112,7 @@ func (s *Store) openTx(ctx context.Context, databaseTx pgx.Tx, userID uuid.UUID,
 		Queries:        postgres.New(databaseTx),
 		Key:            key,
 		LastMutationID: user.LastMutationID,
+		LastMutationAt: user.LastMutationAt,
 		store:          s,
 		databaseTx:     databaseTx,
 		revision:       user.Revision,

@@ -21,8 +21,9 @@ type Tx struct {
 	Now     time.Time
 	Queries *postgres.Queries
 	Key     *encryption.DataKey
-	// LastMutationID identifies the user's last write before this transaction.
+	// LastMutationID and LastMutationAt identify the user's last write before this transaction.
 	LastMutationID uuid.UUID
+	LastMutationAt time.Time
 
 	store           *Store
 	databaseTx      pgx.Tx

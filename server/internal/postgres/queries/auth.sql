@@ -31,3 +31,12 @@ DELETE FROM sessions WHERE user_id = @user_id;
 
 -- name: DeleteExpiredSessions :exec
 DELETE FROM sessions WHERE expires_at <= @now;
+
+-- name: InsertDeletionMarker :exec
+INSERT INTO deletion_markers (user_id_hash, expires_at) VALUES (@user_id_hash, @expires_at);
+
+-- name: HasDeletionMarker :one
+SELECT EXISTS (SELECT FROM deletion_markers WHERE user_id_hash = @user_id_hash);
+
+-- name: DeleteExpiredDeletionMarkers :exec
+DELETE FROM deletion_markers WHERE expires_at <= @now;

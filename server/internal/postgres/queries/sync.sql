@@ -7,6 +7,9 @@ LIMIT @page_size;
 -- name: ListAppliedMutationIDs :many
 SELECT id FROM applied_mutations WHERE user_id = @user_id AND id = ANY(@ids::uuid[]);
 
+-- name: HasAppliedMutation :one
+SELECT EXISTS (SELECT FROM applied_mutations WHERE user_id = @user_id AND id = @id AND applied_at = @applied_at);
+
 -- name: DeleteOldAppliedMutations :exec
 -- A user's last mutation stays, because the cursors of idle devices name it.
 DELETE FROM applied_mutations USING users
