@@ -22,15 +22,17 @@ export function parseEntryKey(key: string): { partitionName: string; entryIndex:
 /** A loaded partition, split into small storage entries so that an edit rewrites only one. */
 export class CachePartition {
   private readonly entries: Entry[];
-  private readonly dirtyEntries = new Set<Entry>();
+  private readonly dirtyEntries: Set<Entry>;
 
+  /** An unreadable entry is undefined in `storedEntries`, and is replaced at the next write. */
   constructor(
     private readonly name: string,
-    storedEntries: AnyRecord[][],
+    storedEntries: (AnyRecord[] | undefined)[],
   ) {
-    this.entries = storedEntries.map((records) => ({
+    this.entries = storedEntries.map((records = []) => ({
       records: new Map(records.map((record) => [record.id, record])),
     }));
+    this.dirtyEntries = new Set(this.entries.filter((_, index) => !storedEntries[index]));
   }
 
   setRecord(record: AnyRecord): void {

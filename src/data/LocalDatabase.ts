@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Entity, PullResponse, PushResponse } from '@/generated/api';
+import type { Entity, ErrorCode, PullResponse, PushResponse } from '@/generated/api';
 
 import type { MutationQueue } from './MutationQueue';
 import { applyMutation, type QueuedMutation } from './mutations';
@@ -103,6 +103,15 @@ export class LocalDatabase {
       if (this.cache.cursor === previousCursor) this.cache.cursor = page.cursor;
       return [];
     });
+  }
+
+  /** Moves the mutations that were rejected with `code` to the end of the queue. */
+  retryRejections(code: ErrorCode): void {
+    const rejected = this.queue
+      .listRejected()
+      .filter(({ rejectionCode }) => rejectionCode === code);
+    this.queue.settle(new Set(rejected.map(({ id }) => id)));
+    this.enqueueMutations(rejected.map(({ rejectionCode, ...mutation }) => mutation));
   }
 
   dismissRejections(): Promise<void> {

@@ -76,10 +76,11 @@ export class RecordCache {
       this.cursor = this.writtenCursor = INVALID_CURSOR;
     }
     for (const name of missingNames) {
-      const entries = this.listStoredKeys(name).map((key) => stored.get(key) ?? []);
+      const entries = this.listStoredKeys(name).map((key) => stored.get(key));
       const { entity } = parsePartitionName(name);
       const table = this.getTable(entity);
-      for (const record of entries.flat()) table.set(record.id, record);
+      for (const record of entries.flatMap((records) => records ?? []))
+        table.set(record.id, record);
       this.partitions.set(name, new CachePartition(name, entries));
       this.changedEntities.add(entity);
     }

@@ -94,6 +94,7 @@ test('a corrupt entry is downloaded again', async () => {
   await relaunchOffline(phone);
 
   expect(phone.listRecords('item')).toHaveLength(120);
+  expect([...entries.values()]).not.toContain('corrupt');
 });
 
 test('a failed write is reported and made again later', async () => {

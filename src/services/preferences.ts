@@ -2,6 +2,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/data/EncryptedStorage';
+import { TaskQueue } from '@/data/TaskQueue';
 import type { Locale } from '@/generated/api';
 import { getDeviceLanguage } from '@/i18n';
 
@@ -31,19 +32,34 @@ export function resolveLanguage(language: Preferences['language']): Locale {
 
 export function createPreferences(storage: KeyValueStorage): {
   store: StoreApi<Preferences>;
-  loading: Promise<void>;
+  load(): Promise<void>;
 } {
+  let wasRead = false;
   const store = createStore(
     persist(() => DEFAULT_PREFERENCES, {
       name: 'preferences',
       version: 1,
       skipHydration: true,
       storage: createJSONStorage(() => ({
-        getItem: async (key) => (await storage.multiGet([key]))[0]?.[1] ?? null,
-        setItem: (key, value) => storage.multiSet([[key, value]]),
+        async getItem(key) {
+          const [entry] = await storage.multiGet([key]);
+          wasRead = true;
+          return entry?.[1] ?? null;
+        },
+        async setItem(key, value) {
+          // After a failed read, this would replace the stored settings with the defaults.
+          if (wasRead) await storage.multiSet([[key, value]]);
+        },
         removeItem: (key) => storage.multiRemove([key]),
       })),
     }),
   );
-  return { store, loading: Promise.resolve(store.persist.rehydrate()) };
+  const loads = new TaskQueue();
+  return {
+    store,
+    load: () =>
+      loads.add(async () => {
+        if (!wasRead) await store.persist.rehydrate();
+      }),
+  };
 }

@@ -36,7 +36,7 @@ export function startServices(device: DeviceServices): Services {
     clock: clock.store,
     preferences: preferences.store,
     session,
-    loadAccount: () => preferences.loading.then(() => session.restoreSession()),
+    loadAccount: () => preferences.load().then(() => session.restoreSession()),
   };
   const reminders = new ReminderService(core);
   const stopReminders = reminders.start();

@@ -9,9 +9,8 @@ import { createLocalPushGateway } from '../reminders/localPushGateway';
 import { expoCryptography } from './expoCryptography';
 import { expoFiles } from './expoFiles';
 import { createExpoNetwork } from './expoNetwork';
+import { toIanaTimeZone } from './timeZone';
 import type { DeviceServices } from './types';
-
-const DEFAULT_TIME_ZONE = 'Asia/Jakarta';
 
 // Background sync needs the secrets while the phone is locked.
 const SECRET_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -30,7 +29,7 @@ export function createExpoDeviceServices(apiUrl: string): DeviceServices {
     notifications: expoNotifications,
     backgroundWork: expoBackgroundWork,
     pushGateway: createLocalPushGateway(expoNotifications, expoCryptography.generateId),
-    getTimeZone: () => getCalendars()[0].timeZone ?? DEFAULT_TIME_ZONE,
+    getTimeZone: () => toIanaTimeZone(getCalendars()[0].timeZone),
     subscribeToForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => {
         if (state === 'active') listener();

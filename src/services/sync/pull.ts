@@ -62,6 +62,8 @@ async function pullEverything(
     uploadAgain(writer, entity, lostRecords);
     for (const { id } of lostRecords) lostKeys.push({ entity, id });
   }
+  // An edit that was rejected for naming a lost record can follow that record's upload.
+  database.retryRejections('unknown_reference');
   await database.applyPage({ records: {}, erased: lostKeys, cursor }, expiredCursor);
 }
 

@@ -10,6 +10,14 @@ async function reconnect(...phones) {
   await jest.advanceTimersByTimeAsync(0);
 }
 
+function rejectNextMutation({ handlers }, code) {
+  handlers.set('POST /sync', ({ body }) => {
+    handlers.clear();
+    const error = { code, message: '' };
+    return { records: {}, rejections: [{ mutationId: body.mutations[0].id, error }] };
+  });
+}
+
 function listServerTitles(phone) {
   return phone.server.listRecords(phone.userId, 'item').map(({ title }) => title);
 }
@@ -77,11 +85,7 @@ test('a failed sync is retried with growing delays', async () => {
 test('a rejected edit is undone, kept for the user and does not block later edits', async () => {
   const task = buildTask('original');
   const phone = await startPhone({ item: [task] });
-  phone.server.handlers.set('POST /sync', ({ body }) => {
-    phone.server.handlers.clear();
-    const error = { code: 'invalid_record', message: '' };
-    return { records: {}, rejections: [{ mutationId: body.mutations[0].id, error }] };
-  });
+  rejectNextMutation(phone.server, 'invalid_record');
   phone.account.writer.saveRecord('item', { ...task, title: 'rejected' });
   await phone.account.sync.synchronize();
 
@@ -103,6 +107,18 @@ test('records that a restored server lost are uploaded again', async () => {
   await phone.account.sync.synchronize();
 
   expect(listServerTitles(phone)).toEqual(['in the backup', 'lost']);
+});
+
+test('an edit rejected for naming a lost record is sent again after that record', async () => {
+  const phone = await startPhone();
+  const { database, writer, sync } = phone.account;
+  await database.applyPage({ records: {}, erased: [], cursor: '999' }, database.cursor);
+  rejectNextMutation(phone.server, 'unknown_reference');
+
+  writer.saveRecord('item', buildTask('queued during the outage'));
+  await sync.synchronize();
+
+  expect(listServerTitles(phone)).toEqual(['queued during the outage']);
 });
 
 test('server-owned records that a restored server lost leave the cache', async () => {
