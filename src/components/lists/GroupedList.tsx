@@ -1,7 +1,7 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box, GUTTER, Icon, radii, sizes, useColors } from '@/design-system';
@@ -21,6 +21,8 @@ interface GroupedListProps<Item> {
   footer?: ReactElement;
   /** Shown under the header when no section has items. */
   empty?: ReactElement;
+  /** A new value scrolls to the top. Unlike a new `key`, it lets the rows be recycled. */
+  resetKey?: string;
 }
 
 /** A virtualized list of sections that fills the screen and includes the gutters. */
@@ -32,8 +34,14 @@ export function GroupedList<Item>({
   header,
   footer,
   empty,
+  resetKey,
 }: GroupedListProps<Item>): ReactElement {
   const [expandedKeys, setExpandedKeys] = useState<readonly string[]>([]);
+  const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
 
   function toggleSection(key: string): void {
     setExpandedKeys((keys) =>
@@ -62,6 +70,7 @@ export function GroupedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={flattenSections(sections, expandedKeys, getItemKey)}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
