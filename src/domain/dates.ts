@@ -97,7 +97,7 @@ export function addDays(date: string, dayCount: number): string {
 
 /** Returns a negative number if `to` is before `from`. */
 export function countDaysBetween(from: string, to: string): number {
-  return dayjs.utc(to).diff(dayjs.utc(from), 'day');
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
@@ -119,8 +119,12 @@ export function addMonths(month: string, monthCount: number): string {
   return getMonth(formatDayIndex(epochMs / MS_PER_DAY));
 }
 
+function getMonthIndex(month: string): number {
+  return Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7));
+}
+
 export function countMonthsBetween(fromMonth: string, toMonth: string): number {
-  return dayjs.utc(toMonth).diff(dayjs.utc(fromMonth), 'month');
+  return getMonthIndex(toMonth) - getMonthIndex(fromMonth);
 }
 
 /** Returns the date of `day` in `month`, clamped to the last day of a short month. */
