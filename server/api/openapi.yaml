@@ -209,7 +209,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/RoutineCheckRequest' }
       responses:
-        '204': { description: Success }
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RoutineCheckResponse' }
         default: { $ref: '#/components/responses/Failure' }
   /routines/{id}/run:
     post:
@@ -995,6 +999,13 @@ components:
       properties:
         provider: { $ref: '#/components/schemas/AiProvider' }
         key: { type: string, minLength: 1, maxLength: 500, x-oapi-codegen-extra-tags: { binding: 'required,max=500' } }
+    RoutineCheckResponse:
+      type: object
+      required: [schedules]
+      properties:
+        # The schedules that the instruction itself states, as in "every Friday list unpaid bills".
+        schedules: { type: array, items: { $ref: '#/components/schemas/Series' } }
+
     RoutineCheckRequest:
       type: object
       required: [instruction]

@@ -21,7 +21,8 @@ func (h *Handlers) DeleteAiKey(c *gin.Context) {
 // CheckRoutine handles POST /routines/check.
 func (h *Handlers) CheckRoutine(c *gin.Context) {
 	if request, ok := bindJSON[domain.RoutineCheckRequest](c); ok {
-		respondNoContent(c, h.Routines.CheckInstruction(request.Instruction))
+		response, err := h.Routines.CheckInstruction(c.Request.Context(), getUserID(c), request.Instruction)
+		respondJSON(c, response, err)
 	}
 }
 

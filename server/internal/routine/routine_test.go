@@ -66,6 +66,19 @@ func TestCheckAcceptsOnlyReportsAndAdditions(t *testing.T) {
 	}
 }
 
+func TestCheckReturnsTheSchedulesThatAnInstructionStates(t *testing.T) {
+	phone := servertest.Start(t).SignIn("sari@example.com")
+	for instruction, expected := range map[string][]domain.Series{
+		reportInstruction:                             {},
+		"every Friday list unpaid bills in chat":      {{Repeat: domain.RepeatWeekly, StartDate: friday, StartTime: new("09:00")}},
+		"every Friday add task weekly report":         {{Repeat: domain.RepeatWeekly, StartDate: friday, StartTime: new("09:00")}},
+		"tiap Jumat jam 7 malam tambah belanja telur": {{Repeat: domain.RepeatWeekly, StartDate: friday, StartTime: new("19:00")}},
+	} {
+		response := phone.SendJSON(http.MethodPost, "/routines/check", domain.RoutineCheckRequest{Instruction: instruction})
+		assert.Equal(t, expected, servertest.DecodeBody[domain.RoutineCheckResponse](response).Schedules, instruction)
+	}
+}
+
 func TestSyncRefusesAnUnsupportedInstruction(t *testing.T) {
 	phone, routine := startWithRoutine(t, reportInstruction)
 	routine.Instruction = "email my boss"

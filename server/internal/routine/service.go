@@ -8,8 +8,11 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
+	"beres/server/internal/chat/card"
 	"beres/server/internal/domain"
+	"beres/server/internal/parser"
 	"beres/server/internal/postgres"
 	"beres/server/internal/records"
 	"beres/server/internal/routine/instruction"
@@ -31,10 +34,27 @@ func NewService(store *records.Store) *Service {
 	return &Service{store: store}
 }
 
-// CheckInstruction returns ErrorCodeUnsupportedInstruction unless a run can carry out text.
-func (s *Service) CheckInstruction(text string) error {
-	_, err := instruction.Parse(text, s.store.Now())
-	return err
+// CheckInstruction returns the schedules that text states, or ErrorCodeUnsupportedInstruction if a
+// run cannot carry it out.
+func (s *Service) CheckInstruction(ctx context.Context, userID uuid.UUID, text string) (domain.RoutineCheckResponse, error) {
+	var response domain.RoutineCheckResponse
+	if _, err := instruction.Parse(text, s.store.Now()); err != nil {
+		return response, err
+	}
+	err := s.store.Read(ctx, userID, func(tx *records.Tx) error {
+		_, location, err := loadProfile(ctx, tx)
+		if err != nil {
+			return err
+		}
+		response.Schedules = lo.FilterMap(parser.Parse(text, tx.Now.In(location)).Items, func(item parser.Item, _ int) (domain.Series, bool) {
+			if item.Repeat == "" {
+				return domain.Series{}, false
+			}
+			return card.BuildRoutineSchedule(item, tx.Now, location), true
+		})
+		return nil
+	})
+	return response, err
 }
 
 // checkNewInstruction skips a stored instruction, so that a routine can still be disabled or

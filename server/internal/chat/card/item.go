@@ -3,6 +3,7 @@ package card
 import (
 	"cmp"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -96,7 +97,13 @@ func (b *builder) addRoutine(item parser.Item) {
 		b.addNotice("chat.routineAsTask", text)
 		return
 	}
-	schedule := domain.NewSeries(getSchedule(item), b.now, b.location)
-	schedule.StartTime = cmp.Or(schedule.StartTime, new(defaultRoutineTime))
+	schedule := BuildRoutineSchedule(item, b.now, b.location)
 	b.addCreateCard(domain.Routine{ID: uuid.New(), Instruction: text, Schedule: schedule, Enabled: true, CreatedAt: b.now})
+}
+
+// BuildRoutineSchedule returns the series of a repeating item, with a default time if it has none.
+func BuildRoutineSchedule(item parser.Item, now time.Time, location *time.Location) domain.Series {
+	schedule := domain.NewSeries(getSchedule(item), now, location)
+	schedule.StartTime = cmp.Or(schedule.StartTime, new(defaultRoutineTime))
+	return schedule
 }
