@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { addDays, getDateInMonth, getDayOfMonth, getWeekday } from '@/domain/dates';
-import type { Routine, Series } from '@/generated/api';
+import type { Series } from '@/generated/api';
 import { zCalendarDate, zInstruction, zRepeat, zTimeOfDay } from '@/generated/api/zod.gen';
 
-export const DEFAULT_RUN_TIME = '08:00';
+/** Also the time that the server returns for an instruction that states none. */
+export const DEFAULT_RUN_TIME = '09:00';
 
 export const routineFormSchema = z.object({
   instruction: z.string().trim().pipe(zInstruction),
@@ -15,11 +16,10 @@ export const routineFormSchema = z.object({
   time: zTimeOfDay,
 });
 
-type RoutineFormValues = z.input<typeof routineFormSchema>;
+type ScheduleValues = Omit<z.input<typeof routineFormSchema>, 'instruction'>;
 
-export function getRoutineFormValues({ instruction, schedule }: Routine): RoutineFormValues {
+export function getScheduleValues(schedule: Series): ScheduleValues {
   return {
-    instruction,
     repeat: schedule.repeat,
     weekday: getWeekday(schedule.startDate),
     dayOfMonth: getDayOfMonth(schedule.startDate),
@@ -29,7 +29,7 @@ export function getRoutineFormValues({ instruction, schedule }: Routine): Routin
 }
 
 /** A Series takes its weekday and day of month from its start date, which may be in the past. */
-function getStartDate(values: RoutineFormValues, today: string): string {
+function getStartDate(values: ScheduleValues, today: string): string {
   switch (values.repeat) {
     case 'weekly':
       return addDays(today, values.weekday - getWeekday(today));
@@ -43,15 +43,34 @@ function getStartDate(values: RoutineFormValues, today: string): string {
   }
 }
 
-/** Keeps the start date of `routine` unless `values` select other days. */
-export function buildSchedule(routine: Routine, values: RoutineFormValues, today: string): Series {
-  const startDate = getStartDate(values, today);
-  const hasSameDays =
-    values.repeat === routine.schedule.repeat &&
-    startDate === getStartDate(getRoutineFormValues(routine), today);
-  return {
-    repeat: values.repeat,
-    startDate: hasSameDays ? routine.schedule.startDate : startDate,
-    startTime: values.time,
-  };
+function hasSameDays(first: Series, second: Series, today: string): boolean {
+  return (
+    first.repeat === second.repeat &&
+    getStartDate(getScheduleValues(first), today) === getStartDate(getScheduleValues(second), today)
+  );
+}
+
+/** Keeps the start date of `original` unless `values` select other days. */
+export function buildSchedule(original: Series, values: ScheduleValues, today: string): Series {
+  const { repeat, time: startTime } = values;
+  const schedule = { repeat, startDate: getStartDate(values, today), startTime };
+  return hasSameDays(original, schedule, today) ? { ...original, startTime } : schedule;
+}
+
+/** Returns the first of the schedules that an instruction states, unless one equals `selected`. */
+export function findDifferingSchedule(
+  stated: readonly Series[],
+  selected: Series,
+  today: string,
+): Series | undefined {
+  const schedules = stated.map((schedule) =>
+    schedule.startTime === DEFAULT_RUN_TIME
+      ? { ...schedule, startTime: selected.startTime }
+      : schedule,
+  );
+  const isSelected = schedules.some(
+    (schedule) =>
+      schedule.startTime === selected.startTime && hasSameDays(schedule, selected, today),
+  );
+  return isSelected ? undefined : schedules[0];
 }

@@ -9,16 +9,16 @@ export const memory = {
   person: {
     label: 'Person',
     section: 'People',
-    namePlaceholder: 'Rina',
-    factsPlaceholder: 'Wife\nAllergic to peanuts',
+    namePlaceholder: 'e.g. Rina',
+    factsPlaceholder: 'e.g. Allergic to peanuts',
     factsHint:
       'One fact a line. Add who they are to you, like “wife”, and Chat knows who you mean.',
   },
   thing: {
     label: 'Thing',
     section: 'Things',
-    namePlaceholder: 'Car plate',
-    factsPlaceholder: 'B 1234 XY',
+    namePlaceholder: 'e.g. Car plate',
+    factsPlaceholder: 'e.g. B 1234 XY',
     factsHint: 'One fact a line. Ask Chat for it by name whenever you need it.',
   },
   form: { new: 'New memory', edit: 'Edit memory', kind: 'Kind', name: 'Name', facts: 'Facts' },

@@ -19,6 +19,10 @@ export const routines = {
     groceries: 'Buy eggs and rice',
     task: 'Add task water the plants',
   },
+  scheduleConflict: {
+    title: 'When should it run?',
+    message: 'Your instruction names a different schedule from the one selected.',
+  },
   form: {
     new: 'New routine',
     edit: 'Edit routine',

@@ -12,16 +12,16 @@ export const memory: Translation<typeof english> = {
   person: {
     label: 'Orang',
     section: 'Orang',
-    namePlaceholder: 'Rina',
-    factsPlaceholder: 'Istri\nAlergi kacang',
+    namePlaceholder: 'Contoh: Rina',
+    factsPlaceholder: 'Contoh: Alergi kacang',
     factsHint:
       'Satu fakta per baris. Tulis juga hubungannya denganmu, misalnya “istri”, agar Chat tahu siapa yang kamu maksud.',
   },
   thing: {
     label: 'Benda',
     section: 'Benda',
-    namePlaceholder: 'Plat mobil',
-    factsPlaceholder: 'B 1234 XY',
+    namePlaceholder: 'Contoh: Plat mobil',
+    factsPlaceholder: 'Contoh: B 1234 XY',
     factsHint: 'Satu fakta per baris. Tanyakan namanya di Chat kapan pun kamu perlu.',
   },
   form: { new: 'Memori baru', edit: 'Ubah memori', kind: 'Jenis', name: 'Nama', facts: 'Fakta' },

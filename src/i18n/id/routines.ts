@@ -22,6 +22,10 @@ export const routines: Translation<typeof english> = {
     groceries: 'Tambah belanja telur dan beras',
     task: 'Tambah tugas siram tanaman',
   },
+  scheduleConflict: {
+    title: 'Kapan dijalankan?',
+    message: 'Jadwal di instruksimu berbeda dengan jadwal yang dipilih.',
+  },
   form: {
     new: 'Rutinitas baru',
     edit: 'Ubah rutinitas',

@@ -3,7 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 
-import { Banner, Button, Card, ListRow, RECORD_APPEARANCE, Toggle } from '@/components';
+import { Banner, Button, Card, ListRow, Toggle } from '@/components';
 import { Column, playHaptic, Row, Text } from '@/design-system';
 import { usePendingProposals } from '@/features/proposals';
 import { getRecordHref } from '@/features/records';
@@ -13,12 +13,13 @@ import { useFormat, useTranslation } from '@/i18n';
 import { useAccount, useNow, useRequest } from '@/services';
 
 import { useDescribeNextRun } from '../hooks/useDescribeNextRun';
+import { useDescribeSeries } from '../hooks/useDescribeSeries';
 
 export function RoutineCard({ routine }: { routine: Routine }): ReactElement {
   const { id, instruction, schedule, enabled } = routine;
   const { t } = useTranslation('routines');
-  const { formatRepeat, formatTime } = useFormat();
   const { api, sync, writer } = useAccount();
+  const describeSeries = useDescribeSeries();
   const describeNextRun = useDescribeNextRun();
   const describeFailure = useDescribeFailure();
   const proposalCount = usePendingProposals().filter(({ routineId }) => routineId === id).length;
@@ -33,10 +34,10 @@ export function RoutineCard({ routine }: { routine: Routine }): ReactElement {
   return (
     <Card padding={0} gap={0} style={{ overflow: 'hidden' }}>
       <ListRow
-        icon={RECORD_APPEARANCE.routine.icon}
-        tone={enabled ? RECORD_APPEARANCE.routine.tone : 'neutral'}
         title={instruction}
-        subtitle={`${formatRepeat(schedule.repeat, schedule.startDate)} · ${formatTime(schedule.startTime ?? '')}`}
+        titleColor={enabled ? 'text' : 'textSecondary'}
+        subtitle={describeSeries(schedule)}
+        subtitleColor={enabled ? 'info' : 'textSecondary'}
         onPress={() => router.navigate(getRecordHref({ entity: 'routine', record: routine }))}
         trailingControl={
           <Toggle

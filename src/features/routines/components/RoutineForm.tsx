@@ -9,9 +9,9 @@ import { zRepeat } from '@/generated/api/zod.gen';
 import { useFormat, useTranslation } from '@/i18n';
 import { useIsOffline } from '@/services';
 
-import { useCheckInstruction } from '../hooks/useCheckInstruction';
 import { useDescribeNextRun } from '../hooks/useDescribeNextRun';
-import { buildSchedule, getRoutineFormValues, routineFormSchema } from '../routineFormValues';
+import { useInstructionCheck } from '../hooks/useInstructionCheck';
+import { buildSchedule, getScheduleValues, routineFormSchema } from '../routineFormValues';
 import { InstructionExamples } from './InstructionExamples';
 
 const REPEATS = zRepeat.exclude(['none']).options;
@@ -26,10 +26,10 @@ export function RoutineForm({
   const { t } = useTranslation('routines');
   const { today, formatRepeat, formatWeekday } = useFormat();
   const isOffline = useIsOffline();
-  const checkInstruction = useCheckInstruction();
+  const { checkInstruction, resolveSchedule } = useInstructionCheck();
   const describeNextRun = useDescribeNextRun();
   const form = useAppForm({
-    defaultValues: getRoutineFormValues(record),
+    defaultValues: { instruction: record.instruction, ...getScheduleValues(record.schedule) },
     validators: {
       onChange: routineFormSchema,
       onSubmitAsync: async ({ value }) => {
@@ -39,14 +39,18 @@ export function RoutineForm({
         return error ? { fields: { instruction: error } } : undefined;
       },
     },
-    onSubmit: ({ value }) => {
+    onSubmit: async ({ value }) => {
       const { instruction } = routineFormSchema.parse(value);
-      onSubmit({ ...record, instruction, schedule: buildSchedule(record, value, today) });
+      const schedule = await resolveSchedule(buildSchedule(record.schedule, value, today));
+      onSubmit({ ...record, instruction, schedule });
     },
   });
   const values = useSelector(form.store, (state) => state.values);
   const isValid = useSelector(form.store, (state) => state.isValid);
-  const nextRun = describeNextRun({ ...record, schedule: buildSchedule(record, values, today) });
+  const nextRun = describeNextRun({
+    ...record,
+    schedule: buildSchedule(record.schedule, values, today),
+  });
 
   return (
     <FormScreen form={form} title={t(isNew ? 'form.new' : 'form.edit')} onDelete={onDelete}>
