@@ -73,3 +73,15 @@ func TestAssistantMessageCanBeDeletedButNotEdited(t *testing.T) {
 	require.Len(t, response.Rejections, 1)
 	assert.Equal(t, message.ID, servertest.GetOnly[domain.Message](phone).ID)
 }
+
+func TestCopyInCardIsErasedWithItsRecord(t *testing.T) {
+	phone, _, task := startTwoDevices(t)
+	sendMessage(phone, "move original to friday")
+	card := servertest.GetOnly[domain.ParsedItem](phone)
+	phone.Push(buildDeletion(phone, task, 0))
+
+	phone.Server.Clock.Advance(31 * 24 * time.Hour)
+	phone.Server.RunJobs()
+
+	assert.ElementsMatch(t, []domain.RecordKey{task.Key(), card.Key()}, phone.Pull("").Erased)
+}

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -63,6 +64,11 @@ func (tx *Tx) eraseRecords(ctx context.Context, entity domain.Entity, deletedBef
 			return err
 		}
 		keys := lo.Map(ids, func(id uuid.UUID, _ int) domain.RecordKey { return domain.RecordKey{Entity: entity, ID: id} })
+		copyKeys, err := tx.findCopies(ctx, ids)
+		if err != nil {
+			return err
+		}
+		keys = lo.Union(keys, copyKeys)
 		if err := tx.loadEntries(ctx, keys); err != nil {
 			return err
 		}
@@ -75,6 +81,24 @@ func (tx *Tx) eraseRecords(ctx context.Context, entity domain.Entity, deletedBef
 			return err
 		}
 	}
+}
+
+// findCopies returns the cards and proposals that hold a copy of a record with one of ids.
+func (tx *Tx) findCopies(ctx context.Context, ids []uuid.UUID) ([]domain.RecordKey, error) {
+	idSet := lo.Keyify(ids)
+	isCopy := func(change domain.RecordChange) bool {
+		var record struct{ ID uuid.UUID }
+		return json.Unmarshal(change.Record, &record) == nil && lo.HasKey(idSet, record.ID)
+	}
+	cards, cardsErr := List[domain.ParsedItem](ctx, tx)
+	proposals, proposalsErr := List[domain.Proposal](ctx, tx)
+	cardKeys := lo.FilterMap(cards, func(card domain.ParsedItem, _ int) (domain.RecordKey, bool) {
+		return card.Key(), isCopy(card.Change) || slices.ContainsFunc(card.Choices, isCopy)
+	})
+	proposalKeys := lo.FilterMap(proposals, func(proposal domain.Proposal, _ int) (domain.RecordKey, bool) {
+		return proposal.Key(), slices.ContainsFunc(proposal.Changes, isCopy)
+	})
+	return slices.Concat(cardKeys, proposalKeys), errors.Join(cardsErr, proposalsErr)
 }
 
 func (tx *Tx) eraseEntry(entry *entry) error {
