@@ -1,6 +1,5 @@
-import { createItem } from '@/domain/items';
-
-import { expect, getVisibleText, NOW, pressButton, test } from './support/fixtures';
+import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { buildItem } from './support/records';
 
 async function startTask(page, title) {
   await pressButton(page, 'Add task');
@@ -61,8 +60,7 @@ test('the grocery field keeps the focus after Enter and after the Add button', a
 });
 
 test('closing the item form returns to the selected segment', async ({ app }) => {
-  const input = { id: crypto.randomUUID(), type: 'appointment', title: 'Dentist' };
-  const records = { item: [createItem(input, NOW, 'Asia/Jakarta')] };
+  const records = { item: [buildItem('appointment', 'Dentist')] };
   const page = await app.openPhone({ path: '/lists', records });
   await page.getByRole('tab', { name: 'Appointments' }).click();
 
@@ -71,4 +69,17 @@ test('closing the item form returns to the selected segment', async ({ app }) =>
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('img', { name: 'Tuesday, 12 January' })).toBeVisible();
+});
+
+test('a segment opens at its top after another one was scrolled', async ({ app }) => {
+  const item = ['task', 'appointment'].flatMap((type) =>
+    Array.from({ length: 40 }, () => buildItem(type, `An open ${type}`)),
+  );
+  const page = await app.openPhone({ path: '/lists', records: { item } });
+  await getVisibleText(page, 'An open task').nth(14).scrollIntoViewIfNeeded();
+  await expect(getVisibleText(page, 'No date')).not.toBeInViewport();
+
+  await page.getByRole('tab', { name: 'Appointments' }).click();
+
+  await expect(getVisibleText(page, 'No date')).toBeInViewport();
 });

@@ -1,15 +1,10 @@
-import { createItem } from '@/domain/items';
-
-import { EMAIL, expect, getVisibleText, NOW, openTab, pressButton } from '../support/fixtures';
+import { EMAIL, expect, getVisibleText, openTab, pressButton } from '../support/fixtures';
+import { buildItem } from '../support/records';
 import { test } from './fixtures';
 
 const TYPES = ['task', 'grocery', 'appointment'];
 const LONG_TITLE =
   'Urus perpanjangan sertifikat rumah senilai Rp1.250.000.000 di kantor pertanahan Jakarta Selatan';
-
-function buildItem(type, title, input = {}) {
-  return createItem({ id: crypto.randomUUID(), type, title, ...input }, NOW, 'Asia/Jakarta');
-}
 
 test('lists', async ({ app, server, t, captureScreen }) => {
   await server.seedDemoAccount(EMAIL);
@@ -32,6 +27,14 @@ test('lists', async ({ app, server, t, captureScreen }) => {
   await pressButton(page, t('lists:search.open'));
   await page.getByRole('searchbox').fill('book');
   await captureScreen(page, 'lists-search');
+  for (const [title, status] of [
+    ['Book the test', 'done'],
+    [cancelled.title, 'cancelled'],
+  ]) {
+    await getVisibleText(page, title).click();
+    await captureScreen(page, `lists-form-${status}`);
+    await pressButton(page, t('actions.close'));
+  }
   await page.getByRole('searchbox').fill('zebra');
   await captureScreen(page, 'lists-search-empty');
 });
@@ -65,4 +68,7 @@ test('lists with long text, offline', async ({ app, t, captureScreen }) => {
     await openTab(page, t(`lists:${type}.segment`));
     await captureScreen(page, `lists-offline-${type}`);
   }
+
+  await getVisibleText(page, LONG_TITLE).first().click();
+  await captureScreen(page, 'lists-form-long');
 });

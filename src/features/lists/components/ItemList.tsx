@@ -29,6 +29,7 @@ export function ItemList({ type, items, pendingCount, query }: ItemListProps): R
   const isFinished = !isSearching && pendingCount === 0 && items.length > 0;
   return (
     <GroupedList
+      resetKey={type}
       // A collapsed section would hide its matches.
       sections={
         isSearching ? sections.map((section) => ({ ...section, isCollapsible: false })) : sections

@@ -30,10 +30,14 @@ function countItemsByType(items: readonly Item[]): Record<ItemType, number> {
 
 export function useListsViewModel(): ListsViewModel {
   const { timeZone, today } = useFormat();
-  const type = zItemType.catch('task').parse(useLocalSearchParams().type);
+  const { type: typeParam } = useLocalSearchParams();
+  const listedItems = useListedItems();
   const [searchText, setSearchText] = useState<string | null>(null);
+
+  // The React Compiler memoizes these only if no hook is called between them.
+  const type = zItemType.catch('task').parse(typeParam);
   const query = searchText?.trim() ?? '';
-  const matches = searchItems(useListedItems(), query);
+  const matches = searchItems(listedItems, query);
   const countedItems = query ? matches : matches.filter((item) => isPending(item, today, timeZone));
 
   return {

@@ -56,13 +56,7 @@ export function ListsScreen(): ReactElement {
         </>
       }
     >
-      <ItemList
-        key={type}
-        type={type}
-        items={items}
-        pendingCount={countByType[type]}
-        query={query}
-      />
+      <ItemList type={type} items={items} pendingCount={countByType[type]} query={query} />
       <FloatingAddButton label={t(`${type}.add`)} onPress={() => openNewItemForm(type)} />
     </TabScreen>
   );
