@@ -129,11 +129,11 @@ test('cancelling the scope dialog saves nothing and keeps the edit', async () =>
   expect(screen.getByRole('button', { name: 'Date, Tomorrow' })).toBeOnTheScreen();
 });
 
-test('"Mark as done" saves the edits first, so the next occurrence has them', async () => {
+test('"Mark done" saves the edits first, so the next occurrence has them', async () => {
   const phone = await openWeeklyTask();
   await fillField('Title', 'Weekly report');
 
-  await pressButton('Mark as done');
+  await pressButton('Mark done');
 
   expect(listOpenItems(phone)).toMatchObject([
     { title: 'Weekly report', dueAt: '2027-01-18T09:00:00.000Z' },

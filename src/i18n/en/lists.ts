@@ -48,7 +48,7 @@ export const lists = {
   search: { open: 'Search', close: 'Close search', label: 'Search your lists' },
   allDay: 'All day',
   actions: {
-    complete: 'Mark as done',
+    complete: 'Mark done',
     reopen: 'Reopen',
     restore: 'Restore',
     restoreItem: 'Restore {{title}}',
