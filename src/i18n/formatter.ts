@@ -8,7 +8,7 @@ import {
   toLocalDate,
   toLocalTime,
 } from '@/domain/dates';
-import type { Repeat } from '@/generated/api';
+import type { Repeat, Series } from '@/generated/api';
 
 import { i18n, type Language } from './i18n';
 
@@ -45,6 +45,8 @@ export interface Formatter {
   formatDuration: (minuteCount: number) => string;
   /** "Every week", or "Every Friday" with `startDate` */
   formatRepeat: (repeat: Repeat, startDate?: string) => string;
+  /** "Every Friday, 09:00" */
+  formatSeries: (series: Series) => string;
 }
 
 const MONTH_PATTERNS = { withYear: 'MMMM YYYY', long: 'MMMM', short: 'MMM' };
@@ -140,5 +142,7 @@ export function createFormatter(language: Language, timeZone: string, today: str
     formatTimeAgo,
     formatDuration,
     formatRepeat,
+    formatSeries: ({ repeat, startDate, startTime }) =>
+      formatRepeat(repeat, startDate) + (startTime ? `, ${formatTime(startTime)}` : ''),
   };
 }

@@ -115,16 +115,13 @@ export function useRecordDescription(
           date: format.formatDay(record.date),
         },
       };
-    case 'routine': {
-      const { repeat, startDate, startTime } = record.schedule;
-      const time = startTime ? `, ${format.formatTime(startTime)}` : '';
+    case 'routine':
       return {
         kind: entity,
         title: record.instruction,
-        primary: { schedule: format.formatRepeat(repeat, startDate) + time },
+        primary: { schedule: format.formatSeries(record.schedule) },
         secondary: { status: t(`changes.statuses.${record.enabled ? 'active' : 'paused'}`) },
       };
-    }
   }
 }
 
