@@ -18,7 +18,9 @@ const saveBatchSize = 5000
 
 // Confirm stores the new rows of a statement as transactions, all or none. The statement's RowCount
 // becomes the number of rows added or merged. Repeating the call changes nothing.
-func (s *Service) Confirm(ctx context.Context, userID, id uuid.UUID, confirmation domain.StatementConfirmation) (statement domain.Statement, err error) {
+func (s *Service) Confirm(
+	ctx context.Context, userID, id uuid.UUID, confirmation domain.StatementConfirmation,
+) (statement domain.Statement, err error) {
 	err = s.withUpload(ctx, userID, id, func(uploaded domain.Statement, source document.Document) error {
 		if statement = uploaded; statement.Status != domain.StatementStatusPreview {
 			return lo.Ternary(statement.Status == domain.StatementStatusImported, nil, newNoPreviewError(statement))
@@ -62,7 +64,7 @@ func (p *importPlan) applyImport(ctx context.Context, tx *records.Tx, statement 
 				Date:        row.Date,
 				Description: row.Description,
 				AmountMinor: row.AmountMinor,
-				Category:    new(p.categorizer.getCategory(row.Description, row.AmountMinor)),
+				Category:    new(p.classifier.Classify(row.Description, row.AmountMinor)),
 				CreatedAt:   tx.Now,
 			}
 		})

@@ -60,7 +60,9 @@ func (p *importPlan) findMergeCandidates(ctx context.Context, tx *records.Tx) ([
 
 // listTypedTransactions has a fixed order, so that a confirmation pairs them as its preview did.
 func listTypedTransactions(ctx context.Context, tx *records.Tx, start, end civil.Date) ([]domain.Transaction, error) {
-	ids, err := tx.Queries.ListTypedTransactionIDs(ctx, postgres.ListTypedTransactionIDsParams{UserID: tx.UserID, StartDate: start.String(), EndDate: end.String()})
+	ids, err := tx.Queries.ListTypedTransactionIDs(ctx, postgres.ListTypedTransactionIDsParams{
+		UserID: tx.UserID, StartDate: start.String(), EndDate: end.String(),
+	})
 	if err != nil {
 		return nil, fmt.Errorf("list typed transactions: %w", err)
 	}

@@ -25,7 +25,7 @@ type importPlan struct {
 	result      reader.Result
 	preferences preferences
 	bankAccount domain.BankAccount
-	categorizer categorizer
+	classifier  category.Classifier
 	rows        []plannedRow
 }
 
@@ -45,14 +45,15 @@ func planImport(ctx context.Context, tx *records.Tx, result reader.Result, optio
 	if plan.bankAccount, err = resolveBankAccount(ctx, tx, name, result.Account); err != nil {
 		return nil, err
 	}
-	// A bank can print the statement's own number in any row, so only other accounts' numbers count.
-	identifiers := lo.Without(lo.Union(plan.preferences.OwnIdentifiers, []string{result.Account.Holder}), "", result.Account.Number)
-	plan.categorizer, err = loadCategorizer(ctx, tx, category.Account{IsCreditCard: result.Account.IsCreditCard, OwnIdentifiers: identifiers})
+	rules, err := records.List[domain.CategoryRule](ctx, tx)
 	if err != nil {
 		return nil, err
 	}
+	// A bank can print the statement's own number in any row, so only other accounts' numbers count.
+	identifiers := lo.Without(lo.Union(plan.preferences.OwnIdentifiers, []string{result.Account.Holder}), "", result.Account.Number)
+	plan.classifier = category.NewClassifier(rules, category.Account{IsCreditCard: result.Account.IsCreditCard, OwnIdentifiers: identifiers})
 	plan.rows = identifyRows(tx, plan.bankAccount.ID, result.Rows)
-	return plan, markDuplicates(ctx, tx, plan.rows)
+	return plan, plan.markDuplicates(ctx, tx)
 }
 
 // resolveBankAccount returns the account called name, or an unsaved one. An empty name is suggested.
@@ -84,15 +85,14 @@ func deriveID(tx *records.Tx, parts ...string) uuid.UUID {
 	return uuid.NewSHA1(uuid.Nil, tx.Key.Hash(parts...))
 }
 
-func markDuplicates(ctx context.Context, tx *records.Tx, rows []plannedRow) error {
-	rowIDs := lo.Map(rows, func(row plannedRow, _ int) uuid.UUID { return row.id })
-	importedIDs, err := tx.Queries.ListImportedRowIDs(ctx, postgres.ListImportedRowIDsParams{UserID: tx.UserID, RowIds: rowIDs})
+func (p *importPlan) markDuplicates(ctx context.Context, tx *records.Tx) error {
+	importedIDs, err := tx.Queries.ListImportedRowIDs(ctx, postgres.ListImportedRowIDsParams{UserID: tx.UserID, BankAccountID: &p.bankAccount.ID})
 	if err != nil {
-		return fmt.Errorf("look up %d statement rows: %w", len(rows), err)
+		return fmt.Errorf("list imported rows of bank account %s: %w", p.bankAccount.ID, err)
 	}
 	imported := lo.Keyify(importedIDs)
-	for index, row := range rows {
-		rows[index].isDuplicate = lo.HasKey(imported, row.id)
+	for index, row := range p.rows {
+		p.rows[index].isDuplicate = lo.HasKey(imported, row.id)
 	}
 	return nil
 }

@@ -141,7 +141,7 @@ func (p *importPlan) describeRow(row plannedRow) domain.StatementRow {
 		Date:        row.Date,
 		Description: row.Description,
 		AmountMinor: row.AmountMinor,
-		Category:    p.categorizer.getCategory(row.Description, row.AmountMinor),
+		Category:    p.classifier.Classify(row.Description, row.AmountMinor),
 		IsDuplicate: row.isDuplicate,
 	}
 }

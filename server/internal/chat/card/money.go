@@ -27,7 +27,7 @@ func (b *builder) addExpense(item parser.Item) error {
 	if err != nil {
 		return err
 	}
-	transaction.Category = new(findCategory(transaction, rules))
+	transaction.Category = new(category.NewClassifier(rules, category.Account{}).Classify(transaction.Description, transaction.AmountMinor))
 	b.addCreateCard(transaction)
 
 	periods, err := b.findBillPeriods(item.Title)
@@ -36,14 +36,6 @@ func (b *builder) addExpense(item parser.Item) error {
 		return period.Bill.AmountMinor == item.AmountMinor || hasAllWords(period.Bill.Name, item.Title)
 	}))
 	return err
-}
-
-func findCategory(transaction domain.Transaction, rules []domain.CategoryRule) domain.Category {
-	merchant := category.GetMerchantKey(transaction.Description)
-	if rule, ok := lo.Find(rules, func(rule domain.CategoryRule) bool { return rule.Merchant == merchant }); ok {
-		return rule.Category
-	}
-	return category.Classify(transaction.Description, transaction.AmountMinor, category.Account{})
 }
 
 // hasAllWords reports whether text has every significant word of query.

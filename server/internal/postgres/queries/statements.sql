@@ -15,7 +15,8 @@ SELECT user_id, statement_id FROM statement_uploads WHERE expires_at <= $1;
 
 -- name: ListImportedRowIDs :many
 SELECT imported.id FROM transactions imported
-WHERE imported.user_id = @user_id AND imported.id = ANY(@row_ids::uuid[]) AND imported.deleted_at IS NULL
+JOIN statements ON (statements.user_id, statements.id) = (imported.user_id, imported.statement_id)
+WHERE imported.user_id = @user_id AND statements.bank_account_id = @bank_account_id AND imported.deleted_at IS NULL
 UNION ALL
 SELECT merges.row_id FROM statement_merges merges
 JOIN transactions typed ON (typed.user_id, typed.id) = (merges.user_id, merges.transaction_id)

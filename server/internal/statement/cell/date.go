@@ -13,11 +13,16 @@ import (
 	"beres/server/internal/statement/vocabulary"
 )
 
+// The years that a statement's dates can have.
 const (
-	MinYear       = 1990
-	MaxYear       = 2100
-	leapYear      = 2000
-	maxDateLength = 64
+	MinYear = 1990
+	MaxYear = 2100
+)
+
+const (
+	leapYear             = 2000
+	maxDateLength        = 64
+	maxMonthPrefixLength = len(" september ")
 	// The spreadsheet serial numbers of 1 January 2000 in the 1904 system and 2060 in the 1900 system.
 	minSerial, maxSerial = 35064, 58441
 )
@@ -29,6 +34,8 @@ type Date struct {
 	Month, Day int8
 	// IsNumeric is true if Day and Month are only the first and second number.
 	IsNumeric bool
+	// HasShortYear is true if Year was printed with two digits.
+	HasShortYear bool
 }
 
 // dateForm is a pattern with the indexes of its submatches.
@@ -158,6 +165,9 @@ func ParseMonth(name string) time.Month {
 
 // matchDate returns the date at the start of lower-case text and its length in bytes, or 0.
 func matchDate(text string) (Date, int) {
+	if text == "" || !HasDigit(text[:1]) && !startsWithMonth(text) {
+		return Date{}, 0
+	}
 	for _, form := range dateForms {
 		match := form.pattern.FindStringSubmatch(text)
 		if match == nil || numberTail.MatchString(text[len(match[0]):]) {
@@ -168,7 +178,7 @@ func matchDate(text string) (Date, int) {
 			if len(match[form.year]) == 2 && startsWithMonth(text[len(match[0]):]) {
 				continue // "01 Jan 02 Jan" is two dates.
 			}
-			date.Year = parseYear(match[form.year])
+			date.Year, date.HasShortYear = parseYear(match[form.year]), len(match[form.year]) == 2
 		}
 		isValid := date.IsValidIn(domain.DateOrderDayFirst) || date.IsValidIn(domain.DateOrderMonthFirst)
 		if isValid && (form.year == 0 || date.Year >= MinYear && date.Year <= MaxYear) {
@@ -183,7 +193,7 @@ func matchDate(text string) (Date, int) {
 }
 
 func startsWithMonth(text string) bool {
-	tokens := phrase.Tokenize(text)
+	tokens := phrase.Tokenize(text[:min(len(text), maxMonthPrefixLength)])
 	return len(tokens) > 0 && ParseMonth(tokens[0]) != 0
 }
 

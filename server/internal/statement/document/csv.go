@@ -31,7 +31,16 @@ func decodeCSV(content []byte) (Document, error) {
 	if err != nil || !strings.HasPrefix(http.DetectContentType([]byte(sample)), "text/plain") {
 		return Document{}, newFormatError("the file is not plain text")
 	}
-	delimiter := detectDelimiter(sample)
+	document, err := parseCSV(text)
+	if err != nil || slices.ContainsFunc(document.Sheets[0].Rows, func(cells []string) bool { return len(cells) > 1 }) {
+		return document, err
+	}
+	// A spreadsheet that expected another delimiter saves each line as one quoted field.
+	return parseCSV(strings.Join(slices.Concat(document.Sheets[0].Rows...), "\n"))
+}
+
+func parseCSV(text string) (Document, error) {
+	delimiter := detectDelimiter(text[:min(len(text), delimiterSampleBytes)])
 	if err := checkCSVSize(text, delimiter); err != nil {
 		return Document{}, err
 	}

@@ -15,14 +15,16 @@ import (
 	"beres/server/internal/domain"
 )
 
-// MaxFileBytes is the size limit of a statement file.
-const MaxFileBytes = 10 << 20
+// The limits of a statement file.
+const (
+	MaxFileBytes   = 10 << 20
+	MaxColumnCount = 256
+)
 
 const (
-	maxRowCount    = 300_000
-	MaxColumnCount = 256
-	maxCellCount   = 4_000_000
-	decodeTimeout  = 25 * time.Second
+	maxRowCount   = 300_000
+	maxCellCount  = 2_500_000
+	decodeTimeout = 25 * time.Second
 	// A PDF's signature can follow up to this many bytes of other data.
 	pdfSignatureWindow = 1024
 )

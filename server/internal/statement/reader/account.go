@@ -26,7 +26,7 @@ type Account struct {
 	IsCreditCard bool
 }
 
-func (n notes) getAccount() Account {
+func (n notes) getAccount(preamble notes) Account {
 	account := Account{Holder: n.findHolder()}
 	for _, occurrence := range n.fields[vocabulary.LabelAccountNumber] {
 		if value, ok := lo.Find(occurrence.getValues(), accountNumberPattern.MatchString); ok {
@@ -37,10 +37,11 @@ func (n notes) getAccount() Account {
 	if line, ok := lo.Find(n.lines, func(line table.Line) bool { return vocabulary.Issuers.FindLabel(line.GetText()) != "" }); ok {
 		account.Issuer = vocabulary.Issuers.FindLabel(line.GetText())
 	}
-	// A title or a field counts; a sentence that advertises a card does not.
-	account.IsCreditCard = lo.SomeBy(n.fields[vocabulary.LabelCreditCard], func(occurrence field) bool {
+	// A title or a field such as the minimum payment counts; an advertisement does not.
+	hasCardTitle := lo.SomeBy(preamble.fields[vocabulary.LabelCreditCard], func(occurrence field) bool {
 		return len(strings.Fields(occurrence.own)) <= maxTitleWordCount
 	})
+	account.IsCreditCard = hasCardTitle || len(n.getAmounts(vocabulary.LabelCreditCard)) > 0
 	return account
 }
 

@@ -37,10 +37,11 @@ type dateResolver func(cell.Date) civil.Date
 
 // newDateResolver decides the date order and the missing years once for the whole file.
 func newDateResolver(entries []*entry, header *table.Header, periods periodsByOrder, options domain.StatementOptions) (dateResolver, error) {
+	correctYearFirstDates(entries)
 	dates := lo.Uniq(lo.FilterMap(entries, func(entry *entry, _ int) (cell.Date, bool) { return entry.date, entry.skipReason == "" }))
 	order := lo.FromPtr(options.DateOrder)
 	if order == "" {
-		if order = detectDateOrder(dates, header.GetName(vocabulary.RoleDate), periods); order == "" {
+		if order = detectDateOrder(dates, getPostingDates(entries), header.GetName(vocabulary.RoleDate), periods); order == "" {
 			return nil, domain.Errorf(domain.ErrorCodeAmbiguousDateOrder, "the dates are plausible both day first and month first")
 		}
 	}
@@ -57,19 +58,33 @@ func newDateResolver(entries []*entry, header *table.Header, periods periodsByOr
 	return func(date cell.Date) civil.Date { return covered.resolveDate(date, order) }, nil
 }
 
+// correctYearFirstDates recognizes YY-MM-DD, which parses as one day of the month in many years.
+func correctYearFirstDates(entries []*entry) {
+	entries = lo.Filter(entries, func(entry *entry, _ int) bool { return entry.date.HasShortYear })
+	days := lo.Map(entries, func(entry *entry, _ int) int8 { return entry.date.Day })
+	years := lo.Map(entries, func(entry *entry, _ int) int16 { return entry.date.Year })
+	if lo.Max(days)-lo.Min(days) > 1 || lo.Max(years)-lo.Min(years) <= 1 {
+		return
+	}
+	for _, entry := range entries {
+		date := entry.date
+		entry.date = cell.Date{Year: date.Year/100*100 + int16(date.Day), Month: date.Month, Day: int8(date.Year % 100)}
+	}
+}
+
 // detectDateOrder applies tests from the most to the least reliable, until only one order passes.
 // It returns "" if none decides.
-func detectDateOrder(dates []cell.Date, columnName string, periods periodsByOrder) domain.DateOrder {
+func detectDateOrder(dates, postingDates []cell.Date, columnName string, periods periodsByOrder) domain.DateOrder {
 	if !lo.SomeBy(dates, func(date cell.Date) bool { return date.IsNumeric && date.Day != date.Month }) {
 		return domain.DateOrderDayFirst
 	}
 	for _, passes := range []func(domain.DateOrder, int) bool{
 		func(order domain.DateOrder, _ int) bool {
-			return lo.EveryBy(dates, func(date cell.Date) bool { return date.IsValidIn(order) })
+			return lo.EveryBy(slices.Concat(dates, postingDates), func(date cell.Date) bool { return date.IsValidIn(order) })
 		},
 		func(order domain.DateOrder, _ int) bool { return dateFormatPatterns[order].MatchString(columnName) },
 		func(order domain.DateOrder, _ int) bool {
-			return lo.SomeBy(periods[order], func(candidate period) bool { return countContained(candidate, dates, order) == len(dates) })
+			return lo.SomeBy(lo.Subset(periods[order], 0, 1), func(candidate period) bool { return countContained(candidate, dates, order) == len(dates) })
 		},
 		func(order domain.DateOrder, _ int) bool { return isSequence(resolveDates(dates, order)) },
 		// Indonesian headers with one month of days, against the same day of several months.
@@ -83,6 +98,12 @@ func detectDateOrder(dates []cell.Date, columnName string, periods periodsByOrde
 		}
 	}
 	return ""
+}
+
+func getPostingDates(entries []*entry) []cell.Date {
+	return lo.FilterMap(entries, func(entry *entry, _ int) (cell.Date, bool) {
+		return cell.ParseDate(entry.record.GetText(vocabulary.RolePostingDate))
+	})
 }
 
 func resolveDates(dates []cell.Date, order domain.DateOrder) []civil.Date {

@@ -111,9 +111,10 @@ func parseEntry(record *table.Record, headerUnit vocabulary.Value) *entry {
 	case status == vocabulary.ValuePending || record.Section == vocabulary.SectionPending ||
 		vocabulary.Values.GetLabel(record.GetText(vocabulary.RolePostingDate)) == vocabulary.ValuePending:
 		parsed.skipReason = domain.SkipReasonPending
-	case status == vocabulary.ValueFailed || !isReadable && cell.HasDigit(record.GetText(vocabulary.RolePoints)):
+	case status == vocabulary.ValueFailed, status == vocabulary.ValueRefunded && amount.GetSignedMinor() < 0,
+		!isReadable && cell.HasDigit(record.GetText(vocabulary.RolePoints)):
 		parsed.skipReason = domain.SkipReasonExcluded
-	case !isReadable || record.IsMisaligned || amount.Minor > maxAmountMinor:
+	case !isReadable || record.IsUnreliable || amount.Minor > maxAmountMinor:
 		parsed.skipReason, parsed.amount = domain.SkipReasonUnreadable, cell.Amount{}
 	case amount.Minor == 0 || getUnit(record, cmp.Or(amount.Unit, headerUnit)) != vocabulary.ValueRupiah:
 		parsed.skipReason = domain.SkipReasonExcluded

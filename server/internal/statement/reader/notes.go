@@ -18,7 +18,7 @@ const (
 	// Longer text is a sentence that mentions a label.
 	maxLabelTextLength = 120
 	maxAmountWordCount = 4
-	maxFieldCount      = 1000
+	maxFieldCount      = 500
 )
 
 // notes is the text around the tables, indexed by label.
@@ -90,7 +90,7 @@ func (n notes) getAmounts(labels ...vocabulary.Label) []int64 {
 			}
 		}
 	}
-	return amounts
+	return amounts[:min(len(amounts), maxFieldCount)]
 }
 
 // getAmounts returns every amount in a table row with the label, since any column can be the one meant.

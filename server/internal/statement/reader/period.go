@@ -21,6 +21,7 @@ const (
 	printDelayDays   = 364
 	// A card purchase can precede the period in which it is posted by this long.
 	postingDelayDays = 7
+	maxOverrunDays   = 45
 	// maxPeriodLineCount is how many lines are searched for a period that has no label.
 	maxPeriodLineCount = 100
 	maxPeriodCount     = 20
@@ -40,16 +41,17 @@ func (p period) contains(date civil.Date) bool {
 	return date.IsValid() && !date.Before(p.start) && !date.After(p.end)
 }
 
-// resolveDate completes a date without a year with the year that puts it nearest to the period.
+// resolveDate completes a date without a year. A row can be months older than the period, as an
+// instalment is, but only a little newer.
 func (p period) resolveDate(date cell.Date, order domain.DateOrder) civil.Date {
 	if date.Year != 0 {
 		return date.Resolve(order, 0)
 	}
-	candidates := []civil.Date{date.Resolve(order, p.end.Year), date.Resolve(order, p.end.Year-1), date.Resolve(order, p.end.Year+1)}
-	getDistance := func(candidate civil.Date) int {
-		return max(p.start.DaysSince(candidate), candidate.DaysSince(p.end), 0)
+	latest := p.end.AddDays(min(maxOverrunDays, max(printDelayDays-p.end.DaysSince(p.start), 0)))
+	if resolved := date.Resolve(order, latest.Year); !resolved.After(latest) {
+		return resolved
 	}
-	return lo.MinBy(candidates, func(a, b civil.Date) bool { return getDistance(a) < getDistance(b) })
+	return date.Resolve(order, latest.Year-1)
 }
 
 type periodsByOrder map[domain.DateOrder][]period
@@ -57,8 +59,21 @@ type periodsByOrder map[domain.DateOrder][]period
 // findPeriods puts the preamble first, since the notes under a table can advertise other periods.
 func findPeriods(preamble, all notes) periodsByOrder {
 	return lo.SliceToMap(dateOrders, func(order domain.DateOrder) (domain.DateOrder, []period) {
-		return order, lo.Uniq(slices.Concat(preamble.getPeriods(order), all.getPeriods(order)))
+		return order, lo.Uniq(slices.Concat(all.getHeadingPeriods(), preamble.getPeriods(order), all.getPeriods(order)))
 	})
+}
+
+// getHeadingPeriods returns the span of the month headings, if there are several.
+func (n notes) getHeadingPeriods() []period {
+	months := lo.Uniq(lo.FilterMap(n.lines, func(line table.Line, index int) (period, bool) {
+		month, ok := parseMonthRange(line.GetText(), index)
+		return month, ok && len(strings.Fields(line.GetText())) == 2
+	}))
+	if len(months) < 2 {
+		return nil
+	}
+	slices.SortFunc(months, func(a, b period) int { return a.end.Compare(b.end) })
+	return []period{{start: months[0].start, end: months[len(months)-1].end}}
 }
 
 // getPeriods returns the periods that the notes state or imply under order, the most reliable first.

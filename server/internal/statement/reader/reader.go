@@ -47,8 +47,8 @@ type Result struct {
 // With an error, the Result still has Account, Columns, Mapping and Layout.
 func Read(source document.Document, options domain.StatementOptions) (Result, error) {
 	content := table.Extract(source, options.Mapping)
-	notes := newNotes(content.Notes)
-	result := Result{Account: notes.getAccount(), Columns: []domain.StatementColumn{}, Mapping: domain.ColumnMapping{Description: []int{}}}
+	notes, preamble := newNotes(content.Notes), newNotes(content.Notes[:content.PreambleLength])
+	result := Result{Account: notes.getAccount(preamble), Columns: []domain.StatementColumn{}, Mapping: domain.ColumnMapping{Description: []int{}}}
 	if len(content.Headers) == 0 {
 		return result, domain.Errorf(domain.ErrorCodeNoTransactions, "the file has no table")
 	}
@@ -68,7 +68,7 @@ func Read(source document.Document, options domain.StatementOptions) (Result, er
 	if header.IsGuessed && result.Reconciliation.Status != domain.ReconciliationStatusMatched {
 		return result, domain.Errorf(domain.ErrorCodeMissingColumn, "several unnamed columns can be the amount")
 	}
-	resolveDate, err := newDateResolver(entries, header, findPeriods(newNotes(content.Notes[:content.PreambleLength]), notes), options)
+	resolveDate, err := newDateResolver(entries, header, findPeriods(preamble, notes), options)
 	if err != nil {
 		return result, err
 	}

@@ -89,6 +89,11 @@ func TestMerchantNamedLikeATotalIsARow(t *testing.T) {
 	assert.Empty(t, actual.SkippedRows)
 }
 
+func TestRowsAfterAPossibleTotalAreReported(t *testing.T) {
+	actual := mustReadText(t, header+"2027-01-01,Kopi,-1000\n,Total Buah Segar,-2000\n,Teh,-3000\n2027-01-02,Roti,-4000")
+	assert.Equal(t, 2, actual.CountSkipped(domain.SkipReasonUnreadable))
+}
+
 func TestMissingRowFailsReconciliation(t *testing.T) {
 	expected := reader.Reconciliation{Status: domain.ReconciliationStatusMismatched, DifferenceMinor: 50_000}
 	for _, text := range []string{

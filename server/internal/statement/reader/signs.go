@@ -7,7 +7,6 @@ import (
 	"github.com/samber/lo"
 
 	"beres/server/internal/domain"
-	"beres/server/internal/phrase"
 	"beres/server/internal/statement/cell"
 	"beres/server/internal/statement/vocabulary"
 )
@@ -55,16 +54,20 @@ func assignPrintedSigns(entries []*entry) {
 			hasBareAmount[entry.amount.Mark] = true
 		}
 	}
+	hasSignedDebits := !hasBareAmount[cell.Negative] && lo.SomeBy(entries, func(entry *entry) bool { return entry.amount.Mark == cell.Negative })
 	for _, entry := range entries {
 		entry.sign = cmp.Or(entry.amount.Mark, entry.amount.Sign)
-		if entry.amount.Mark != cell.Unsigned && entry.amount.Sign == cell.Negative && hasBareAmount[entry.amount.Mark] {
+		switch {
+		case hasSignedDebits && entry.record.Header.HasRole(vocabulary.RoleAmount):
+			entry.sign = entry.amount.Sign // "Kredit" can then name a card.
+		case entry.amount.Mark != cell.Unsigned && entry.amount.Sign == cell.Negative && hasBareAmount[entry.amount.Mark]:
 			entry.sign = -entry.amount.Mark
 		}
 	}
 	isInSection := func(section vocabulary.Section) bool {
 		return lo.SomeBy(entries, func(entry *entry) bool { return entry.record.Section == section })
 	}
-	if isInSection(vocabulary.SectionMoneyIn) && isInSection(vocabulary.SectionMoneyOut) {
+	if isInSection(vocabulary.SectionMoneyIn) && (isInSection(vocabulary.SectionMoneyOut) || isInSection(vocabulary.SectionPosted)) {
 		signs := map[vocabulary.Section]cell.Sign{vocabulary.SectionMoneyIn: cell.Positive, vocabulary.SectionMoneyOut: cell.Negative}
 		fillSigns(entries, func(entry *entry) cell.Sign { return signs[entry.record.Section] })
 	}
@@ -99,60 +102,4 @@ func assignBalanceSigns(entries []*entry, openingBalances []int64) {
 	forward, backward := findSigns(entries), findSigns(reverseEntries(entries))
 	signs := lo.Ternary(len(forward) >= len(backward), forward, backward)
 	fillSigns(entries, func(entry *entry) cell.Sign { return signs[entry] })
-}
-
-func getFlowSign(flow vocabulary.Flow) cell.Sign {
-	switch flow {
-	case vocabulary.FlowMoneyIn:
-		return cell.Positive
-	case vocabulary.FlowMoneyOut, vocabulary.FlowPayment:
-		return cell.Negative
-	default:
-		return cell.Unsigned
-	}
-}
-
-// getTypeSign reads a wallet's type column, in which a top-up is money in.
-func getTypeSign(entry *entry) cell.Sign {
-	flow := vocabulary.Flows.FindLabel(entry.record.GetText(vocabulary.RoleType))
-	return lo.Ternary(flow == vocabulary.FlowTopUp, cell.Positive, getFlowSign(flow))
-}
-
-func getDescribedSign(entry *entry) cell.Sign {
-	return cmp.Or(getTypeSign(entry), getFlowSign(vocabulary.Flows.FindLabel(entry.description)))
-}
-
-func getCardSign(entry *entry) cell.Sign {
-	flow := vocabulary.Flows.FindLabel(entry.description)
-	isCredit := flow == vocabulary.FlowMoneyIn || flow == vocabulary.FlowPayment && !hasPayee(entry.description)
-	return lo.Ternary(isCredit, cell.Positive, cell.Negative)
-}
-
-// hasPayee separates "Pembayaran PLN" from the card's own "Pembayaran via ATM".
-func hasPayee(description string) bool {
-	words := lo.Reject(phrase.Tokenize(description), func(token string, _ int) bool { return cell.HasDigit(token) })
-	return vocabulary.Flows.CountMatchedTokens(words)+vocabulary.Values.CountMatchedTokens(words)+vocabulary.Issuers.CountMatchedTokens(words) < len(words)
-}
-
-// hasInvertedSigns recognizes a card export, whose purchases are positive, and a cash book, whose
-// debit column is money in.
-func hasInvertedSigns(entries []*entry, isCreditCard bool) bool {
-	chain := findBestChain(entries, nil)
-	hasChain := chain.linkCount > 0 && chain.breakCount == 0
-	if lo.SomeBy(entries, func(entry *entry) bool { return entry.amount.Mark != cell.Unsigned }) {
-		return !isCreditCard && hasChain && chain.polarity < 0 &&
-			lo.SumBy(entries, func(entry *entry) int { return int(entry.sign * getDescribedSign(entry)) }) < 0
-	}
-	if hasChain && !isCreditCard {
-		return chain.polarity < 0
-	}
-	excess := countSign(entries, cell.Positive) - countSign(entries, cell.Negative)
-	return excess > 0 && isCreditCard ||
-		excess >= 0 && lo.EveryBy(entries, func(entry *entry) bool {
-			return entry.sign != getCardSign(entry) && entry.amount.Sign != cell.Positive && !isTopUp(entry)
-		})
-}
-
-func isTopUp(entry *entry) bool {
-	return vocabulary.Flows.FindLabel(entry.description) == vocabulary.FlowTopUp
 }

@@ -2,7 +2,6 @@ package table
 
 import (
 	"slices"
-	"strings"
 
 	"github.com/samber/lo"
 
@@ -11,8 +10,11 @@ import (
 	"beres/server/internal/statement/vocabulary"
 )
 
-// maxNoteCount bounds the work on a file that is mostly not a table.
-const maxNoteCount = 10_000
+// These bound the work on a file that is mostly not a table.
+const (
+	maxNoteCount     = 10_000
+	maxNoteSpanCount = 16
+)
 
 var emptyHeader = &Header{}
 
@@ -26,13 +28,16 @@ type builder struct {
 	isSectionUsed bool
 	// isAfterTotal is true from a total to the next dated row.
 	isAfterTotal bool
+	// rowsAfterTotal are footer text if the table ends, and unreadable records if it goes on.
+	rowsAfterTotal []Record
+	hasUndatedRows bool
 }
 
 func (b *builder) startTable(header *Header) {
 	if b.isSectionUsed {
 		b.section = ""
 	}
-	b.header, b.isAfterTotal = header, false
+	b.header, b.isAfterTotal, b.rowsAfterTotal = header, false, nil
 	b.content.Headers = append(b.content.Headers, header)
 }
 
@@ -40,6 +45,7 @@ func (b *builder) addNote(line Line) {
 	if len(line.Spans) == 0 || len(b.content.Notes) >= maxNoteCount {
 		return
 	}
+	line.Spans = slices.Clone(lo.Subset(line.Spans, 0, maxNoteSpanCount))
 	b.content.Notes = append(b.content.Notes, line)
 	if len(b.content.Records) == 0 {
 		b.content.PreambleLength++
@@ -66,7 +72,7 @@ func (b *builder) addOutsideLine(line Line) {
 	}
 	if len(texts) >= minColumnCount && slices.ContainsFunc(texts[:2], cell.IsDate) && !isProse(texts[0]) && slices.ContainsFunc(texts, isProse) &&
 		slices.ContainsFunc(texts, cell.IsFormattedAmount) && !slices.ContainsFunc(texts, isLabel) && b.section != vocabulary.SectionSchedule {
-		b.content.Records = append(b.content.Records, Record{Header: emptyHeader, Cells: texts, IsMisaligned: true})
+		b.content.Records = append(b.content.Records, Record{Header: emptyHeader, Cells: texts, IsUnreliable: true})
 		return
 	}
 	b.addNote(line)
@@ -88,21 +94,37 @@ func (b *builder) addRecord(cells []string) *Record {
 	record := Record{Header: b.header, Cells: cells, Section: b.section, IsForeign: b.isForeign}
 	dateText := record.GetText(vocabulary.RoleDate)
 	record.Date, record.HasDate = cell.ParseDate(dateText)
-	if label := getSummaryLabel(&record); label != "" {
+	label, isCertain := getSummaryLabel(&record)
+	switch {
+	case label != "" && (isCertain || !b.hasUndatedRows):
 		b.isAfterTotal = label != vocabulary.LabelOpeningBalance && label != vocabulary.LabelCarriedBalance
+		if !isCertain {
+			b.deferRow(record)
+		}
+		return nil
+	case !record.HasDate && !b.isUndatedTransaction(&record, dateText):
+		return nil
+	case !record.HasDate && b.isAfterTotal && vocabulary.Values.FindLabel(dateText) != vocabulary.ValuePending:
+		if dateText == "" {
+			b.deferRow(record)
+		}
 		return nil
 	}
-	if !record.HasDate && !b.isUndatedTransaction(&record, dateText) {
-		return nil
-	}
+	// Among rows without dates, "Total Buah Segar" can be a shop or a total.
+	record.IsUnreliable = label != ""
+	b.hasUndatedRows = b.hasUndatedRows || cell.IsTimeOrEmpty(dateText)
 	b.isSectionUsed = true
-	// The first table is the transactions even if it has a column for instalments.
-	if b.section == vocabulary.SectionSchedule || b.header.HasRole(vocabulary.RoleSchedule) && !b.content.Headers[0].HasRole(vocabulary.RoleSchedule) {
+	if b.section == vocabulary.SectionSchedule {
 		return nil
 	}
-	b.isAfterTotal = false
-	b.content.Records = append(b.content.Records, record)
+	b.content.Records = append(append(b.content.Records, b.rowsAfterTotal...), record)
+	b.isAfterTotal, b.rowsAfterTotal = false, nil
 	return b.getLastRecord()
+}
+
+func (b *builder) deferRow(record Record) {
+	record.IsUnreliable = true
+	b.rowsAfterTotal = append(b.rowsAfterTotal, record)
 }
 
 func (b *builder) isUndatedTransaction(record *Record, dateText string) bool {
@@ -114,7 +136,7 @@ func (b *builder) isUndatedTransaction(record *Record, dateText string) bool {
 	}
 	isTotal := vocabulary.Labels.FindLabel(dateText) != "" || cell.IsFormattedAmount(dateText) && !cell.IsTimeOrEmpty(dateText) ||
 		isNonZeroAmount(record.GetText(vocabulary.RoleDebit)) && isNonZeroAmount(record.GetText(vocabulary.RoleCredit))
-	return !b.isAfterTotal && !isTotal && (cell.HasDigit(dateText) || isProse(record.GetText(vocabulary.RoleDescription)))
+	return !isTotal && (cell.HasDigit(dateText) || isProse(record.GetText(vocabulary.RoleDescription)))
 }
 
 func (b *builder) getLastRecord() *Record {
@@ -138,38 +160,4 @@ func (b *builder) extendDescription(cells []string) {
 // padCells returns a copy of cells with at least length elements.
 func padCells(cells []string, length int) []string {
 	return slices.Concat(cells, make([]string, max(length-len(cells), 0)))
-}
-
-// getSummaryLabel returns the label of a row that states a balance or a total, or "".
-// A dated row needs the exact label, since "TOTAL BUAH SEGAR" is a shop.
-func getSummaryLabel(record *Record) vocabulary.Label {
-	text := record.GetText(vocabulary.RoleDescription)
-	if !record.HasDate {
-		text = strings.Join(record.Cells, " ")
-	}
-	words := lo.Reject(phrase.Tokenize(text), func(token string, _ int) bool { return cell.HasDigit(token) })
-	label, _ := vocabulary.Labels.MatchPrefix(words)
-	if label == "" {
-		return ""
-	}
-	words = lo.Reject(words, func(word string, _ int) bool {
-		return cell.ParseMonth(word) != 0 || vocabulary.Values.GetLabel(word) == vocabulary.ValueRupiah
-	})
-	isExact := vocabulary.Labels.CountMatchedTokens(words) == len(words)
-	hasAmount := record.Header.hasCell(record.Cells, vocabulary.Role.IsAmount, isNonZeroAmount)
-	var isSummary bool
-	switch label {
-	case vocabulary.LabelOpeningBalance, vocabulary.LabelClosingBalance:
-		isSummary = isExact || !record.HasDate || !hasAmount
-	case vocabulary.LabelCarriedBalance, vocabulary.LabelTotal:
-		isSummary = !record.HasDate || !hasAmount
-	case vocabulary.LabelTotalIn, vocabulary.LabelTotalOut, vocabulary.LabelCreditCard:
-		isSummary = !record.HasDate && !cell.HasDigit(record.GetText(vocabulary.RoleDate)) && (isExact || words[0] == "total")
-	}
-	return lo.Ternary(isSummary, label, "")
-}
-
-func isNonZeroAmount(text string) bool {
-	amount, _ := cell.ParseAmount(text)
-	return amount.Minor != 0
 }

@@ -13,7 +13,10 @@ import (
 	"beres/server/internal/statement/vocabulary"
 )
 
-const maxContinuationRowCount = 10
+const (
+	maxContinuationRowCount = 10
+	maxDescriptionPartCount = 8
+)
 
 // gridReader reads the tables of a CSV file or a workbook.
 type gridReader struct {
@@ -54,7 +57,7 @@ func (r *gridReader) readRows(rows [][]string) {
 			rows = rows[1:]
 			continue
 		}
-		record.IsMisaligned = !isAligned
+		record.IsUnreliable = !isAligned
 		rows = rows[1:]
 		count := r.countContinuationRows(rows)
 		for _, continuation := range rows[:count] {
@@ -72,13 +75,17 @@ func (r *gridReader) countContinuationRows(rows [][]string) int {
 		count++
 	}
 	hasText := lo.SomeBy(rows[:count], func(cells []string) bool { return r.header.getText(cells, vocabulary.RoleDescription) != "" })
-	if hasText && count < len(rows) && (r.header.hasCell(rows[count], vocabulary.Role.IsAmount, cell.IsAmount) || r.header.hasCell(rows[count], vocabulary.Role.IsTemporal, cell.IsDate)) {
+	if hasText && count < len(rows) && r.hasDateOrAmount(rows[count]) {
 		r.hasContinuations = true
 	}
 	if hasText && !r.hasContinuations {
 		return 0
 	}
 	return count
+}
+
+func (r *gridReader) hasDateOrAmount(cells []string) bool {
+	return r.header.hasCell(cells, vocabulary.Role.IsAmount, cell.IsAmount) || r.header.hasCell(cells, vocabulary.Role.IsTemporal, cell.IsDate)
 }
 
 func (r *gridReader) isContinuation(cells []string) bool {
@@ -97,7 +104,10 @@ func (r *gridReader) alignCells(cells []string) ([]string, bool) {
 		return cells, true
 	}
 	start := slices.Index(r.header.Roles, vocabulary.RoleDescription)
-	for end := start + 2; start >= 0 && end <= len(cells) && !cell.IsAmount(cells[end-1]) && cells[end-1] != ""; end++ {
+	for end := start + 2; start >= 0 && end <= min(len(cells), start+maxDescriptionPartCount); end++ {
+		if part := cells[end-1]; part == "" || cell.IsAmount(part) {
+			break
+		}
 		joined := slices.Concat(cells[:start], []string{strings.Join(cells[start:end], ",")}, cells[end:])
 		if len(joined) <= len(r.header.Roles) && len(joined) >= r.header.minWidth && !r.header.hasCell(joined, vocabulary.Role.IsMoney, isProse) {
 			return joined, true

@@ -10,7 +10,11 @@ import (
 	"beres/server/internal/statement/vocabulary"
 )
 
-const minColumnCount = 3
+const (
+	minColumnCount = 3
+	// Rows after this many headers are read under the last one.
+	maxSheetTableCount = 1000
+)
 
 // gridBlock is the rows under one header. Rows outside any table have no header.
 type gridBlock struct {
@@ -51,7 +55,7 @@ func splitAtHeaders(rows [][]string) []gridBlock {
 	var blocks []gridBlock
 	var current *Header
 	start := 0
-	for index := 0; index < len(rows); index++ {
+	for index := 0; index < len(rows) && len(blocks) < maxSheetTableCount; index++ {
 		if header, rowCount := matchGridHeader(rows[index:]); header != nil {
 			blocks = append(blocks, gridBlock{header: current, rows: rows[start:index]})
 			current, start = header, index+rowCount
@@ -63,7 +67,7 @@ func splitAtHeaders(rows [][]string) []gridBlock {
 
 // matchGridHeader returns the complete header of one or two rows that starts rows, or nil.
 func matchGridHeader(rows [][]string) (header *Header, rowCount int) {
-	if len(rows[0]) < minColumnCount || slices.ContainsFunc(rows[0], cell.IsAmount) || slices.ContainsFunc(rows[0], cell.IsDate) {
+	if len(rows[0]) < minColumnCount || slices.ContainsFunc(rows[0], startsWithDigit) || slices.ContainsFunc(rows[0], isDateOrAmount) {
 		return nil, 0
 	}
 	header, rowCount = newHeader(rows[0]), 1
@@ -77,7 +81,7 @@ func matchGridHeader(rows [][]string) (header *Header, rowCount int) {
 		}
 		header, rowCount = newHeader(names), 2
 	}
-	if !header.IsComplete() {
+	if !header.startsTable() {
 		return nil, 0
 	}
 	return header, rowCount
@@ -95,10 +99,17 @@ func splitAtData(rows [][]string) []gridBlock {
 		return []gridBlock{{rows: rows}}
 	}
 	notes, names := rows[:start], []string(nil)
-	if above := lo.LastOrEmpty(notes); len(lo.Compact(above)) >= len(lo.Compact(rows[start]))-1 && len(above) > 1 && !slices.ContainsFunc(above, isDateOrAmount) {
+	above := lo.LastOrEmpty(notes)
+	isWideEnough := len(above) > 1 && len(lo.Compact(above)) >= len(lo.Compact(rows[start]))-1
+	if isWideEnough && !slices.ContainsFunc(above, isDateOrAmount) {
 		notes, names = rows[:start-1], above
 	}
 	return []gridBlock{{rows: notes}, {header: newHeader(names), rows: rows[start:]}}
+}
+
+// startsWithDigit rules most data rows out without parsing them.
+func startsWithDigit(text string) bool {
+	return cell.HasDigit(text[:min(len(text), 1)])
 }
 
 func isDataRow(cells []string) bool {

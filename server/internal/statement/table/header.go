@@ -1,6 +1,7 @@
 package table
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -17,6 +18,9 @@ const (
 	// A column holds a kind of value if more than this share of its cells do.
 	majorityShare = 0.6
 )
+
+// chargedAmountPattern names what left the account, beside a foreign amount or a price without its fee.
+var chargedAmountPattern = regexp.MustCompile(`(?i)\b(idr|rp|rupiah|total|tagihan|billing|billed|local|net)\b`)
 
 // newHeader assigns roles by column name.
 func newHeader(names []string) *Header {
@@ -57,17 +61,21 @@ func (h *Header) refineRoles() {
 		}
 	}
 	h.keepBestColumn(vocabulary.RoleDate, func(name string) bool { return vocabulary.GetRole(name) != vocabulary.RolePostingDate })
+	if lo.Count(h.Roles, vocabulary.RoleAmount) > 1 && chargedAmountPattern.MatchString(h.GetName(vocabulary.RoleAmount)) {
+		h.Roles = lo.ReplaceAll(h.Roles, vocabulary.RoleCurrency, vocabulary.RoleOther) // It is the other amount's.
+	}
 	for _, role := range []vocabulary.Role{vocabulary.RoleAmount, vocabulary.RoleDebit, vocabulary.RoleCredit, vocabulary.RoleBalance} {
-		h.keepBestColumn(role, func(name string) bool {
-			// The total of a price and a fee is what left the account.
-			return vocabulary.Values.HasLabel(phrase.Tokenize(name), vocabulary.ValueRupiah) || strings.EqualFold(name, "total")
-		})
+		h.keepBestColumn(role, chargedAmountPattern.MatchString)
 	}
 	h.keepBestColumn(vocabulary.RoleDirection, func(name string) bool { return vocabulary.GetRole(name) == vocabulary.RoleDirection })
 	if h.HasRole(vocabulary.RoleDebit) && h.HasRole(vocabulary.RoleCredit) {
 		h.Roles = lo.ReplaceAll(h.Roles, vocabulary.RoleAmount, vocabulary.RoleOther)
 	}
 	h.inferMissingRoles()
+	// Without a debit column, "Amount in IDR" and "Jumlah (CR = Kredit)" hold both directions.
+	if !h.HasRole(vocabulary.RoleDebit) && vocabulary.Columns.FindLabel(h.GetName(vocabulary.RoleCredit)) == vocabulary.RoleAmount {
+		h.substituteRole(vocabulary.RoleAmount, vocabulary.RoleCredit)
+	}
 }
 
 // keepBestColumn leaves role to one column: the first whose name isPreferred, or else the first.

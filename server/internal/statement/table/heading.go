@@ -8,7 +8,9 @@ import (
 )
 
 var (
-	pageNumberPattern = regexp.MustCompile(`(?i)\b(halaman|hal|page)\b[ .:]*\d`)
+	pageNumberPattern   = regexp.MustCompile(`(?i)\b(halaman|hal|page)\b[ .:]*\d`)
+	monthHeadingPattern = regexp.MustCompile(`^\pL+ 20\d\d$`)
+	dayPattern          = regexp.MustCompile(`^(\pL+,? )?\d\d?$`)
 	// cardHeadingPattern matches the masked number that starts the rows of one card.
 	cardHeadingPattern = regexp.MustCompile(`(?i)[\dx*]{4}[- ][\dx*]{2}[x*]{2}[- ][x*]{4}[- ]\d{4}`)
 )

@@ -30,11 +30,11 @@ func extractFromPages(words [][]document.Word) Content {
 	pages := lo.Map(words, func(pageWords []document.Word, _ int) []Line { return groupLines(pageWords) })
 	var content Content
 	for _, strategy := range []layoutStrategy{
-		{isHeader: (*Header).IsComplete},
+		{isHeader: (*Header).startsTable},
 		{isHeader: isPartialHeader},
 		{isHeader: isPartialHeader, hasDateHeadings: true},
-		{isHeader: (*Header).IsComplete, infersColumns: true},
-		{isHeader: (*Header).IsComplete, infersColumns: true, hasDateHeadings: true},
+		{isHeader: (*Header).startsTable, infersColumns: true},
+		{isHeader: (*Header).startsTable, infersColumns: true, hasDateHeadings: true},
 	} {
 		content = readBlocks(splitPages(pages, strategy))
 		hasDatedRow := lo.SomeBy(content.Records, func(record Record) bool { return record.HasDate && record.Header.IsComplete() })
@@ -65,9 +65,12 @@ func splitPages(pages [][]Line, strategy layoutStrategy) []*pageBlock {
 	}
 	var blocks []*pageBlock
 	headers := map[string]*Header{}
-	for _, lines := range pages {
-		start := 0
-		for _, next := range append(findPageHeaders(lines, strategy.isHeader), pageHeader{start: len(lines)}) {
+	for pageIndex, lines := range pages {
+		start, pageHeaders := 0, findPageHeaders(lines, strategy.isHeader)
+		if pageIndex > 0 && len(pageHeaders) == 0 {
+			lines = dropLetterhead(lines, pages[0])
+		}
+		for _, next := range append(pageHeaders, pageHeader{start: len(lines)}) {
 			block := newPageBlock(layout, lines[start:next.start], headers)
 			block.isContinuation = start == 0
 			blocks = append(blocks, block)
@@ -78,6 +81,16 @@ func splitPages(pages [][]Line, strategy layoutStrategy) []*pageBlock {
 		header.refineRoles()
 	}
 	return lo.FlatMap(blocks, func(block *pageBlock, _ int) []*pageBlock { return block.separateMargins() })
+}
+
+// dropLetterhead removes the lines at the top that repeat those of the first page.
+func dropLetterhead(lines, firstPage []Line) []Line {
+	count := 0
+	for count < min(len(lines), len(firstPage)) && lines[count].GetText() == firstPage[count].GetText() &&
+		!slices.ContainsFunc(getSpanTexts(lines[count].Spans), cell.IsFormattedAmount) {
+		count++
+	}
+	return lines[count:]
 }
 
 // getLayout returns the layout of columns, or current if there are none.
@@ -132,7 +145,7 @@ func (b *pageBlock) findTableBounds() (start, end int) {
 	for start > 0 && (!b.isContinuation || b.getGapAbove(start) <= maxGap || b.isUndatedRow(start-1)) {
 		start--
 	}
-	for end < len(b.lines) && (b.getGapAbove(end) <= maxGap || len(dated) == 1) {
+	for end < len(b.lines) && b.getGapAbove(end) <= maxGap {
 		end++
 	}
 	return start, end

@@ -78,6 +78,10 @@ func (b *pageBlock) isStandalone(index int) bool {
 	if isHeading(line.Line) || cell.IsAmount(b.header.getText(line.cells, vocabulary.RoleBalance)) && vocabulary.Labels.FindLabel(line.GetText()) != "" {
 		return true
 	}
+	// A month and year is a heading, unless it completes the day above it.
+	if len(line.Spans) == 1 && monthHeadingPattern.MatchString(b.getDateText(index)) {
+		return index == 0 || b.getGapAbove(index) >= maxOverlappingGap && !dayPattern.MatchString(b.getDateText(index-1))
+	}
 	if dateText := b.getDateText(index); cell.IsDateFragment(dateText) || cell.IsDate(dateText) {
 		return false
 	}

@@ -50,8 +50,8 @@ type Record struct {
 	HasDate bool
 	// IsForeign is true in the statement of an account that is not in rupiah.
 	IsForeign bool
-	// IsMisaligned is true if the cells do not line up with the header.
-	IsMisaligned bool
+	// IsUnreliable is true if the cells do not line up with a header, or the row may be a total.
+	IsUnreliable bool
 }
 
 // Span is text with its horizontal extent: points in a PDF, column indexes in a grid.
@@ -69,10 +69,19 @@ type Line struct {
 
 // Extract finds the tables of source. mapping, if not nil, replaces the detected roles in a grid.
 func Extract(source document.Document, mapping *domain.ColumnMapping) Content {
+	var content Content
 	if source.Format == domain.StatementFormatPdf {
-		return extractFromPages(source.Pages)
+		content = extractFromPages(source.Pages)
+	} else {
+		content = extractFromSheets(source, mapping)
 	}
-	return extractFromSheets(source, mapping)
+	// A file's only table is its transactions, even if it has a column for instalments.
+	isSchedule := func(header *Header) bool { return header.HasRole(vocabulary.RoleSchedule) }
+	if !lo.EveryBy(content.Headers, isSchedule) {
+		content.Headers = slices.DeleteFunc(content.Headers, isSchedule)
+		content.Records = slices.DeleteFunc(content.Records, func(record Record) bool { return isSchedule(record.Header) })
+	}
+	return content
 }
 
 // FindMainHeader returns the first complete header, or else the one with the most rows, or nil.
@@ -89,6 +98,11 @@ func (h *Header) HasRole(role vocabulary.Role) bool {
 func (h *Header) IsComplete() bool {
 	return h.HasRole(vocabulary.RoleDate) && h.HasRole(vocabulary.RoleDescription) &&
 		slices.ContainsFunc(h.Roles, vocabulary.Role.IsAmount)
+}
+
+// startsTable is also true for a schedule, whose rows must not be read under the header before it.
+func (h *Header) startsTable() bool {
+	return h.IsComplete() || h.HasRole(vocabulary.RoleSchedule) && h.HasRole(vocabulary.RoleDescription) && len(lo.Compact(h.Roles)) > minColumnCount
 }
 
 // GetName returns the names of the columns with role.

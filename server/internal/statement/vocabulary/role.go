@@ -2,6 +2,9 @@ package vocabulary
 
 import (
 	"regexp"
+	"slices"
+
+	"github.com/samber/lo"
 
 	"beres/server/internal/phrase"
 )
@@ -45,15 +48,9 @@ var camelCaseBoundary = regexp.MustCompile(`(\p{Ll})(\p{Lu})`)
 // GetRole returns the role that a column's header names.
 func GetRole(header string) Role {
 	tokens := phrase.Tokenize(camelCaseBoundary.ReplaceAllString(header, "$1 $2"))
-	for _, role := range rolesByPrecedence {
-		if Columns.HasLabel(tokens, role) {
-			return role
-		}
-	}
-	if Columns.HasLabel(tokens, roleSubject) {
-		return RoleDescription
-	}
-	return RoleUnknown
+	named := lo.Map(Columns.FindMatches(tokens), func(match phrase.Match[Role], _ int) Role { return match.Label })
+	fallback := lo.Ternary(slices.Contains(named, roleSubject), RoleDescription, RoleUnknown)
+	return lo.FindOrElse(rolesByPrecedence, fallback, func(role Role) bool { return slices.Contains(named, role) })
 }
 
 // IsAmount reports whether the column holds the money that a row moved.

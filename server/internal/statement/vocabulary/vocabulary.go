@@ -34,10 +34,11 @@ const (
 // Section is the meaning of a heading.
 type Section string
 
-// The labels of lexicon/sections.yaml that change how a row is read.
+// The labels of lexicon/sections.yaml.
 const (
 	SectionPending  Section = "pending"
 	SectionSchedule Section = "schedule"
+	SectionPosted   Section = "posted"
 	SectionMoneyIn  Section = "moneyIn"
 	SectionMoneyOut Section = "moneyOut"
 )
@@ -53,6 +54,7 @@ const (
 	ValueForeignCurrency Value = "foreignCurrency"
 	ValuePoints          Value = "points"
 	ValuePending         Value = "pending"
+	ValueRefunded        Value = "refunded"
 	ValueFailed          Value = "failed"
 )
 
@@ -64,6 +66,7 @@ const (
 	FlowMoneyIn  Flow = "moneyIn"
 	FlowMoneyOut Flow = "moneyOut"
 	FlowPayment  Flow = "payment"
+	FlowInterest Flow = "interest"
 	FlowTopUp    Flow = "topUp"
 )
 

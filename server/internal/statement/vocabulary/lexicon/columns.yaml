@@ -2,7 +2,8 @@
 schedule: >
   tenor, sisa cicilan, sisa angsuran, sisa pokok, cicilan per bulan, cicilan bulanan, cicilan ke, jumlah cicilan,
   jatuh tempo, suku bunga, jangka waktu, maturity, due date, interest rate, monthly installment, monthly instalment,
-  remaining installment, installment amount, tenure
+  remaining installment, installment amount, tenure, nama produk, tanggal buka, tanggal penempatan, product name,
+  open date, placement date
 direction: >
   d k, k d, d c, c d, db cr, cr db, dr cr, cr dr, db kr, dk, dc, dbcr, drcr, debit kredit, debet kredit, kredit debit,
   kredit debet, debit credit, credit debit, debet credit, debit or credit, masuk keluar, keluar masuk, in out,
@@ -14,7 +15,8 @@ postingDate: >
 date: tanggal, tgl, tangal, date, dates, datetime, timestamp, created at, dibuat
 other: >
   saldo awal, saldo sebelum, saldo sebelumnya, opening balance, beginning balance, previous balance, balance before, valas,
-  asing, asli, foreign, original, kurs, rate, exchange, limit, qty, quantity, jumlah barang, total biaya, total fee, total fees,
+  asing, asli, foreign, original, kurs, rate, exchange, limit, qty, quantity, jumlah barang, total biaya, tanggal tagihan, tanggal cetak, statement date, billing date,
+  total fee, total fees,
   fee amount
 points: poin, point, points, koin, coin, coins, miles
 balance: saldo, sisa, balance, bal
@@ -27,7 +29,7 @@ credit: >
 description: >
   keterangan, ket, deskripsi, uraian, rincian, berita, catatan, desk, description, descriptions, desc, remark, remarks,
   narrative, narration, particulars, detail, details, detil, memo, note, notes, payee
-amount: jumlah, jml, nominal, mutasi, nilai, harga, total, amount, amt, value, mutation, price
+amount: jumlah, jml, nominal, mutasi, nilai, harga, total, tagihan, amount, net, amt, value, mutation, price
 status: status, state
 currency: mata uang, valuta, currency, ccy, curr
 method: >

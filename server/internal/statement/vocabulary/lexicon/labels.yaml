@@ -25,8 +25,10 @@ totalOut: >
   total uang keluar, transaksi keluar, total transaksi keluar, total keluar, pengeluaran, total pengeluaran,
   total penarikan, debits, total debits, total db, total debit transaction, total amount debited, outgoing transactions,
   total outgoing, money out, total money out, total out, total withdrawals, total expense, total expenses
-total: total, totals, subtotal, sub total, grand total, jumlah, sum, saldo rata rata, average balance, transaction count
-period: periode, period, bulan, month, rentang, date range, dari tanggal
+total: >
+  total, jumlah, total untuk, total transaksi, total kartu, saldo rata rata, totals, subtotal, sub total, grand total, sum,
+  total for, total transactions, average balance, transaction count
+period: periode, period, bulan, month, rentang, date range, dari tanggal, statement period, billing period, transaction period
 statementDate: >
   tanggal rekening, tanggal tagihan, tgl tagihan, tanggal penagihan, tanggal laporan, tgl laporan, tanggal cetak, tgl cetak,
   tanggal akhir, sampai tanggal, statement date, billing date, closing date, end date, to date, as of, as at
@@ -40,7 +42,8 @@ holder: >
 currency: mata uang, kode mata uang, valuta, currency, ccy
 creditCard: >
   kartu kredit, pembayaran minimum, pembayaran minimal, tagihan minimum, batas kredit, limit kredit, kredit limit,
-  pagu kredit, credit card, card statement, minimum payment, credit limit, paylater
+  pagu kredit, limit kartu, lembar tagihan, lembar penagihan, billing statement,
+  credit card, card statement, minimum payment, credit limit, paylater
 # Text between rows that is no part of a description.
 heading: >
   bersambung, berlanjut, batas akhir transaksi, akhir laporan, kartu utama, kartu tambahan, continued, end of statement,

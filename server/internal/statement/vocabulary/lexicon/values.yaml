@@ -10,6 +10,7 @@ pending: pend, pending, tertunda, menunggu, diproses, dalam proses, processing, 
 failed: >
   gagal, batal, dibatalkan, ditolak, tidak berhasil, kedaluwarsa, kadaluarsa, failed, unsuccessful, cancelled, canceled,
   declined, rejected, reverted, expired, void
+refunded: dikembalikan, refunded, reversed
 # What can follow "payment" in the description of a card's own payment.
 channel: >
   via, melalui, dari, by, from, atm, bank, banking, mobile, internet, online, auto, autodebet, autodebit, transfer, kartu,
