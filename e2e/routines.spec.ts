@@ -29,7 +29,7 @@ test('a routine posts its report to Chat on the weekday that its instruction sta
   await setNotificationPermission(page, { status: 'blocked' });
   await pressButton(page, 'Add routine');
   await saveInstruction(page, 'every Friday list unpaid bills in chat');
-  await pressButton(page, 'Every Friday · 09:00');
+  await pressButton(page, 'Every Friday, 09:00');
   const secondPage = await app.openPhone({ path: '/routines' });
   await expect(getVisibleText(secondPage, 'Next: Fri, 15 Jan, 09:00')).toBeVisible();
 

@@ -91,7 +91,7 @@ test('an unchanged instruction is not checked when the schedule is edited', asyn
   await fireEvent.press(await screen.findByRole('radio', { name: 'Friday' }));
   await pressButton('Save');
 
-  expect(await screen.findByText('Every Friday · 09:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Every Friday, 09:00')).toBeOnTheScreen();
 });
 
 test('a blank instruction is refused', async () => {
@@ -103,8 +103,8 @@ test('a blank instruction is refused', async () => {
 });
 
 test.each([
-  ['Every Friday · 09:00', '2027-01-15'],
-  ['Every Monday · 09:00', '2027-01-11'],
+  ['Every Friday, 09:00', '2027-01-15'],
+  ['Every Monday, 09:00', '2027-01-11'],
 ])('"%s" can be chosen when the instruction states another schedule', async (label, startDate) => {
   const phone = await openRoutines();
   phone.server.handlers.set('POST /routines/check', () => ({
@@ -115,4 +115,12 @@ test.each([
   await pressButton(label);
 
   expect(phone.listRecords('routine')).toMatchObject([{ schedule: { startDate } }]);
+});
+
+test('the last result hides its amounts while amounts are masked', async () => {
+  const phone = await openRoutines({ ...ROUTINE, lastRunAt: NOW, lastResult: 'Listrik Rp362.000' });
+
+  await act(async () => phone.services.preferences.setState({ areAmountsMasked: true }));
+
+  expect(await screen.findByText(/^Listrik/)).not.toHaveTextContent(/362/);
 });

@@ -30,7 +30,7 @@ export const routines = {
     placeholder: 'What should Beres do?',
     hint: 'A routine posts a report to Chat, or proposes things to add for you to approve.',
     offlineHint:
-      'You can save offline. Beres checks the instruction when it syncs, and tells you if it can’t do it.',
+      'You can save offline. It runs on the schedule below, and Beres checks the instruction when it syncs.',
     unsupported: 'Beres can’t do that. Ask for a report or for something to add.',
     examples: 'Try one of these',
     repeat: 'Repeat',

@@ -33,7 +33,7 @@ export const routines: Translation<typeof english> = {
     placeholder: 'Apa yang perlu Beres kerjakan?',
     hint: 'Rutinitas mengirim laporan ke Chat, atau mengusulkan tambahan untuk kamu setujui.',
     offlineHint:
-      'Bisa disimpan offline. Beres memeriksa instruksinya saat sinkron, dan memberi tahu kalau tidak bisa dikerjakan.',
+      'Bisa disimpan offline. Rutinitas mengikuti jadwal di bawah, dan instruksinya diperiksa saat sinkron.',
     unsupported: 'Beres tidak bisa mengerjakan itu. Minta laporan, atau sesuatu untuk ditambahkan.',
     examples: 'Coba salah satu',
     repeat: 'Ulangi',

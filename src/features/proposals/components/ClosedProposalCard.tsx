@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components';
+import { Card, useMaskAmounts } from '@/components';
 import { Icon, Row, Text } from '@/design-system';
 import type { Proposal } from '@/generated/api';
 import { useTranslation } from '@/i18n';
@@ -22,10 +22,11 @@ export function ClosedProposalCard({
   onToggle,
 }: ClosedProposalCardProps): ReactElement {
   const { t } = useTranslation('proposals');
+  const maskAmounts = useMaskAmounts();
   return (
     <Card onPress={onToggle}>
       <ProposalHeader proposal={proposal} />
-      <Text numberOfLines={isExpanded ? undefined : 2}>{proposal.summary}</Text>
+      <Text numberOfLines={isExpanded ? undefined : 2}>{maskAmounts(proposal.summary)}</Text>
       {isExpanded && <ProposalDetails proposal={proposal} />}
       <Row gap={4}>
         <Text variant="small" weight="semibold" color="accent">

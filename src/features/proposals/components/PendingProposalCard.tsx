@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Banner, Button, Card } from '@/components';
+import { Banner, Button, Card, useMaskAmounts } from '@/components';
 import { Row, Text } from '@/design-system';
 import { useDescribeFailure } from '@/features/sync';
 import type { Proposal } from '@/generated/api';
@@ -15,6 +15,7 @@ import { ProposalHeader } from './ProposalHeader';
 
 export function PendingProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('proposals');
+  const maskAmounts = useMaskAmounts();
   const describeFailure = useDescribeFailure();
   const { pendingDecision, failure, sendDecision } = useProposalDecision(proposal.id);
   const conflicts = useDatabaseState(
@@ -25,7 +26,7 @@ export function PendingProposalCard({ proposal }: { proposal: Proposal }): React
   return (
     <Card>
       <ProposalHeader proposal={proposal} />
-      <Text variant="subheading">{proposal.summary}</Text>
+      <Text variant="subheading">{maskAmounts(proposal.summary)}</Text>
       <ProposalDetails proposal={proposal} conflicts={conflicts} />
       {(hasConflict || failure === 'proposal_outdated') && (
         <Banner tone="warning" title={t('outdated.title')} message={t('outdated.message')} />

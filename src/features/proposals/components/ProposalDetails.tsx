@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { Fragment, type ReactElement } from 'react';
 
-import { Banner, Divider } from '@/components';
+import { Banner, Divider, useMaskAmounts } from '@/components';
 import { Box, GUTTER, Text } from '@/design-system';
 import { ChangePreview } from '@/features/changes';
 import type { Proposal } from '@/generated/api';
@@ -18,10 +18,13 @@ interface ProposalDetailsProps {
 /** The idea and the changes of a proposal. The changes span the full width of the parent card. */
 export function ProposalDetails({ proposal, conflicts }: ProposalDetailsProps): ReactElement {
   const { t } = useTranslation('proposals');
+  const maskAmounts = useMaskAmounts();
   const { idea, changes } = proposal;
   return (
     <>
-      {idea ? <Banner tone="violet" icon={Lightbulb} title={t('idea')} message={idea} /> : null}
+      {idea ? (
+        <Banner tone="violet" icon={Lightbulb} title={t('idea')} message={maskAmounts(idea)} />
+      ) : null}
       <Box style={{ marginHorizontal: -GUTTER }}>
         {changes.map((change, index) => {
           const conflict = conflicts?.[index];

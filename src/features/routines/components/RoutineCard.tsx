@@ -3,7 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 
-import { Banner, Button, Card, ListRow, Toggle } from '@/components';
+import { Banner, Button, Card, ListRow, Toggle, useMaskAmounts } from '@/components';
 import { Column, playHaptic, Row, Text } from '@/design-system';
 import { usePendingProposals } from '@/features/proposals';
 import { getRecordHref } from '@/features/records';
@@ -13,13 +13,12 @@ import { useFormat, useTranslation } from '@/i18n';
 import { useAccount, useNow, useRequest } from '@/services';
 
 import { useDescribeNextRun } from '../hooks/useDescribeNextRun';
-import { useDescribeSeries } from '../hooks/useDescribeSeries';
 
 export function RoutineCard({ routine }: { routine: Routine }): ReactElement {
   const { id, instruction, schedule, enabled } = routine;
   const { t } = useTranslation('routines');
   const { api, sync, writer } = useAccount();
-  const describeSeries = useDescribeSeries();
+  const { formatSeries } = useFormat();
   const describeNextRun = useDescribeNextRun();
   const describeFailure = useDescribeFailure();
   const proposalCount = usePendingProposals().filter(({ routineId }) => routineId === id).length;
@@ -36,7 +35,7 @@ export function RoutineCard({ routine }: { routine: Routine }): ReactElement {
       <ListRow
         title={instruction}
         titleColor={enabled ? 'text' : 'textSecondary'}
-        subtitle={describeSeries(schedule)}
+        subtitle={formatSeries(schedule)}
         subtitleColor={enabled ? 'info' : 'textSecondary'}
         onPress={() => router.navigate(getRecordHref({ entity: 'routine', record: routine }))}
         trailingControl={
@@ -87,6 +86,7 @@ function LastResult({ routine }: { routine: Routine }): ReactElement {
   const { t } = useTranslation('routines');
   const { formatTimeAgo } = useFormat();
   const now = useNow();
+  const maskAmounts = useMaskAmounts();
   const { lastRunAt, lastResult } = routine;
   return (
     <Column gap={4} padding={12} radius="control" background="background" aria-live="polite">
@@ -95,7 +95,7 @@ function LastResult({ routine }: { routine: Routine }): ReactElement {
       </Text>
       {lastResult ? (
         <Text variant="small" numberOfLines={6}>
-          {lastResult}
+          {maskAmounts(lastResult)}
         </Text>
       ) : null}
     </Column>

@@ -2,11 +2,10 @@ import { useRef } from 'react';
 
 import { useConfirm } from '@/components';
 import type { Series } from '@/generated/api';
-import { useTranslation } from '@/i18n';
-import { getFailureCode, useAccount, useToday } from '@/services';
+import { useFormat, useTranslation } from '@/i18n';
+import { getFailureCode, useAccount } from '@/services';
 
 import { findDifferingSchedule } from '../routineFormValues';
-import { useDescribeSeries } from './useDescribeSeries';
 
 /** Short, because the form waits for the check before it saves. */
 const CHECK_TIMEOUT_MS = 4000;
@@ -24,9 +23,8 @@ interface InstructionCheck {
 export function useInstructionCheck(): InstructionCheck {
   const { t } = useTranslation('routines');
   const { api } = useAccount();
-  const today = useToday();
   const confirmAction = useConfirm();
-  const describeSeries = useDescribeSeries();
+  const { today, formatSeries } = useFormat();
   const statedSchedules = useRef<Series[]>([]);
 
   async function checkInstruction(instruction: string): Promise<string | undefined> {
@@ -46,8 +44,8 @@ export function useInstructionCheck(): InstructionCheck {
     const shouldUseStated = await confirmAction({
       title: t('scheduleConflict.title'),
       message: t('scheduleConflict.message'),
-      confirmLabel: describeSeries(stated),
-      cancelLabel: describeSeries(selected),
+      confirmLabel: formatSeries(stated),
+      cancelLabel: formatSeries(selected),
     });
     return shouldUseStated ? stated : selected;
   }
