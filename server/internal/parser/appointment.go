@@ -15,11 +15,11 @@ func isAppointment(c *clause) bool {
 	if !c.schedule.HasClock() {
 		return hasEvent(words, lexicon.NounEvent)
 	}
-	// An unlisted activity is an appointment when it is announced or has a companion or venue.
+	// An unlisted activity is an appointment when it is announced or has an end time, companion or venue.
 	isActivity := words.Is(0, lexicon.SocialActivity) || !startsWithVerb(words) && !words.Contains(lexicon.TaskNoun)
 	isProcessNoun := strings.HasPrefix(words.At(0).Normal, "pe") && strings.HasSuffix(words[0].Normal, "an") // "penandatanganan"
 	return hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) ||
-		isActivity && (isProcessNoun || c.isAnnounced || len(words) < len(c.words) || words.Contains(lexicon.Companion, lexicon.Venue))
+		isActivity && (isProcessNoun || c.isAnnounced || c.schedule.HasEnd() || len(words) < len(c.words) || words.Contains(lexicon.Companion, lexicon.Venue))
 }
 
 // hasEvent reports whether words is about attending an event of classes, and not about preparing for one.

@@ -11,14 +11,20 @@ func startsNewItem(left *openClause, right *clause, strength separator, listType
 	switch {
 	case len(right.words) == 0, continuesDate(left, right), isDetail(left, right), sharesDestination(left.head, right):
 		return false
+	case left.last.words.MatchSuffix(lexicon.OutOfStock) > 0 && strength == separatorComma && isProductName(right.words, false):
+		return true // "sabun habis, odol juga"
 	case strength >= separatorSequence, right.isRequest, right.listType == TypeMemory, right.words.Is(0, lexicon.GoalMarker):
 		return true
 	case left.isMemory:
 		return endsFacts(right)
 	case left.hasAmount && right.hasAmount(), right.opensWithSchedule:
 		return true
+	case left.isPurchase && right.words.Match(0, lexicon.Product, lexicon.DurableGood) == len(right.words) && right.schedule.IsEmpty():
+		return false // "sapu" is a noun in "beli sabun, sapu".
 	case strength == separatorCompanion:
 		return startsWithVerb(right.words) && !right.words[0].IsCapitalized()
+	case right.words.Is(1, lexicon.Conjunction) && left.last.words.Is(len(left.last.words)-2, lexicon.Companion) && !startsWithVerb(right.words[2:]):
+		return false // "mark" is a name in "lunch with sam, mark and dina".
 	case startsWithAction(right.words):
 		return strength != separatorConjunction || !isCoordinated(left.last.words, right.words)
 	case right.isPlanned, left.schedule.Overlaps(&right.schedule):
@@ -92,7 +98,8 @@ func isListEntry(left *openClause, right *clause, strength separator, listType I
 		return false
 	case !right.schedule.IsEmpty():
 		isAttendee := words[0].IsTitleCase() && (len(words) == 1 || left.head.words.Contains(lexicon.Companion))
-		return strength == separatorComma && !isAttendee || hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent)
+		isObject := left.head.words.Is(0, lexicon.EnumeratingVerb) && left.head != left.last
+		return strength == separatorComma && !isAttendee && !isObject || hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent)
 	case left.isPurchase || strength != separatorComma:
 		return false
 	case listType != "" || len(words) == 1:
@@ -100,5 +107,5 @@ func isListEntry(left *openClause, right *clause, strength separator, listType I
 	}
 	// Several words that start with no known noun probably start with an unlisted verb.
 	mayStartWithVerb := words[0].IsUnlisted() && !words[0].IsCapitalized() && !words.Is(1, lexicon.Conjunction)
-	return startsWithVerb(words[1:]) || mayStartWithVerb && !left.head.words.Is(0, lexicon.EnumeratingVerb)
+	return (startsWithVerb(words[1:]) || mayStartWithVerb) && !left.head.words.Is(0, lexicon.EnumeratingVerb)
 }

@@ -3,6 +3,7 @@ package parser
 import (
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/temporal"
+	"beres/server/internal/parser/token"
 )
 
 // buildItems returns at least one item for c, each with a title that fits the limit.
@@ -69,9 +70,11 @@ func (m *message) buildScheduledItems(c *clause, itemType ItemType) []Item {
 			schedule.SetDefaultHour(defaultRoutineHour)
 		}
 		item := Item{Type: itemType, Title: title}
-		// Only an appointment can store the end of a time range.
-		if occurrence := m.applySchedule(&item, c, &schedule); !occurrence.End.IsZero() && itemType != TypeRoutine {
-			item.Type, item.EndAt = TypeAppointment, occurrence.End
+		if end := m.applySchedule(&item, c, &schedule).End; itemType == TypeAppointment {
+			item.EndAt = end
+		} else if !end.IsZero() {
+			// Only an appointment has a field for the end of a time range.
+			item.Notes = item.DueAt.Format("15:04") + "–" + end.Format("15:04")
 		}
 		items = append(items, item)
 	}
@@ -82,11 +85,18 @@ func isRoutine(c *clause) bool {
 	if c.schedule.Repeat() == "" || c.schedule.IsUnsupportedRepeat {
 		return false
 	}
-	return addsToShoppingList(c) || c.words.Is(0, lexicon.ReportVerb) && !c.isRequest ||
-		c.words.Is(0, lexicon.ReportVerb, lexicon.LookupVerb) && isOnlyTopic(c.words)
+	return addsToShoppingList(c) || c.words.Is(0, lexicon.ReportVerb) && !c.isRequest && namesStoredData(c.words) ||
+		c.words.Is(0, lexicon.ReportVerb, lexicon.LookupVerb) && isOnlyTopic(c.words) ||
+		c.isRequest && len(c.words) > 1 && !startsWithVerb(c.words) && isOnlyTopic(c.words) // "ingetin tagihan yang belum dibayar"
 }
 
 // addsToShoppingList reports whether c tells the assistant to add groceries, as opposed to telling the user to buy them.
 func addsToShoppingList(c *clause) bool {
 	return c.listType == TypeGrocery && c.hasDestination || c.words.Is(0, lexicon.AddVerb) && c.words.Is(0, lexicon.BuyVerb)
+}
+
+// namesStoredData separates "rekap pengeluaran" from the user's own work: "rekap penjualan toko".
+func namesStoredData(words token.List) bool {
+	return words.Contains(lexicon.Topic, lexicon.WeakTopic, lexicon.Self, lexicon.NounEvent, lexicon.BillNoun, lexicon.Heading) ||
+		len(findReportSubject(words)) == 0
 }

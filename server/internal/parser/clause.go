@@ -27,6 +27,8 @@ type clause struct {
 	isRequest, isPlanned bool
 	// isAnnounced is set by "ada" or "I have a".
 	isAnnounced bool
+	// isPolite is set by "can you" or "bisa" before a command.
+	isPolite bool
 	// isSelfSubject is set when a leading "aku" or "I" was removed from words.
 	isSelfSubject bool
 }
@@ -34,6 +36,7 @@ type clause struct {
 func (m *message) newClause(tokens token.List) *clause {
 	c := &clause{tokens: tokens}
 	m.extractSchedule(c)
+	c.extractLeadTime()
 	c.trimWords()
 	if start, end := c.words.Find(lexicon.Destination); start >= 0 && !isQuestion(c) && !c.words.Is(0, lexicon.ReportVerb, lexicon.CancelVerb) {
 		destination, _ := c.words.Lookup(start, lexicon.Destination)

@@ -15,7 +15,7 @@ func (m *message) readGroceries(c *clause) []Item {
 	isList := c.listType == TypeGrocery || m.continuesProductList(c)
 	verbStart, verbEnd := findBuyingVerb(c.words)
 	products := trimPhrases(c.words[verbEnd:], lexicon.OutOfStock)
-	if !isList && (c.hasAmount() || !products.Contains(lexicon.Product, lexicon.Brand, lexicon.GroceryUnit)) ||
+	if !isList && (c.hasAmount() || !products.Contains(lexicon.Product, lexicon.Brand, lexicon.GroceryUnit, lexicon.GroceryCue)) ||
 		verbEnd == 0 && !c.hasDestination && startsWithAction(products) {
 		return nil
 	}
@@ -57,12 +57,18 @@ func findBuyingVerb(words token.List) (start, end int) {
 // isShoppingList decides for a clause that no heading or destination marks as a shopping list.
 func isShoppingList(c *clause, entries []token.List) bool {
 	words := c.words
+	if words.Is(0, lexicon.FetchVerb) && words.Is(0, lexicon.SocialActivity) {
+		return false // "grab coffee with Jo"
+	}
 	if !slices.ContainsFunc(entries, func(entry token.List) bool { return classifyPurchase(entry) == purchaseGrocery }) {
 		return false
 	}
 	if verbStart, _ := findBuyingVerb(words); verbStart > 0 {
 		// A trip to a named place for one thing is a task: "ke Pasar Minggu beli martabak".
 		return len(entries) > 1 || !words[verbStart-1].IsTitleCase()
+	}
+	if length := words.Match(0, lexicon.FetchVerb); length > 0 && (words.At(length).Normal == "the" || words.At(length).Normal == "my") {
+		return false // "pick up the cake" collects something already ordered.
 	}
 	isNeeded := words.Is(0, lexicon.FetchVerb) || words.MatchSuffix(lexicon.OutOfStock) > 0
 	// "vitamin tiap pagi" is about taking the product.

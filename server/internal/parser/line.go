@@ -57,6 +57,7 @@ func (m *message) interpretLines(lines []token.List) {
 		case len(body) == 0:
 			blockHeading = *heading
 		}
+		previousItemCount := len(m.result.Items)
 		for _, c := range m.splitClauses(body, heading.listType) {
 			if c.strength != separatorNone && endsGoalList(heading, c) {
 				heading = &clause{}
@@ -66,7 +67,10 @@ func (m *message) interpretLines(lines []token.List) {
 			if heading.listType == TypeGrocery {
 				c.schedule.ShareWith(&heading.schedule)
 			}
-			m.interpretClause(c.clause)
+			if c.hasAmount() && (heading.schedule.IsPast || heading.listType == TypeExpense || !isSpent(c.clause)) {
+				c.schedule.InheritDate(&heading.schedule) // "pengeluaran kemarin:" has no clause of its own.
+			}
+			m.interpretClause(c.clause, len(m.result.Items) == previousItemCount)
 		}
 	}
 }
@@ -104,7 +108,8 @@ func (m *message) readHeading(line token.List, hasNextLine bool) (heading *claus
 		heading.listType, isNamed = TypeGrocery, true
 	}
 	isBlockLabel := body == nil && (hasColon && len(heading.words) <= maxHeadingWordCount || len(heading.words) == 0)
-	if heading.hasAmount() || heading.schedule.HasClock() || !isNamed && !isBlockLabel {
+	isPastDate := hasColon && len(heading.words) == 0 && heading.schedule.IsPast
+	if heading.hasAmount() || heading.schedule.HasClock() || !isNamed && !isBlockLabel && !isPastDate {
 		return nil, line
 	}
 	if !heading.schedule.IsEmpty() {
@@ -128,6 +133,18 @@ func matchListNumber(tokens token.List, index int) int {
 	const maxDigitCount = 2
 	number := tokens.At(index)
 	if number.Kind == token.Number && len(number.Text) <= maxDigitCount && tokens.At(index+1).IsSymbol(".)") && index+2 < len(tokens) {
+		return 2
+	}
+	return 0
+}
+
+// matchListLetter returns the token count of the "a." or "b)" that starts line.
+func matchListLetter(line token.List) int {
+	letter := line.At(0)
+	switch {
+	case len(line) > 1 && letter.Text == "a.": // The tokenizer reads it as an abbreviation.
+		return 1
+	case len(line) > 2 && letter.Kind == token.Word && len(letter.Text) == 1 && line[1].IsSymbol(".)"):
 		return 2
 	}
 	return 0

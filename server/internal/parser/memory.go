@@ -16,7 +16,7 @@ func readMemory(c *clause) (Item, bool) {
 	typed := clause{words: c.tokens}
 	typed.trimWords()
 	words := trimPhrases(typed.words[typed.words.Match(0, lexicon.NoteVerb):], lexicon.TrailingFiller)
-	words = words[words.Match(0, lexicon.Determiner):]
+	words = words[words.Match(0, lexicon.Determiner, lexicon.Auxiliary):]
 	start, end := findSubject(words)
 	facts := trimSymbols(words.RemoveRange(start, end+words.Match(end, lexicon.Self)))
 	facts = trimSymbols(facts[facts.Match(0, lexicon.Copula):])
@@ -33,9 +33,11 @@ func isMemory(c *clause) bool {
 	if c.listType != TypeMemory && len(words) == len(c.words) {
 		return words.Is(1, lexicon.PersonalTrait) && !startsWithVerb(words) && c.schedule.IsEmpty() && !c.hasAmount() && !words.Is(0, lexicon.Product)
 	}
-	statesFact := words.Contains(lexicon.Attribute, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
+	statesFact := words.Contains(lexicon.Attribute, lexicon.PersonalTrait, lexicon.Copula) ||
+		words.Contains(lexicon.Predicate) && (c.listType == TypeMemory || words[0].IsTitleCase())
 	startsWithSubject := words.Is(0, lexicon.Attribute) || words.Is(1, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
-	isAction := c.isPlanned || startsWithVerb(words) && !startsWithSubject
+	isLoan := c.hasAmount() && words.Contains(lexicon.BorrowVerb, lexicon.LendVerb)
+	isAction := c.isPlanned || isLoan || startsWithVerb(words) && !startsWithSubject
 	isEvent := !c.schedule.IsEmpty() && hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) && !words.Contains(lexicon.Attribute)
 	return !isAction && !isEvent && (statesFact || c.listType == TypeMemory && !c.schedule.IsRelative() && !c.schedule.HasClock())
 }
@@ -48,15 +50,17 @@ func findSubject(words token.List) (start, end int) {
 	}
 	for index := range min(limit, len(words)-1) {
 		isName := words[index].IsTitleCase() && !words.Is(index, lexicon.Attribute, lexicon.DurableGood) && (index > 0 || limit <= maxNameWordCount)
-		if isName || words.Is(index, lexicon.Relative, lexicon.Honorific) {
+		isOwner := trimPossessive(words[index].Text) != words[index].Text
+		if isName || isOwner || words.Is(index, lexicon.Relative, lexicon.Honorific) {
 			return index, index + measureName(words[index:min(limit, len(words)-1)])
 		}
 	}
 	startsWithThing := words.Is(0, lexicon.Attribute, lexicon.DurableGood)
+	precedesAttribute := words.Is(1, lexicon.PersonalAttribute) || words.At(0).IsUnlisted() && words.Is(1, lexicon.Attribute)
 	switch {
-	case words.Is(0, lexicon.PersonalAttribute) && limit < len(words) && words[limit-1].IsUnlisted():
+	case words.Is(0, lexicon.PersonalAttribute) && limit < len(words) && words[limit-1].IsUnlisted() && !words[limit-1].IsCapitalized():
 		return limit - 1, limit // "ultah caca 9 Januari"
-	case !startsWithThing && (limit >= len(words) || words.Is(1, lexicon.Attribute) && !words.Is(limit, lexicon.Copula)):
+	case !startsWithThing && (limit >= len(words) || precedesAttribute && !words.Is(limit, lexicon.Copula)):
 		return 0, min(1, len(words)) // "caca ultah 9 Januari"
 	case limit >= len(words):
 		return 0, len(words) - 1

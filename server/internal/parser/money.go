@@ -17,23 +17,29 @@ func (m *message) readMoney(c *clause) (Item, bool) {
 	if c.words.Is(0, lexicon.SavingsWord) {
 		return Item{}, false // A deposit that is planned or repeats.
 	}
-	if c.words.Contains(lexicon.BorrowVerb, lexicon.LendVerb) && !c.words.Is(c.words.Skip(0, lexicon.DonePrefix), lexicon.PayVerb) {
+	verbIndex := c.words.Skip(0, lexicon.DonePrefix)
+	if c.words.Is(verbIndex, lexicon.LendVerb) || c.words.Contains(lexicon.BorrowVerb, lexicon.LendVerb) && !c.words.Is(verbIndex, lexicon.PayVerb) {
 		return m.readReceivable(c)
+	}
+	if item, ok := m.readFurtherBorrower(c); ok {
+		return item, true
+	}
+	if item, ok := m.readAdvance(c); ok {
+		return item, true
 	}
 	words := trimPhrases(removeAmount(c.words), lexicon.TrailingFiller, lexicon.Purpose)
 	words = trimSymbols(words[words.Skip(0, lexicon.MoneyPrefix, lexicon.DonePrefix, lexicon.Purpose):])
 	item := Item{Title: words.String(), AmountMinor: c.getAmountMinor()}
 	schedule := c.schedule
-	schedule.InheritDate(&m.sharedDate)
+	if Repeat(m.sharedDate.Repeat()) == RepeatMonthly && c.words.Contains(lexicon.BillNoun) && !isSpent(c) {
+		schedule.InheritDate(&m.sharedDate) // "tiap tgl 1 kos 1jt, wifi 300rb"
+	}
 	if Repeat(schedule.Repeat()) == RepeatMonthly || isImpliedBill(c) {
 		item.Type, item.DueDay = TypeBill, schedule.DayOfMonth()
 		return item, true
 	}
 	today := civil.DateOf(m.now)
 	item.Type, item.TransactionDate = TypeExpense, schedule.ResolvePastDate(m.now)
-	if isSpent(c) && item.TransactionDate.After(today) {
-		item.TransactionDate = c.schedule.ResolvePastDate(m.now) // A shared "besok" does not apply to "paid".
-	}
 	isRepeated := schedule.Repeat() != "" || schedule.IsUnsupportedRepeat
 	return item, !isRepeated && !item.TransactionDate.After(today) && (isSpent(c) || !m.isPaymentPlanned(c))
 }
@@ -51,17 +57,21 @@ func isSpent(c *clause) bool {
 
 // isPaymentPlanned decides for a payment whose wording has no tense.
 func (m *message) isPaymentPlanned(c *clause) bool {
-	isStillToPay := c.isPlanned || c.words.Is(0, lexicon.PlannedPaymentVerb) || c.words.Contains(lexicon.UnpaidWord)
-	if isStillToPay || c.listType == TypeTask || c.hasImpossibleDate || c.schedule.HasClock() {
+	isStillToPay := c.isPlanned || c.words.Match(0, lexicon.PlannedPaymentVerb) > c.words.Match(0, lexicon.PaidService) ||
+		c.words.Contains(lexicon.UnpaidWord)
+	if isStillToPay || c.listType == TypeTask || c.hasImpossibleDate {
 		return true
 	}
-	schedule := c.schedule
-	schedule.InheritDate(&m.sharedDate)
-	today, next := civil.DateOf(m.now), schedule.Resolve(m.now, 0)
+	today := civil.DateOf(m.now)
+	if c.schedule.HasClock() {
+		// Resolving from midnight keeps an hour that has passed on today's date.
+		return c.words.Is(0, lexicon.PayVerb) || c.schedule.Resolve(today.In(m.now.Location()), findImpliedHour(c.words)).Start.After(m.now)
+	}
+	next := c.schedule.Resolve(m.now, 0)
 	if !getDate(next).After(today) {
 		return next.Start.After(m.now)
 	}
 	// With "Jumat" or "tanggal 5", an obligation lies ahead and a purchase lies behind.
 	return c.words.Is(0, lexicon.PayVerb, lexicon.BillNoun) || hasEvent(c.words, lexicon.NounEvent) ||
-		today.DaysSince(schedule.ResolvePastDate(m.now)) > maxExpenseAgeDays
+		today.DaysSince(c.schedule.ResolvePastDate(m.now)) > maxExpenseAgeDays
 }

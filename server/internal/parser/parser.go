@@ -13,7 +13,7 @@ type message struct {
 	now time.Time
 	// expressions is indexed by the Value of a Temporal token.
 	expressions []temporal.Expression
-	// sharedDate opened the message or a line, and applies to the following clauses that have no date.
+	// sharedDate opened the message or a line, and applies to the following tasks and appointments that have no date.
 	sharedDate temporal.Expression
 	result     Result
 }
@@ -33,7 +33,7 @@ func Parse(text string, now time.Time) Result {
 }
 
 // interpretClause adds the question, update or items of c to the result.
-func (m *message) interpretClause(c *clause) {
+func (m *message) interpretClause(c *clause, opensLine bool) {
 	if isSmallTalk(c) {
 		return
 	}
@@ -48,8 +48,12 @@ func (m *message) interpretClause(c *clause) {
 		m.result.Updates = append(m.result.Updates, splitByProduct(update)...)
 		return
 	}
-	if c.opensWithSchedule && (c.schedule.HasDate() || c.schedule.Repeat() != "") {
+	if opensLine && c.opensWithSchedule && (c.schedule.HasDate() || c.schedule.Repeat() != "") {
 		m.sharedDate = c.schedule
 	}
-	m.result.Items = append(m.result.Items, m.buildItems(c)...)
+	if items := m.buildItems(c); len(m.result.Items) == 0 {
+		m.result.Items = items // Most messages have one clause, which then needs no copy.
+	} else {
+		m.result.Items = append(m.result.Items, items...)
+	}
 }

@@ -20,6 +20,9 @@ func splitEntries(words token.List) []token.List {
 	hasCommas := words.FindSymbol(",") >= 0
 	for index := 0; index < len(words); {
 		end, next, _ := findSeparator(words, index, false)
+		for continuesRecipients(words[index:end], words[next:]) {
+			end, next, _ = findSeparator(words, next, false)
+		}
 		rest := trimPhrases(words[index:end], lexicon.EntryFiller, lexicon.TrailingFiller)
 		for len(rest) > 0 {
 			length := len(rest)
@@ -31,6 +34,12 @@ func splitEntries(words token.List) []token.List {
 		index = next
 	}
 	return entries
+}
+
+// continuesRecipients reports whether rest starts with a further name of "kopi buat Budi dan Sari".
+func continuesRecipients(entry, rest token.List) bool {
+	return rest.At(0).IsTitleCase() && !rest.Is(0, lexicon.Product, lexicon.Brand) &&
+		entry.At(len(entry)-1).IsTitleCase() && entry.Contains(lexicon.Purpose)
 }
 
 // measureFirstProduct returns the token count of the first product with its quantity: 3 for "telur 1 kg susu".
@@ -72,9 +81,9 @@ func skipQuantity(words token.List, index int) int {
 	return end
 }
 
-// classifyPurchase looks only before the first preposition: "kado buat tukang sayur" is not a vegetable.
+// classifyPurchase looks for a product only before the first preposition: "kado buat tukang sayur" is not a vegetable.
 func classifyPurchase(entry token.List) purchaseKind {
-	kind := purchaseUnknown
+	kind, hasProduct := purchaseUnknown, false
 	for index := 0; index < len(entry) && !entry.Is(index, lexicon.Preposition); {
 		productLength := entry.Match(index, lexicon.Product, lexicon.Brand)
 		if quantityEnd := skipQuantity(entry, index); quantityEnd > index {
@@ -84,13 +93,16 @@ func classifyPurchase(entry token.List) purchaseKind {
 			index = quantityEnd
 			continue
 		}
-		if entry.Match(index, lexicon.DurableGood) > productLength && (kind == purchaseUnknown || !entry.Is(index, lexicon.Unit)) {
+		if entry.Match(index, lexicon.DurableGood) > productLength && (!hasProduct || entry.Is(index, lexicon.DurableSuffix)) {
 			return purchaseDurable
 		}
 		if productLength > 0 {
-			kind = purchaseGrocery
+			kind, hasProduct = purchaseGrocery, true
 		}
 		index += max(1, productLength)
+	}
+	if entry.Contains(lexicon.GroceryCue) && !entry.Is(0, lexicon.Preposition) {
+		return purchaseGrocery
 	}
 	return kind
 }

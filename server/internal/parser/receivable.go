@@ -19,6 +19,39 @@ func (m *message) readReceivable(c *clause) (Item, bool) {
 		name, rest = findBorrower(words[end:])
 		rest = slices.Concat(subject, rest)
 	}
+	return m.buildReceivable(c, name, rest)
+}
+
+// readFurtherBorrower reads the second clause of "nalangin Dika 40rb, Rio 35rb".
+func (m *message) readFurtherBorrower(c *clause) (Item, bool) {
+	if count := len(m.result.Items); count == 0 || m.result.Items[count-1].Type != TypeReceivable {
+		return Item{}, false
+	}
+	name := removeAmount(c.words)
+	isLikeName := name.Is(0, lexicon.Honorific, lexicon.Relative) ||
+		name.At(0).IsTitleCase() && !name.Is(0, lexicon.Product, lexicon.DurableGood, lexicon.IntransitiveVerb, lexicon.Predicate, lexicon.PaidService)
+	if !isLikeName || measureName(name) != len(name) {
+		return Item{}, false
+	}
+	return m.buildReceivable(c, name, nil)
+}
+
+// readAdvance reads a payment that somebody will reimburse: "paid for Sarah's lunch 60k, she'll pay me back".
+func (m *message) readAdvance(c *clause) (Item, bool) {
+	start, end := c.words.Find(lexicon.Reimbursement)
+	if start < 1 {
+		return Item{}, false
+	}
+	words := removeTemporalTokens(c.words.RemoveRange(start, end))
+	name, rest := findBorrower(words[words.Skip(0, lexicon.DonePrefix, lexicon.Verb, lexicon.SpentVerb):])
+	if !name.At(0).IsTitleCase() && !name.Is(0, lexicon.Honorific, lexicon.Relative) {
+		return Item{}, false
+	}
+	return m.buildReceivable(c, name, rest)
+}
+
+// buildReceivable takes the title from rest, which holds the words of c other than name and the verb.
+func (m *message) buildReceivable(c *clause, name, rest token.List) (Item, bool) {
 	if !isPersonName(name) || name.Contains(lexicon.BillNoun) {
 		return Item{}, false
 	}
@@ -38,12 +71,23 @@ func findBorrower(words token.List) (name, rest token.List) {
 		start++
 	}
 	if !words.At(start).IsCapitalized() && !words.Is(start, lexicon.Honorific, lexicon.Self, lexicon.Relative) {
-		if index := slices.IndexFunc(words, func(t token.Token) bool { return t.IsTitleCase() }); index >= 0 {
-			start = index
-		}
+		start += findLikeliestName(words[start:])
 	}
 	end := start + measureName(words[start:])
 	return words[start:end], words.RemoveRange(start, end)
+}
+
+// findLikeliestName returns the index of a capitalized word, else of an honorific, relative or unlisted word, else zero.
+func findLikeliestName(words token.List) int {
+	if index := slices.IndexFunc(words, func(t token.Token) bool { return t.IsTitleCase() }); index >= 0 {
+		return index - words[:index].MatchSuffix(lexicon.Honorific)
+	}
+	for index := 0; index < len(words) && !words.Is(index, lexicon.Purpose); index++ {
+		if words[index].IsUnlisted() || words.Is(index, lexicon.Honorific, lexicon.Relative) {
+			return index
+		}
+	}
+	return 0
 }
 
 // measureName returns the token count of the name that starts words, with its honorific: 2 for "pak Budi".

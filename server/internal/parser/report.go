@@ -19,7 +19,7 @@ func (m *message) readReport(c *clause) *Report {
 	}
 	period := m.mergeExpressions(c.tokens)
 	subject := findReportSubject(c.words)
-	report := &Report{Kind: findTopic(c.words), Subject: trimPossessive(subject.String())}
+	report := &Report{Kind: findTopic(c.words, lexicon.Topic), Subject: trimPossessive(subject.String())}
 	if report.Kind == ReportUnknown {
 		report.Kind = inferTopic(c, subject, period.HasDate())
 	}
@@ -32,12 +32,14 @@ func (m *message) readReport(c *clause) *Report {
 
 func isQuestion(c *clause) bool {
 	switch {
-	case c.isRequest || c.listType == TypeMemory && !c.endsWithSymbol("?"):
+	case c.isRequest:
+		return c.words.Is(0, lexicon.QuestionOpener) && !c.schedule.HasTime() && len(findReportSubject(c.words)) == 0 // "remind me what I have"
+	case c.isPolite && !c.words.Is(0, lexicon.ReportVerb, lexicon.LookupVerb) && !c.words.Contains(lexicon.QuestionWord),
+		c.listType == TypeMemory && !c.endsWithSymbol("?"):
 		return false
-	case c.words.Is(0, lexicon.QuestionOpener) && !c.isSelfSubject, len(c.words) == 1 && c.words.Is(0, lexicon.HelpRequest):
+	case c.words.Is(0, lexicon.QuestionOpener) && !c.isSelfSubject, c.endsWithSymbol("?"),
+		len(c.words) > 0 && c.words.Match(0, lexicon.HelpRequest) == len(c.words):
 		return true
-	case c.endsWithSymbol("?"):
-		return !c.tokens.Contains(lexicon.PoliteQuestion)
 	}
 	// In "tanya Budi kapan rapat" the question is the object of a task.
 	if startsWithVerb(c.words) && !c.words.Is(0, lexicon.Topic) || c.words.Contains(lexicon.AskVerb) {
@@ -52,8 +54,16 @@ func isReportRequest(c *clause) bool {
 		return false
 	}
 	if c.words.Is(0, lexicon.ReportVerb) {
-		topic := findTopic(c.words)
-		return topic != ReportUnknown && (!c.opensWithSchedule || topic == ReportAgenda)
+		if topic := findTopic(c.words, lexicon.Topic); topic != ReportUnknown {
+			return !c.opensWithSchedule || topic == ReportAgenda
+		}
+		subject := findReportSubject(c.words)
+		namesOwnEvents := c.words.Contains(lexicon.Self, lexicon.Determiner) && subject.Match(0, lexicon.NounEvent) == len(subject)
+		return !c.isPlanned && (namesOwnEvents || len(subject) == 0 && c.words.Contains(lexicon.WeakTopic))
+	}
+	if c.words.Is(0, lexicon.SummaryNoun) && !c.isPlanned {
+		topic := findTopic(c.words, lexicon.Topic)
+		return topic != ReportUnknown && topic != ReportAgenda || len(findReportSubject(c.words)) == 0
 	}
 	isNewItem := startsWithAction(c.words) || c.words.Is(0, lexicon.GoalMarker) && !c.schedule.IsEmpty()
 	return (c.words.Is(0, lexicon.LookupVerb) || !isNewItem) && !c.isPlanned && isOnlyTopic(c.words)
@@ -64,10 +74,10 @@ func isOnlyTopic(words token.List) bool {
 	return words.Contains(lexicon.Topic) && len(findReportSubject(words)) == 0
 }
 
-func findTopic(words token.List) ReportKind {
+func findTopic(words token.List, class lexicon.Class) ReportKind {
 	var topics []ReportKind
 	for index := 0; index < len(words); {
-		topic, length := words.Lookup(index, lexicon.Topic)
+		topic, length := words.Lookup(index, class)
 		topics = append(topics, ReportKind(topic.Label))
 		index += max(1, length)
 	}
@@ -81,8 +91,11 @@ func findTopic(words token.List) ReportKind {
 
 // inferTopic decides for a question that has no topic word.
 func inferTopic(c *clause, subject token.List, hasDate bool) ReportKind {
+	weakTopic := findTopic(c.words, lexicon.WeakTopic)
 	switch {
-	case c.words.Contains(lexicon.PayVerb, lexicon.PaidSuffix) && c.words.Contains(lexicon.BillNoun):
+	case weakTopic == ReportSpending && !c.words.Contains(lexicon.WhenWord):
+		return ReportSpending
+	case c.words.Contains(lexicon.PayVerb, lexicon.PaidSuffix, lexicon.UnpaidWord) && c.words.Contains(lexicon.BillNoun):
 		return ReportUnpaidBills
 	case c.words.Contains(lexicon.RepayVerb, lexicon.PaidSuffix):
 		return ReportReceivables
@@ -94,12 +107,12 @@ func inferTopic(c *clause, subject token.List, hasDate bool) ReportKind {
 	case !hasDate && len(subject) > 0 && c.words.Contains(lexicon.Relative, lexicon.DurableGood):
 		return ReportMemory
 	}
-	return ReportUnknown
+	return weakTopic
 }
 
 // findReportSubject returns the words that narrow a report: "food" in "how much did I spend on food".
 func findReportSubject(words token.List) token.List {
-	subject := words.RemovePhrases(lexicon.Topic, lexicon.StopWord, lexicon.QuestionOpener, lexicon.QuestionWord, lexicon.QuestionTag,
+	subject := words.RemovePhrases(lexicon.Topic, lexicon.WeakTopic, lexicon.StopWord, lexicon.QuestionOpener, lexicon.QuestionWord, lexicon.QuestionTag,
 		lexicon.ReportVerb, lexicon.LookupVerb, lexicon.Self, lexicon.Determiner, lexicon.Preposition, lexicon.Auxiliary,
 		lexicon.Copula, lexicon.TrailingFiller, lexicon.Intent, lexicon.PayVerb, lexicon.PaidSuffix)
 	return slices.DeleteFunc(subject, func(t token.Token) bool { return !t.IsAlphanumeric() })

@@ -23,6 +23,9 @@ func (c *clause) trimWords() {
 	}
 	for {
 		length := c.words.MatchSuffix(lexicon.TrailingFiller, lexicon.Thanks, lexicon.TrailingRequest, lexicon.Conjunction)
+		if c.isPolite {
+			length = max(length, c.words.MatchSuffix(lexicon.QuestionTag))
+		}
 		if length == 0 {
 			break
 		}
@@ -36,10 +39,15 @@ func (c *clause) trimWords() {
 func (c *clause) consumePrefix() int {
 	words := c.words
 	length := words.Match(0, prefixClasses...)
+	if politeLength := words.Match(0, lexicon.PoliteQuestion); politeLength > 0 && politeLength >= length && startsWithCommand(words[politeLength:]) {
+		c.isPolite = true
+		return politeLength
+	}
 	switch {
 	case length == 0:
 		return c.consumeUnlistedPrefix()
-	case words.Match(0, lexicon.QuestionOpener, lexicon.BuyVerb, lexicon.Heading, lexicon.NounEvent, lexicon.Brand, lexicon.IntransitiveVerb) > length:
+	case words.Match(0, lexicon.QuestionOpener, lexicon.BuyVerb, lexicon.Heading, lexicon.NounEvent, lexicon.Brand,
+		lexicon.IntransitiveVerb, lexicon.PostponeVerb) > length:
 		return 0
 	case length == words.Match(0, lexicon.Request):
 		c.isRequest = true
@@ -75,6 +83,15 @@ func (c *clause) consumeUnlistedPrefix() int {
 	case words.Is(0, lexicon.NoteVerb) && (words.At(1).IsSymbol(",:") || words.Is(1, prefixClasses...) || startsWithVerb(words[1:])):
 		c.listType = TypeMemory
 		return 1
+	case words.Is(0, lexicon.StepWord) && len(words) > 2 && c.listType != TypeMemory && startsWithVerb(words[1:]) && !words.Is(1, lexicon.TimedEvent):
+		return 1
+	case words.Is(0, lexicon.NotifyVerb) && c.schedule.HasClock() && !words.Contains(lexicon.Topic, lexicon.QuestionOpener):
+		c.isRequest, c.isPlanned = true, true
+		return words.Match(0, lexicon.NotifyVerb)
+	case words.Is(0, lexicon.ScheduleVerb) && words.Is(1, lexicon.Determiner) && words.Is(3, lexicon.ReminderNoun):
+		c.isRequest, c.isPlanned = true, true
+		c.words = words.RemoveRange(words.Find(lexicon.ReminderNoun))
+		return 1
 	}
 	length := measurePreamble(words)
 	c.remark = joinText(c.remark, words[:length].String())
@@ -103,4 +120,24 @@ func isAddressedToOther(words token.List, requestLength int) bool {
 	next := words.At(requestLength).Normal
 	return requestLength == 1 && words.Is(1, lexicon.Relative, lexicon.Honorific) ||
 		words.Is(0, lexicon.LookupVerb) && (next == "ke" || next == "kepada")
+}
+
+// startsWithCommand reports whether words starts with a request or a verb that the assistant can act on.
+func startsWithCommand(words token.List) bool {
+	words = words[words.Skip(0, lexicon.LeadingFiller):]
+	return words.Is(0, lexicon.Request, lexicon.CalendarRequest, lexicon.MemoryMarker, lexicon.AddVerb, lexicon.BuyVerb, lexicon.MoneyPrefix,
+		lexicon.ReportVerb, lexicon.LookupVerb, lexicon.ScheduleVerb, lexicon.CalendarVerb, lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.CancelVerb)
+}
+
+// extractLeadTime moves the "15 menit sebelumnya" of a request from words to remark.
+func (c *clause) extractLeadTime() {
+	suffixStart, end := c.words.Find(lexicon.LeadTimeSuffix)
+	if suffixStart < 0 {
+		return
+	}
+	_, start := c.words[:suffixStart].Find(lexicon.Request)
+	_, unitStart := c.words.ReadDecimal(start)
+	if length := c.words.Match(unitStart, lexicon.TimeUnit, lexicon.SingleTimeUnit); length > 0 && unitStart+length == suffixStart {
+		c.remark, c.words = c.words[start:end].String(), c.words.RemoveRange(start, end)
+	}
 }

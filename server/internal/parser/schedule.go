@@ -48,7 +48,19 @@ func (m *message) belongsToTitle(tokens token.List, index int, merged *temporal.
 	// In "tiap malam tampilkan agenda besok", "besok" is part of the instruction.
 	isInstruction := merged.Repeat() != "" && expression.IsRelative() &&
 		tokens.Contains(lexicon.ReportVerb, lexicon.LookupVerb) && tokens[:index].Contains(lexicon.Topic, lexicon.ReportVerb)
-	return expression.IsUnsupportedRepeat || expression.IsDuration() && !merged.HasClock() || expression.IsPeriod() && isAlone || isInstruction
+	return expression.IsUnsupportedRepeat || expression.IsDuration() && !merged.HasClock() || expression.IsPeriod() && isAlone ||
+		isInstruction || isAlone && m.describesNoun(tokens, index)
+}
+
+// describesNoun reports whether the date at index says which thing is meant, and not when the item is due:
+// "kirim notulen rapat kemarin", "review Monday's notes tomorrow".
+func (m *message) describesNoun(tokens token.List, index int) bool {
+	if text := tokens[index].Text; trimPossessive(text) != text {
+		last := len(tokens) - 1
+		return index < last && tokens[last].Kind == token.Temporal && m.expressions[tokens[last].Value].HasDate()
+	}
+	return m.expressions[tokens[index].Value].IsPast && tokens[:index].MatchSuffix(lexicon.NounEvent, lexicon.TimedEvent, lexicon.TaskNoun) > 0 &&
+		tokens.FindKind(token.Amount) < 0
 }
 
 // addExpression adds the expression of phrase to the latest schedule, or starts another. gap is the text since the previous phrase.
@@ -59,6 +71,10 @@ func (c *clause) addExpression(expression *temporal.Expression, gap token.List, 
 	}
 	if current.IsEmpty() {
 		c.opensWithSchedule = isOnlyPrefix(gap)
+	}
+	if between := current.ListWeekdaysUntil(expression); len(between) > 0 && len(c.otherSchedules) == 0 && endsWeekdayRange(gap, phrase, len(between)) {
+		c.otherSchedules = append(append(c.otherSchedules, between...), *expression)
+		return
 	}
 	isAdjacent := !current.IsEmpty() && isScheduleSeparator(gap)
 	hasConflict := current.ConflictsWith(expression) || len(trimSymbols(gap)) > 0 && current.NamesOtherDay(expression)
@@ -75,6 +91,15 @@ func (c *clause) addExpression(expression *temporal.Expression, gap token.List, 
 	} else if !hasConflict {
 		current.Merge(expression)
 	}
+}
+
+// endsWeekdayRange reports whether phrase ends "Senin sampai Kamis" or "Senin-Sabtu". "Senin-Kamis" usually names two days.
+func endsWeekdayRange(gap token.List, phrase token.Token, betweenCount int) bool {
+	const minBetweenCount = 3
+	if len(gap) > 0 {
+		return gap.Match(0, lexicon.RangeWord) == len(gap)
+	}
+	return phrase.Separator == '-' && betweenCount >= minBetweenCount || token.Tokenize(phrase.Text).Is(0, lexicon.RangeWord)
 }
 
 // mergeExpressions merges every temporal token of tokens. The first of two conflicting components wins.
@@ -99,6 +124,9 @@ func isScheduleSeparator(gap token.List) bool {
 }
 
 func isOnlyPrefix(tokens token.List) bool {
+	if len(tokens) == 0 {
+		return true
+	}
 	prefix := clause{words: tokens}
 	prefix.trimWords()
 	return len(prefix.words) == 0

@@ -37,6 +37,8 @@ func isSmallTalk(c *clause) bool {
 		return true
 	case c.listType != "" || c.hasAmount() || c.schedule.HasClock():
 		return false
+	case !c.isPlanned && len(c.words) > 0 && c.words.Match(0, lexicon.Acknowledgement) == len(c.words):
+		return true
 	case c.isRequest:
 		return c.tokens.Is(opening, lexicon.Thanks) && c.schedule.IsEmpty() && len(c.words.RemovePhrases(lexicon.Pleasantry)) == 0
 	case !isPolite || startsWithAction(c.words):

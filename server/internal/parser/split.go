@@ -39,6 +39,7 @@ type openClause struct {
 
 // splitClauses cuts line at every separator, then rejoins each segment that is not an item of its own.
 func (m *message) splitClauses(line token.List, listType ItemType) []segment {
+	line = m.insertOmittedCommas(line)
 	// Conjunctions bind first, so that a comma is judged by all of "lunch sama Dina jam 1".
 	segments := m.joinSegments(line, m.readSegments(line), separatorConjunction, listType)
 	return m.joinSegments(line, segments, separatorSentence, listType)
@@ -46,7 +47,7 @@ func (m *message) splitClauses(line token.List, listType ItemType) []segment {
 
 func (m *message) readSegments(line token.List) []segment {
 	var segments []segment
-	start, strength := matchListNumber(line, 0), separatorNone
+	start, strength := max(matchListNumber(line, 0), matchListLetter(line)), separatorNone
 	isNumbered, exclamation := start > 0, ""
 	for index := start; index < len(line); {
 		end, next, nextStrength := findSeparator(line, index, isNumbered)

@@ -12,14 +12,19 @@ import (
 // maxTitleLength is in UTF-16 code units, which is how the app counts characters.
 const maxTitleLength = 200
 
-// trimSymbols removes emoji and separating punctuation from both ends, and brackets left empty at the end.
+// trimSymbols removes emoji, separating punctuation, empty brackets and enclosing quotes from both ends.
 func trimSymbols(words token.List) token.List {
 	const symbols = ",.;:!?-–—*•·>~=|+&/…_[]"
+	const quotes = `"“”`
 	for len(words) > 0 {
 		last := len(words) - 1
 		switch {
 		case words[0].Kind == token.Emoji || words[0].IsSymbol(symbols):
 			words = words[1:]
+		case words[0].IsSymbol("(") && words.At(1).IsSymbol(")"):
+			words = words[2:]
+		case last > 0 && words[0].IsSymbol(quotes) && words[1:].FindSymbol(quotes) == last-1:
+			words = words[1:last]
 		case words[last].Kind == token.Emoji || words[last].IsSymbol(symbols) || words[last].IsSymbol("("),
 			words[last].IsSymbol(")") && words.At(last-1).Kind == token.Punctuation:
 			words = words[:last]

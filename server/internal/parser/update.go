@@ -1,11 +1,12 @@
 package parser
 
 import (
+	"strings"
+
 	"cloud.google.com/go/civil"
 	"github.com/samber/lo"
 
 	"beres/server/internal/parser/lexicon"
-	"beres/server/internal/parser/temporal"
 	"beres/server/internal/parser/token"
 )
 
@@ -14,7 +15,7 @@ func (m *message) readUpdate(c *clause) (Update, bool) {
 	if c.isRequest || c.listType != "" || c.schedule.Repeat() != "" && !c.words.Is(0, lexicon.MoveVerb, lexicon.PostponeVerb) {
 		return Update{}, false
 	}
-	for _, read := range []func(*clause) Update{m.readReschedule, readCancellation, m.readRepayment, readCompletion} {
+	for _, read := range []func(*clause) Update{m.readReschedule, readCancellation, m.readRepayment, readReceipt, readCompletion} {
 		if update := read(c); update.Subject != "" {
 			return update, true
 		}
@@ -22,53 +23,12 @@ func (m *message) readUpdate(c *clause) (Update, bool) {
 	return Update{}, false
 }
 
-// readReschedule reads "pindahin dokter ke Jumat" and "rapat diundur jadi jam 3".
-func (m *message) readReschedule(c *clause) Update {
-	target := readTarget(c)
-	occurrence := target.Resolve(m.now, findImpliedHour(c.words))
-	if getDate(occurrence).IsZero() {
-		return Update{}
-	}
-	update := Update{Action: ActionReschedule, Subject: formatSubject(c.words, lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.MoveTarget)}
-	if target.HasDate() || target.IsRelative() {
-		update.Date = getDate(occurrence)
-	} else {
-		// The record's date is unknown here, so the hour must not depend on the current time.
-		occurrence = target.Resolve(civil.DateOf(m.now).In(m.now.Location()), findImpliedHour(c.words))
-	}
-	if target.HasTime() {
-		update.Time = new(civil.TimeOf(occurrence.Start))
-	}
-	return update
-}
-
-// readTarget returns the new date and time of a reschedule, or an empty expression.
-func readTarget(c *clause) (target temporal.Expression) {
-	verbStart, verbEnd := c.tokens.Find(lexicon.MoveVerb, lexicon.PostponeVerb)
-	if verbStart < 0 {
-		return target
-	}
-	// The text is read again because the first pass took "from 2pm to 4pm" for a range.
-	tokens, start := token.Tokenize(c.tokens[verbEnd:].String()), 0
-	for index := range tokens {
-		if tokens.Is(index, lexicon.MoveTarget) {
-			start = index + 1
-		}
-	}
-	tokens, expressions := temporal.Recognize(tokens[start:])
-	if tokens.At(0).Kind == token.Temporal && (start > 0 || c.tokens.Is(verbStart, lexicon.PostponeVerb)) {
-		for _, expression := range expressions {
-			target.Merge(&expression)
-		}
-	}
-	return target
-}
-
 // readCancellation reads "batalin rapat" and "futsal gak jadi". "cancel the free trial" names no record and is a task.
 func readCancellation(c *clause) Update {
 	verbLength := c.words.Match(0, lexicon.CancelVerb)
 	namesRecord := verbLength > 0 &&
-		(startsWithVerb(c.words[verbLength:]) || c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity, lexicon.RecordNoun))
+		(startsWithVerb(c.words[verbLength:]) || isProductName(c.words[verbLength:], false) ||
+			c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity, lexicon.RecordNoun))
 	isCancelled := c.words.Is(0, lexicon.Cancelled) || c.words.MatchSuffix(lexicon.Cancelled) > 0
 	if c.isPlanned || c.words.Contains(lexicon.ExternalService) || !namesRecord && !isCancelled {
 		return Update{}
@@ -84,11 +44,24 @@ func (m *message) readRepayment(c *clause) Update {
 	}
 	name := trimPhrases(c.words[:start], lexicon.Auxiliary, lexicon.DonePrefix, lexicon.BorrowVerb)
 	rest := trimPhrases(removeAmount(c.words[end:]), lexicon.LoanFiller, lexicon.BorrowVerb, lexicon.RepayVerb, lexicon.Self, lexicon.TrailingFiller)
-	namesThing := name.Contains(lexicon.BillNoun, lexicon.Product, lexicon.IntransitiveVerb, lexicon.TimedEvent)
+	namesThing := name.Contains(lexicon.BillNoun, lexicon.Product, lexicon.IntransitiveVerb, lexicon.TimedEvent, lexicon.DonePrefix, lexicon.Continuation)
 	if !isPersonName(name) || namesThing || name.Contains(lexicon.UnpaidWord) || len(rest) > 0 {
 		return Update{}
 	}
 	return Update{Action: ActionRepay, Subject: name.String(), AmountMinor: c.getAmountMinor()}
+}
+
+// readReceipt reads "terima 100rb dari Budi".
+func readReceipt(c *clause) Update {
+	if !c.hasAmount() || c.isPlanned {
+		return Update{}
+	}
+	words := removeAmount(c.words)
+	length := words.Match(0, lexicon.ReceivedFrom)
+	if length == 0 || !isPersonName(words[length:]) {
+		return Update{}
+	}
+	return Update{Action: ActionRepay, Subject: words[length:].String(), AmountMinor: c.getAmountMinor()}
 }
 
 // readCompletion reads "udah bayar listrik" and "laporan udah selesai". With an amount the clause is an expense.
@@ -101,10 +74,16 @@ func readCompletion(c *clause) Update {
 		return Update{Action: ActionPayBill, Subject: subject}
 	}
 	subject := formatSubject(c.words, lexicon.DoneVerb, lexicon.DoneSuffix, lexicon.BuyVerb, lexicon.SpentVerb)
+	if c.words.Contains(lexicon.BillNoun) && !c.words.Contains(lexicon.BuyVerb, lexicon.SpentVerb) {
+		if bill := trimPhrases(token.Tokenize(subject), lexicon.RepayVerb); bill.Skip(0, lexicon.BillNoun) == len(bill) {
+			return Update{Action: ActionPayBill, Subject: bill.String()} // "listrik udah", "udah transfer kos"
+		}
+	}
 	return Update{Action: ActionComplete, Subject: subject}
 }
 
 func isDone(c *clause) bool {
+	const maxWordCount = 3 // "selesai rapat telepon Budi" means "after the meeting".
 	start, end := c.words.Find(lexicon.DonePrefix)
 	switch {
 	case start == 0, c.words.Is(0, lexicon.DoneVerb, lexicon.SpentVerb), c.schedule.IsPast && c.words.Is(0, lexicon.PayVerb):
@@ -112,13 +91,21 @@ func isDone(c *clause) bool {
 	case c.words.MatchSuffix(lexicon.DoneSuffix, lexicon.PaidSuffix) > 0:
 		// "laporan selesai Jumat" and "laporan harus selesai" are still to be done.
 		return (c.schedule.IsEmpty() || c.schedule.IsPast || start > 0) && !c.words.Contains(lexicon.UnpaidWord, lexicon.GoalMarker)
+	case !c.schedule.IsEmpty() && !c.schedule.IsPast:
+		return false
+	case c.words.Is(0, lexicon.DoneSuffix):
+		return len(c.words) <= maxWordCount && !startsWithVerb(c.words)
+	case start < 0 || c.words[:start].Contains(lexicon.Continuation):
+		return false
 	}
-	return start > 0 && end == len(c.words)-1 && startsWithVerb(c.words[end:]) && !startsWithVerb(c.words) // "paket udah dikirim"
+	// "paket udah dikirim ke Budi" and "laporan sudah saya kirim"
+	isPassive := end == len(c.words)-1 || c.words.Is(end, lexicon.Self) || strings.HasPrefix(c.words.At(end).Text, "di")
+	return end == len(c.words) || isPassive && startsWithVerb(c.words[c.words.Skip(end, lexicon.Self):]) && !startsWithVerb(c.words)
 }
 
 // formatSubject returns the words that identify a record, without the verbs of verbClasses.
 func formatSubject(words token.List, verbClasses ...lexicon.Class) string {
-	words = removeTemporalTokens(words).RemovePhrases(lexicon.DonePrefix)
+	words = trimPhrases(removeTemporalTokens(words), verbClasses...).RemovePhrases(lexicon.DonePrefix, lexicon.Self)
 	classes := append([]lexicon.Class{
 		lexicon.Determiner, lexicon.Copula, lexicon.Auxiliary, lexicon.Preposition, lexicon.Self, lexicon.TrailingFiller,
 	}, verbClasses...)

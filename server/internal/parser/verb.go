@@ -1,10 +1,17 @@
 package parser
 
 import (
+	"slices"
 	"strings"
 
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/token"
+)
+
+// The affixes that mark an unlisted word as a verb.
+var (
+	verbPrefixes = []string{"ng", "ny", "meng", "meny", "memb", "memp", "mend", "menc", "menj"}
+	verbSuffixes = []string{"kan", "in", "keun", "isasi", "ize", "ify"}
 )
 
 // startsWithAction reports whether words starts with a verb or an event, and so can be an item of its own.
@@ -13,18 +20,23 @@ func startsWithAction(words token.List) bool {
 	return length > words.Match(0, lexicon.Product, lexicon.DurableGood) || startsWithVerb(words)
 }
 
-// startsWithVerb accepts a listed verb, or an unlisted word with an Indonesian verb affix.
+// startsWithVerb accepts a listed verb, or an unlisted word with a verb affix or an English object.
 func startsWithVerb(words token.List) bool {
 	verbLength := words.Match(0, lexicon.Verb, lexicon.IntransitiveVerb, lexicon.BuyVerb, lexicon.LendVerb, lexicon.ReportVerb, lexicon.SpentVerb)
 	nounLength := words.Match(0, lexicon.Product, lexicon.Brand, lexicon.DurableGood)
-	if verbLength > 0 || nounLength > 0 {
-		return verbLength >= nounLength
-	}
-	const minAffixedLength = 6
-	word := words.At(0).Normal
-	if len(word) < minAffixedLength || words[0].IsCapitalized() || !words[0].IsUnlisted() {
+	hasObject := len(words) > 2 && words.Is(1, lexicon.Determiner) && words[1].Normal != "a" // "oil the hinge", but "vitamin a"
+	switch {
+	case verbLength > 0 || nounLength > 0:
+		return verbLength >= nounLength || hasObject
+	case !words.At(0).IsUnlisted() || words[0].IsCapitalized():
 		return false
 	}
-	return strings.HasSuffix(word, "kan") || strings.HasSuffix(word, "in") ||
-		strings.HasPrefix(word, "ng") || strings.HasPrefix(word, "meng") || strings.HasPrefix(word, "meny") || strings.HasPrefix(word, "memper")
+	return hasObject || hasVerbAffix(words[0].Normal) && (len(words) > 1 || !strings.HasSuffix(words[0].Normal, "in")) // "dustin"
+}
+
+func hasVerbAffix(word string) bool {
+	const minAffixedLength = 6
+	return len(word) >= minAffixedLength &&
+		(slices.ContainsFunc(verbPrefixes, func(prefix string) bool { return strings.HasPrefix(word, prefix) }) ||
+			slices.ContainsFunc(verbSuffixes, func(suffix string) bool { return strings.HasSuffix(word, suffix) }))
 }

@@ -16,6 +16,10 @@ const (
 	// A number without a currency, scale or separator is an amount only as a multiple of the smallest common coin.
 	bareAmountStep = 500
 	minBareAmount  = 1000
+	// The total of a receipt ("87300") has a smaller step.
+	receiptAmountStep = 100
+	minReceiptAmount  = 10_000
+	maxReceiptAmount  = 1_000_000
 )
 
 // firstWords are the classes of the words that can start an amount.
@@ -72,6 +76,9 @@ func readScaledNumber(tokens token.List, index int) (total float64, end int) {
 		if length == 0 && total > 0 && tokens.Is(end, lexicon.Fraction) && !tokens.Is(countEnd, lexicon.Unit) && tokens.At(countEnd).Kind != token.Number {
 			return total + count*float64(previousScale), countEnd // "dua juta setengah"
 		}
+		if digits := tokens.At(end); length == 0 && total > 0 && digits.Kind == token.Number && digits.Separator == 0 {
+			return total + count/math.Pow10(len(digits.Text))*float64(previousScale), countEnd // "1jt200"
+		}
 		if length == 0 || scale.Number >= previousScale {
 			return total, end
 		}
@@ -83,7 +90,8 @@ func isBareAmount(number *token.Token, value float64) bool {
 	if number.Kind != token.Number || number.Text[0] == '0' || value < minBareAmount {
 		return false
 	}
-	return strings.ContainsAny(number.Text, ".,") || math.Mod(value, bareAmountStep) == 0
+	return strings.ContainsAny(number.Text, ".,") || math.Mod(value, bareAmountStep) == 0 ||
+		value >= minReceiptAmount && value < maxReceiptAmount && math.Mod(value, receiptAmountStep) == 0
 }
 
 // isOtherNumber reports whether the first length tokens of rest are a count, identifier or distance:

@@ -18,6 +18,13 @@ func (s *ClassSet) add(class Class) {
 	s[class/bitsPerWord] |= 1 << (class % bitsPerWord)
 }
 
+// AddAll adds the classes of other.
+func (s *ClassSet) AddAll(other *ClassSet) {
+	for index := range s {
+		s[index] |= other[index]
+	}
+}
+
 // Has reports whether class is in the set.
 func (s *ClassSet) Has(class Class) bool {
 	return s[class/bitsPerWord]&(1<<(class%bitsPerWord)) != 0

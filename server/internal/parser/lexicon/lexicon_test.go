@@ -14,12 +14,13 @@ func TestNormalize(t *testing.T) {
 		"bersihkan": {"bersihin", "membersihkan", "ngebersihin"},
 		"meeting":   {"meetnig", "meetings", "meetingnya"},
 		"battery":   {"batteries"},
+		"telur":     {"tellur"},
 		"hr":        {"HR"},
 		"zorblat":   {"Zorblat"},
 	} {
 		for _, form := range forms {
 			t.Run(form, func(t *testing.T) {
-				assert.Equal(t, expected, Normalize(form))
+				assert.Equal(t, expected, Normalize(form).Normal)
 			})
 		}
 	}

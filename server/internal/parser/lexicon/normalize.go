@@ -7,9 +7,10 @@ import (
 
 const (
 	// In a shorter word, one typo too often spells another real word.
-	minTypoWordLength = 7
-	acronymLength     = 2
-	minStemLength     = 3
+	minTypoWordLength    = 7
+	minDoubledWordLength = 5
+	acronymLength        = 2
+	minStemLength        = 3
 )
 
 // inflections pairs a possessive or plural suffix with its replacement.
@@ -21,42 +22,50 @@ var nasalPrefixes = map[byte]string{
 	'g': "ngg", 'h': "ngh", 'a': "nga", 'e': "nge", 'i': "ngi", 'o': "ngo", 'u': "ngu",
 }
 
+// Word is a normalized word.
+type Word struct {
+	Normal string
+	// Node holds the phrases that start with the word. It is nil when there are none.
+	Node *Node
+}
+
 // Normalize returns the form of text that the lexicon lists, or text in lower case when there is none.
-func Normalize(text string) string {
+func Normalize(text string) Word {
 	v := getVocabulary()
 	if normalForm, exists := v.normalForms[text]; exists {
-		return normalForm
+		return *normalForm
 	}
 	word := strings.ReplaceAll(strings.ReplaceAll(strings.ToLower(text), "'", ""), "’", "")
 	if len(text) == acronymLength && text == strings.ToUpper(text) {
-		return word // "HR" is not the chat spelling of "hari".
+		return Word{word, Lookup(word)} // "HR" is not the chat spelling of "hari".
 	}
 	if normalForm, exists := v.normalForms[word]; exists {
-		return normalForm
+		return *normalForm
 	}
-	if stem, hasStem := v.findStem(word); hasStem {
-		return stem
+	if stem := v.findStem(word); stem != nil {
+		return *stem
 	}
-	// Chat repeats letters for emphasis: "besoook". One doubled letter inside a word is ordinary spelling.
+	// Chat repeats letters for emphasis: "besoook". One doubled letter inside a short word or a name is ordinary spelling.
 	letters := slices.Compact([]byte(word))
-	if len(letters) < len(word)-1 || len(letters) < len(word) && word[len(word)-1] == word[len(word)-2] {
+	mayBeTypo := len(letters) >= minDoubledWordLength && word == text
+	if len(letters) < len(word)-1 || len(letters) < len(word) && (mayBeTypo || word[len(word)-1] == word[len(word)-2]) {
 		if normalForm, exists := v.normalForms[string(letters)]; exists {
-			return normalForm
+			return *normalForm
 		}
 	}
-	return word
+	return Word{Normal: word}
 }
 
-// findStem returns the normal form of word without a possessive or plural suffix.
-func (v *vocabulary) findStem(word string) (string, bool) {
+// findStem returns the normal form of word without a possessive or plural suffix, or nil.
+func (v *vocabulary) findStem(word string) *Word {
 	for _, inflection := range inflections {
 		if stem, hasSuffix := strings.CutSuffix(word, inflection[0]); hasSuffix && len(stem) >= minStemLength {
 			if normalForm, exists := v.normalForms[stem+inflection[1]]; exists {
-				return normalForm, true
+				return normalForm
 			}
 		}
 	}
-	return "", false
+	return nil
 }
 
 // listAffixedForms returns the formal and colloquial forms of an Indonesian verb root.

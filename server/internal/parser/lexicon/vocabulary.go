@@ -9,19 +9,19 @@ import (
 type vocabulary struct {
 	root *Node
 	// normalForms maps every recognized spelling to the word that the trie uses.
-	normalForms map[string]string
+	normalForms map[string]*Word
 }
 
 // buildVocabulary registers forms in priority order: listed spellings, listed words, affixed verbs, typos.
 func buildVocabulary(phrases []phrase) *vocabulary {
-	v := &vocabulary{root: &Node{}, normalForms: map[string]string{}}
+	v := &vocabulary{root: &Node{}, normalForms: map[string]*Word{}}
 	spellings, phrases := lo.FilterReject(phrases, func(p phrase, _ int) bool { return p.class == spelling })
 	for _, p := range spellings {
 		v.addForms(p.value.Label, p.value.Label, p.words[0])
 	}
 	words := v.addListedWords(phrases)
 	for _, p := range phrases {
-		normalWords := lo.Map(p.words, func(word string, _ int) string { return v.normalForms[word] })
+		normalWords := lo.Map(p.words, func(word string, _ int) string { return v.normalForms[word].Normal })
 		switch first := normalWords[0]; p.class {
 		case verbRoot:
 			v.addVerb(first, listAffixedForms(first))
@@ -32,7 +32,10 @@ func buildVocabulary(phrases []phrase) *vocabulary {
 		}
 	}
 	for _, word := range words {
-		v.addForms(v.normalForms[word], listTypos(word)...)
+		v.addForms(v.normalForms[word].Normal, listTypos(word)...)
+	}
+	for _, word := range v.normalForms {
+		word.Node = v.root.children[word.Normal]
 	}
 	return v
 }
@@ -50,8 +53,11 @@ func (v *vocabulary) addListedWords(phrases []phrase) []string {
 	words = lo.Uniq(words)
 	slices.SortStableFunc(words, func(a, b string) int { return len(a) - len(b) })
 	for _, word := range words {
-		stem, hasStem := v.findStem(word)
-		v.addForms(lo.Ternary(hasStem, stem, word), word)
+		if stem := v.findStem(word); stem != nil {
+			v.addForms(stem.Normal, word)
+		} else {
+			v.addForms(word, word)
+		}
 	}
 	return words
 }
@@ -60,7 +66,7 @@ func (v *vocabulary) addListedWords(phrases []phrase) []string {
 func (v *vocabulary) addVerb(normalForm string, forms []string) {
 	for _, form := range forms {
 		v.addForms(normalForm, form)
-		if v.normalForms[form] == form {
+		if v.normalForms[form].Normal == form {
 			v.root.insertPhrase([]string{form}, Verb, Value{})
 		}
 	}
@@ -68,9 +74,10 @@ func (v *vocabulary) addVerb(normalForm string, forms []string) {
 
 // addForms maps each form that has no mapping yet to normalForm.
 func (v *vocabulary) addForms(normalForm string, forms ...string) {
+	word := &Word{Normal: normalForm}
 	for _, form := range forms {
 		if _, exists := v.normalForms[form]; !exists {
-			v.normalForms[form] = normalForm
+			v.normalForms[form] = word
 		}
 	}
 }

@@ -10,8 +10,9 @@ import (
 )
 
 const (
-	minYear = 2000
-	maxYear = 2099
+	minYear        = 2000
+	maxYear        = 2099
+	yearDigitCount = 4
 )
 
 // readCalendarDate reads "tgl 25", "the 25th", "17 Agustus 2028", "March 5" and "5/3".
@@ -119,7 +120,7 @@ func (s scanner) readYear(index int, expression *Expression) int {
 	return end
 }
 
-// readNumericDate reads "5/3", "5/3/28", "5-3-2028" and "2028-03-05".
+// readNumericDate reads "5/3", "5/3/28", "5-3-2028", "5.3.2028" and "2028-03-05".
 func (s scanner) readNumericDate(index int, hasMarker bool) (Expression, int) {
 	if s.At(index).Kind != token.Number {
 		return Expression{}, 0
@@ -127,6 +128,11 @@ func (s scanner) readNumericDate(index int, hasMarker bool) (Expression, int) {
 	text, end := s.At(index).Text, index+1
 	if s.At(index+1).IsSymbol("-") && s.At(index+3).IsSymbol("-") && s.At(index+4).Kind == token.Number {
 		text, end = text+"/"+s.At(index+2).Text+"/"+s.At(index+4).Text, index+5
+	} else if hasMarker && s.isDayAndMonth(index) {
+		text, end = text+"/"+s.At(index+2).Text, index+3
+	}
+	if dot := strings.LastIndexByte(text, '.'); strings.Count(text, ".") == 2 && len(text[dot+1:]) == yearDigitCount {
+		text = strings.ReplaceAll(text, ".", "/")
 	}
 	isFraction := s.Is(index, lexicon.CommonFraction) && (s.Is(end, lexicon.Product) || s.List[:index].MatchSuffix(lexicon.Product) > 0)
 	if !strings.Contains(text, "/") || !hasMarker && (isFraction || s.Is(end, lexicon.Unit)) {
@@ -155,6 +161,13 @@ func (s scanner) readNumericDate(index int, hasMarker bool) (Expression, int) {
 		return Expression{}, 0
 	}
 	return expression, end
+}
+
+// isDayAndMonth separates the date "20-1" from the day ranges "1-20" and "30-2 Maret".
+func (s scanner) isDayAndMonth(index int) bool {
+	day, _ := s.ReadInteger(index)
+	month, end := s.ReadInteger(index + 2)
+	return s.At(index+1).IsSymbol("-") && s.At(index+2).Separator == 0 && month > 0 && month <= day && !s.Is(end, lexicon.Month)
 }
 
 // readNamedPeriod reads "bulan Maret", "by December", "Juni 2028" and "tahun 2029". A bare "April" may be a person.

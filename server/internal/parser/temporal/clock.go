@@ -47,11 +47,14 @@ func (s scanner) readClockRange(index int) (Expression, int) {
 		length = s.Match(end, lexicon.RangeWord, lexicon.Conjunction)
 	}
 	if length > 0 {
-		if stop, stopEnd := s.readClock(end + length); stopEnd > 0 {
+		if openLength := s.Match(end+length, lexicon.OpenEnd); openLength > 0 {
+			end += length + openLength
+		} else if stop, stopEnd := s.readClock(end + length); stopEnd > 0 {
 			expression.fields |= fieldEndClock
 			expression.endClock = stop
 			end = s.readZone(stopEnd, &expression)
-			start.isCertain = start.isCertain || stop.isCertain || s.followsPhrase || s.Is(index-1, lexicon.Between, lexicon.RangeStart)
+			start.isCertain = start.isCertain || stop.isCertain || s.followsPhrase || s.Is(index-1, lexicon.Between, lexicon.RangeStart) ||
+				s.Is(index-1, lexicon.NounEvent, lexicon.SocialActivity) && s.Is(end, lexicon.RelativeDay, lexicon.Weekday)
 		}
 	}
 	if !start.isCertain && !expression.has(fieldZone) {
@@ -78,7 +81,7 @@ func (s scanner) readClock(index int) (clock, int) {
 	if end == 0 {
 		result, end = s.readHourAndMinutes(start)
 	}
-	if end == 0 || s.Is(end, lexicon.Scale) || s.Is(end, lexicon.Unit) && !s.Is(index, lexicon.NumberPrefix) && !result.isCertain {
+	if end == 0 || s.Is(end, lexicon.Scale) || s.Is(end, lexicon.Unit) && !s.Is(end, lexicon.Verb) && !s.Is(index, lexicon.NumberPrefix) && !result.isCertain {
 		return clock{}, 0
 	}
 	suffixEnd := s.Skip(end, lexicon.HourSuffix)
@@ -86,6 +89,10 @@ func (s scanner) readClock(index int) (clock, int) {
 	if meridiem, length := s.Lookup(suffixEnd, lexicon.Meridiem); length > 0 {
 		result.part, result.isCertain = dayPart(meridiem.Number), true
 		return result, s.Skip(suffixEnd+length, lexicon.HourSuffix)
+	}
+	if meridiem, length := s.Lookup(end, lexicon.ShortMeridiem); length > 0 && s.At(end).Separator == 0 && (result.isCertain || s.followsPhrase) {
+		result.part, result.isCertain = dayPart(meridiem.Number), true
+		return result, end + length
 	}
 	part, partEnd := s.readPartAfterClock(suffixEnd)
 	const maxNightCount = 5 // "hotel 2 malam" counts nights.
@@ -131,7 +138,8 @@ func (s scanner) readDayPart(index int) (Expression, int) {
 // readMinutesBeforeHour reads "setengah 8", "half past seven" and "ten to five".
 func (s scanner) readMinutesBeforeHour(index int) (clock, int) {
 	offset, hourStart := -minutesPerHour/2, index+1
-	if s.At(index).Normal != "setengah" && (s.At(index).Normal != "1/2" || !s.Is(index-1, lexicon.HourMarker)) {
+	word := s.At(index).Normal
+	if isAbbreviated := (word == "1/2" || word == "set") && s.Is(index-1, lexicon.HourMarker); word != "setengah" && !isAbbreviated {
 		minutes, end := s.readMinutes(index)
 		sign, length := s.Lookup(end, lexicon.MinutesToHour)
 		isRange := sign.Number < 0 && !s.Is(index, lexicon.MinuteWord) && (s.At(index).Kind == token.Number || !s.Is(index-1, lexicon.HourMarker))
@@ -170,7 +178,8 @@ func (s scanner) readHourAndMinutes(index int) (clock, int) {
 	}
 	// "by 5" is a time unless a noun follows the number.
 	result.isCertain = result.isCertain ||
-		s.Is(index-1, lexicon.WeakHourMarker) && (s.At(end).Kind != token.Word || s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.TemporalPrefix))
+		s.List[:index].MatchSuffix(lexicon.WeakHourMarker) > 0 &&
+			(s.At(end).Kind != token.Word || s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.TemporalPrefix))
 	return result, end
 }
 

@@ -83,6 +83,9 @@ func (e *Expression) HasTime() bool { return e.has(timeFields) }
 // HasClock reports whether the expression names an hour.
 func (e *Expression) HasClock() bool { return e.has(fieldClock) }
 
+// HasEnd reports whether the expression has an end time or a duration.
+func (e *Expression) HasEnd() bool { return e.has(fieldEndClock | fieldDuration) }
+
 // IsRelative reports whether the expression counts from now: "besok", "last week".
 func (e *Expression) IsRelative() bool { return e.has(offsetFields) }
 
@@ -125,6 +128,18 @@ func (e *Expression) ConflictsWith(other *Expression) bool {
 func (e *Expression) NamesOtherDay(other *Expression) bool {
 	const calendarFields = fieldWeekday | fieldDay
 	return e.has(fieldDayOffset) && other.has(calendarFields) || e.has(calendarFields) && other.has(fieldDayOffset)
+}
+
+// ListWeekdaysUntil returns the weekdays after that of the weekly repeat e and before that of last.
+func (e *Expression) ListWeekdaysUntil(last *Expression) []Expression {
+	if e.repeat != repeatWeekly || !e.has(fieldWeekday) || !last.has(fieldWeekday) || last.weekday == weekend {
+		return nil
+	}
+	var weekdays []Expression
+	for day := (e.weekday + 1) % daysPerWeek; day != last.weekday; day = (day + 1) % daysPerWeek {
+		weekdays = append(weekdays, Expression{fields: fieldWeekday, weekday: day})
+	}
+	return weekdays
 }
 
 // Merge copies the components that e lacks from other.

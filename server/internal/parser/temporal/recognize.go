@@ -1,6 +1,8 @@
 package temporal
 
 import (
+	"github.com/samber/lo"
+
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/token"
 )
@@ -24,7 +26,8 @@ type bounds struct{ start, end int }
 // It reuses the storage of tokens.
 func Recognize(tokens token.List) (token.List, []Expression) {
 	const usualPhraseCount = 2
-	phrases, expressions := make([]bounds, 0, usualPhraseCount), make([]Expression, 0, usualPhraseCount)
+	phrases := make([]bounds, 0, usualPhraseCount)
+	var expressions []Expression
 	for index, previousEnd := 0, -1; index < len(tokens); {
 		if length := max(tokens.Match(index, lexicon.FixedPhrase), measureProperName(tokens, index)); length > 0 {
 			index += length
@@ -34,6 +37,9 @@ func Recognize(tokens token.List) (token.List, []Expression) {
 		if end == 0 {
 			index++
 			continue
+		}
+		if expressions == nil {
+			expressions = make([]Expression, 0, usualPhraseCount)
 		}
 		phrases, expressions = append(phrases, bounds{index, end}), append(expressions, expression)
 		index, previousEnd = end, end
@@ -73,6 +79,9 @@ func (s scanner) readPrefixedPhrase(index int) (Expression, int) {
 		if length == 0 || s.Is(index+length, lexicon.FixedPhrase) {
 			break
 		}
+		if s.Is(index, lexicon.OutOfStock) && !s.Is(index+length, lexicon.DependentDayPart, lexicon.HourMarker) {
+			break // "habis" means "after" in "habis maghrib" and "expires" in "STNK habis tgl 20".
+		}
 		index += length
 		s.hasPrefix = true
 	}
@@ -91,7 +100,7 @@ var rules = []rule{
 		lexicon.UnsupportedRepeat, lexicon.PluralWeekday, lexicon.SingleTimeUnit, lexicon.Cardinal)},
 	{scanner.readSpan, lexicon.NewClassSet(lexicon.SpanPrefix, lexicon.OffsetPrefix, lexicon.SingleTimeUnit, lexicon.Cardinal)},
 	{scanner.readOffset, lexicon.NewClassSet(lexicon.OffsetPrefix, lexicon.SingleTimeUnit, lexicon.Fraction, lexicon.Cardinal)},
-	{scanner.readDuration, lexicon.NewClassSet(lexicon.DurationPrefix)},
+	{scanner.readDuration, lexicon.NewClassSet(lexicon.DurationPrefix, lexicon.SingleTimeUnit, lexicon.Cardinal)},
 	{scanner.readPeriodEdge, lexicon.NewClassSet(lexicon.PeriodEdge)},
 	{scanner.readCalendarDate, lexicon.NewClassSet(lexicon.DayMarker, lexicon.Month, lexicon.Ordinal, lexicon.Cardinal)},
 	{scanner.readClockRange, lexicon.NewClassSet(lexicon.HourMarker, lexicon.NamedHour, lexicon.MinuteWord, lexicon.Fraction, lexicon.Cardinal)},
@@ -102,8 +111,17 @@ var rules = []rule{
 	{scanner.readDayPart, lexicon.NewClassSet(lexicon.DayPart, lexicon.DependentDayPart)},
 }
 
+// firstWordsOfAnyRule rejects most words with one test.
+var firstWordsOfAnyRule = lo.Reduce(rules, func(set lexicon.ClassSet, r rule, _ int) lexicon.ClassSet {
+	set.AddAll(&r.firstWords)
+	return set
+}, lexicon.ClassSet{})
+
 func (s scanner) readPhrase(index int) (Expression, int) {
 	isDigits := s.At(index).Kind == token.Number
+	if !isDigits && !s.CanStart(index, &firstWordsOfAnyRule) {
+		return Expression{}, 0
+	}
 	if (isDigits || s.Is(index, lexicon.Cardinal)) && s.Is(index-1, lexicon.NumberLabel) && !s.Is(index+1, lexicon.Meridiem) {
 		return Expression{}, 0 // "lantai 3"
 	}

@@ -132,14 +132,14 @@ func (s scanner) readSpan(index int) (Expression, int) {
 	return expression, end
 }
 
-// readDuration reads "selama 2 jam".
+// readDuration reads "selama 2 jam", and the "sejam" that ends "jam 3 sejam".
 func (s scanner) readDuration(index int) (Expression, int) {
 	length := s.Match(index, lexicon.DurationPrefix)
-	if length == 0 {
+	if length == 0 && !s.followsPhrase {
 		return Expression{}, 0
 	}
 	minutes, unit, end := s.readTimeSpan(index + length)
-	if unit != unitMinute || s.Is(end, lexicon.OffsetSuffix) && !s.Is(end, lexicon.Sequence) {
+	if unit != unitMinute || length == 0 && s.At(end).Kind == token.Word || s.Is(end, lexicon.OffsetSuffix) && !s.Is(end, lexicon.Sequence) {
 		return Expression{}, 0
 	}
 	return Expression{fields: fieldDuration, duration: time.Duration(minutes) * time.Minute}, end

@@ -1,6 +1,7 @@
 package temporal
 
 import (
+	"strings"
 	"time"
 
 	"beres/server/internal/parser/lexicon"
@@ -13,6 +14,9 @@ func (s scanner) readRepeat(index int) (Expression, int) {
 		return Expression{IsUnsupportedRepeat: true}, end
 	}
 	if weekday, length := s.Lookup(index, lexicon.PluralWeekday); length > 0 {
+		if strings.ContainsAny(s.At(index).Text, "'’") {
+			return Expression{fields: fieldWeekday, weekday: time.Weekday(weekday.Number)}, index + length // "Monday's" is not a plural.
+		}
 		return Expression{fields: fieldRepeat | fieldWeekday, repeat: repeatWeekly, weekday: time.Weekday(weekday.Number)}, index + length
 	}
 	unit, length := s.Lookup(index, lexicon.SingleTimeUnit)
@@ -20,7 +24,7 @@ func (s scanner) readRepeat(index int) (Expression, int) {
 		return newRepeat(repeatMonthly), index + length // "1,5jt sebulan"
 	}
 	next := index + s.Match(index, lexicon.Every)
-	isSunday := s.At(next).Normal == "minggu" && (s.At(next).IsTitleCase() || s.Is(next+1, lexicon.DayPart))
+	isSunday := s.At(next).Normal == "minggu" && (s.At(next).IsTitleCase() || s.Is(next+1, lexicon.DayPart, lexicon.HourMarker))
 	isWeekday := s.At(next).Normal == "hari" && s.Is(next+1, lexicon.Weekday)
 	if interval, length := s.Lookup(index, lexicon.RepeatPhrase); length > 2 || length > 0 && !isSunday && !isWeekday {
 		return newRepeat(interval.Label), index + length
@@ -61,7 +65,7 @@ func (s scanner) inferInterval(index int) string {
 	case end > 0:
 		return repeatMonthly
 	}
-	if _, end := s.readClockRange(index); end > 0 || s.Is(index, lexicon.DayPart, lexicon.DependentDayPart) {
+	if _, end := s.readClockRange(index); end > 0 || s.Is(index+s.Match(index, lexicon.DayPartPrefix), lexicon.DayPart, lexicon.DependentDayPart) {
 		return repeatDaily
 	}
 	return ""

@@ -70,10 +70,13 @@ func (e *Expression) findDate(today, origin civil.Date, direction int) (civil.Da
 	case e.has(fieldDay | fieldMonth | fieldYear):
 		return e.findCalendarDate(today, origin, direction)
 	case e.has(fieldWeekday):
-		if e.has(fieldWeekOffset) {
+		switch {
+		case e.has(fieldWeekOffset):
 			origin, direction = getMonday(today).AddDays(e.weekOffset*daysPerWeek), forward
-		} else if e.IsPast && (e.dayOffset < 0 || !e.has(fieldDayOffset)) {
+		case e.IsPast && (e.dayOffset < 0 || !e.has(fieldDayOffset)):
 			origin = today.AddDays(-1)
+		case e.dayOffset > 0:
+			origin = today.AddDays(1) // "besok Senin" is never today.
 		}
 		for origin.Weekday() != e.weekday && (e.weekday != weekend || !isWeekend(origin)) {
 			origin = origin.AddDays(direction)

@@ -69,6 +69,9 @@ func (e *Expression) getStartMinutes(impliedPart dayPart) (minutes int, isAmbigu
 		end := e.endClock.getMinutes(e.endClock.part)
 		return (end - getForwardDistance(e.clock.minutes, end, minutesPerHalfDay) + minutesPerDay) % minutesPerDay, false
 	}
+	if hour := e.clock.minutes / minutesPerHour; impliedPart == partNoon && hour >= firstMorningHour && hour < firstNoonHour {
+		impliedPart = partUnknown // "pack lunch at 7" is not the time of the meal.
+	}
 	if part == partUnknown && (impliedPart < partEvening || e.clock.minutes >= firstEveningHour*minutesPerHour && !e.clock.is24Hour) {
 		part = impliedPart
 	}

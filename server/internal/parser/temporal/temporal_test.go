@@ -59,6 +59,20 @@ func TestResolve(t *testing.T) {
 		"jam 2 selama satu jam 30 menit":   "2027-01-11 14:00 for 1h30m0s",
 		"tiap hari jam 7":                  "2027-01-12 07:00 daily",
 		"senin-jumat jam 6":                "2027-01-12 06:00 weekdays",
+		"besok Senin":                      "2027-01-18",
+		"sesuk jam 7 esuk":                 "2027-01-12 07:00",
+		"by EOD besok":                     "2027-01-12",
+		"by end of week":                   "2027-01-15",
+		"2moro 4p":                         "2027-01-12 16:00",
+		"tgl 20-1":                         "2027-01-20",
+		"3.2.2027":                         "2027-02-03",
+		"besok jam set 8":                  "2027-01-12 07:30",
+		"habis isya":                       "2027-01-11 19:00",
+		"jam 19.30 s/d selesai":            "2027-01-11 19:30",
+		"jam 3 sejam":                      "2027-01-11 15:00 for 1h0m0s",
+		"tiap minggu jam 7":                "2027-01-17 07:00 weekly",
+		"setiap habis subuh":               "2027-01-12 05:00 daily",
+		"Friday's":                         "2027-01-15",
 		"tiap minggu":                      "2027-01-11 weekly",
 		"tiap minggu pagi":                 "2027-01-17 08:00 weekly",
 		"on the last day of every month":   "2027-01-31 monthly",
@@ -91,7 +105,10 @@ func TestNamesAndQuantitiesAreNotTemporal(t *testing.T) {
 }
 
 func TestUnsupportedRepeat(t *testing.T) {
-	for _, text := range []string{"every 2 weeks", "3 bulan sekali", "every other Friday", "every first Monday of the month", "tiap Sabtu kedua", "3x sehari"} {
+	for _, text := range []string{
+		"every 2 weeks", "3 bulan sekali", "every other Friday", "every first Monday of the month", "tiap Sabtu kedua", "3x sehari",
+		"tiap hari kecuali Minggu",
+	} {
 		t.Run(text, func(t *testing.T) {
 			_, expressions := temporal.Recognize(token.Tokenize(text))
 

@@ -38,6 +38,9 @@ func (l List) Lookup(index int, class lexicon.Class) (value lexicon.Value, lengt
 // Match returns the token count of the longest phrase of any of classes that starts at index.
 func (l List) Match(index int, classes ...lexicon.Class) int {
 	node, longest := l.At(index).node, 0
+	if node == nil {
+		return 0
+	}
 	for _, class := range classes {
 		if node.CanReach(class) {
 			_, length := l.Lookup(index, class)

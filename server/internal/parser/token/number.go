@@ -12,6 +12,9 @@ const digitGroupLength = 3
 // ReadInteger reads digits, or number words below 1,000, at index. end equals index when there is no integer.
 func (l List) ReadInteger(index int) (value, end int) {
 	if l.At(index).Kind == Number {
+		if strings.ContainsAny(l[index].Text, ".,:/") {
+			return 0, index // ParseInt would allocate an error.
+		}
 		parsed, err := strconv.ParseInt(l[index].Text, 10, 32)
 		if err != nil {
 			return 0, index

@@ -27,7 +27,7 @@ func Tokenize(text string) List {
 			separator = '-'
 		default:
 			next := readToken(text)
-			next.Separator, next.node = separator, lexicon.Lookup(next.Normal)
+			next.Separator = separator
 			tokens = append(tokens, next)
 			separator, size = 0, len(next.Text)
 			if strings.HasPrefix(text[size:], ".") && tokens.Is(len(tokens)-1, lexicon.Abbreviation) {
@@ -53,7 +53,7 @@ func readToken(text string) Token {
 	case isDigit(first):
 		kind, size = Number, measureRun(text, isDigit, ".,:/")
 	}
-	return Token{Kind: kind, Text: text[:size], Normal: text[:size]}
+	return Token{Kind: kind, Text: text[:size], Normal: text[:size], node: lexicon.Lookup(text[:size])}
 }
 
 // readWord keeps digits inside a code ("A3") and dots inside an address, but splits "jam9" and "Rp5.000".
@@ -62,16 +62,20 @@ func readWord(text string) Token {
 	if strings.HasPrefix(text[size-1:], "s' ") {
 		size++ // A plural possessive: "parents' evening".
 	}
-	normal, rest := lexicon.Normalize(text[:size]), text[size:]
+	word, rest := lexicon.Normalize(text[:size]), text[size:]
 	switch {
 	case strings.HasPrefix(rest, "://"):
 		size = measureRun(text, func(r rune) bool { return unicode.IsGraphic(r) && !unicode.IsSpace(r) }, "")
-	case startsWith(rest, isDigit) && !lexicon.Lookup(normal).CanReach(lexicon.NumberPrefix), continuesAddress(rest):
+	case startsWith(rest, isDigit) && !word.Node.CanReach(lexicon.NumberPrefix), continuesAddress(rest):
 		size = measureRun(text, func(r rune) bool { return isLetter(r) || isDigit(r) }, ".@_'’")
 	default:
-		return Token{Kind: Word, Text: text[:size], Normal: normal}
+		return newWordToken(text[:size], word)
 	}
-	return Token{Kind: Word, Text: text[:size], Normal: lexicon.Normalize(text[:size])}
+	return newWordToken(text[:size], lexicon.Normalize(text[:size]))
+}
+
+func newWordToken(text string, word lexicon.Word) Token {
+	return Token{Kind: Word, Text: text, Normal: word.Normal, node: word.Node}
 }
 
 // continuesAddress separates ".pdf" and "@mail" from a sentence typed without a space: ".besok".
@@ -81,7 +85,7 @@ func continuesAddress(text string) bool {
 		return false
 	}
 	word := text[1 : 1+measureRun(text[1:], isLetter, "@")]
-	return text[0] != '.' || len(word) <= maxExtensionLength || lexicon.Lookup(lexicon.Normalize(word)) == nil
+	return text[0] != '.' || len(word) <= maxExtensionLength || lexicon.Normalize(word).Node == nil
 }
 
 // measureRun returns the byte length of the leading members of text. A joiner between two members is included.
