@@ -48,6 +48,17 @@ test('chat: first message', async ({ app, t, captureScreen }) => {
   await captureScreen(page, 'chat-options');
 
   await pressButton(page.getByRole('dialog'), t('actions.close'));
+  await sendAndWait(page, t, 'nabung 500rb buat liburan');
+  await page.getByTestId('pending-card').first().getByRole('button').last().click();
+  await captureScreen(page, 'chat-conflict');
+
+  await sendAndWait(
+    page,
+    t,
+    `baca https://example.com/${'laporan'.repeat(12)} ${'dengan teliti '.repeat(14)}`,
+  );
+  await captureScreen(page, 'chat-long-text');
+
   await page.getByRole('textbox').fill('Siapkan bahan presentasi untuk rapat direksi. '.repeat(44));
   await captureScreen(page, 'chat-too-long');
 });

@@ -1,4 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { useFormatAmount } from '@/components';
@@ -7,6 +8,7 @@ import type { RecordChange } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 
 import {
+  SEPARATOR,
   useRecordDescription,
   type Attributes,
   type RecordDescription,
@@ -44,36 +46,42 @@ export function useDifferences(change: RecordChange, description: RecordDescript
 }
 
 export function ChangeDifferences({ differences }: { differences: Difference[] }): ReactElement {
-  const { t } = useTranslation('chat');
   return (
-    <Column gap={8} paddingX={12} paddingY={8} radius="small" background="surfaceMuted">
-      {differences.map(({ name, before, after }) => {
-        const label = t(`changes.attributes.${name}`);
-        return (
-          <Box key={name} aria-label={t('changes.difference', { label, before, after })}>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-            <Row wrap gap={4} style={{ rowGap: 0 }}>
-              <Text
-                variant="small"
-                color="textSecondary"
-                style={{ textDecorationLine: 'line-through' }}
-              >
-                {before}
-              </Text>
-              <Row gap={4} align="flex-start" style={{ flexShrink: 1 }}>
-                <Box paddingTop={2}>
-                  <Icon icon={ArrowRight} size={16} color="accent" />
-                </Box>
-                <Text variant="small" weight="semibold">
-                  {after}
-                </Text>
-              </Row>
-            </Row>
-          </Box>
-        );
-      })}
+    <Column gap={8} paddingX={12} paddingY={8} radius="small" background="background">
+      {differences.map((difference) => (
+        <DifferenceRow key={difference.name} {...difference} />
+      ))}
     </Column>
+  );
+}
+
+function DifferenceRow({ name, before, after }: Difference): ReactElement {
+  const { t } = useTranslation('chat');
+  const label = t(`changes.attributes.${name}`);
+  // An addition, such as a new fact, leaves the earlier value in effect.
+  const isAddition = after.startsWith(before + SEPARATOR);
+  return (
+    <Box aria-label={t('changes.difference', { label, before, after })}>
+      <Text variant="caption" weight="semibold" color="textSecondary">
+        {label}
+      </Text>
+      <Row wrap gap={4} style={{ rowGap: 0 }}>
+        <Text
+          variant="small"
+          color="textSecondary"
+          style={!isAddition && { textDecorationLine: 'line-through' }}
+        >
+          {before}
+        </Text>
+        <Row gap={4} align="flex-start" style={{ flexShrink: 1 }}>
+          <Box paddingTop={2}>
+            <Icon icon={isAddition ? Plus : ArrowRight} size={16} color="accent" />
+          </Box>
+          <Text variant="small" weight="semibold">
+            {isAddition ? after.slice(before.length + SEPARATOR.length) : after}
+          </Text>
+        </Row>
+      </Row>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { Amount, ListRow, RECORD_APPEARANCE } from '@/components';
-import { Column, Text } from '@/design-system';
+import { Box, Column, Text } from '@/design-system';
 import type { RecordChange } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 
@@ -43,10 +43,12 @@ export function ChangePreview({
       title={title}
       subtitle={
         <Column gap={4}>
-          {amountMinor !== undefined && <Amount amountMinor={amountMinor} variant="subheading" />}
-          <Text variant="small" color="textSecondary">
-            {details}
-          </Text>
+          <Box>
+            {amountMinor !== undefined && <Amount amountMinor={amountMinor} />}
+            <Text variant="small" color="textSecondary">
+              {details}
+            </Text>
+          </Box>
           {differences.length > 0 && <ChangeDifferences differences={differences} />}
           {children}
         </Column>

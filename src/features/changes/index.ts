@@ -1,3 +1,3 @@
 export { ChangePreview } from './ChangePreview';
-export { getParentKey } from './useParentName';
-export { joinAttributes, useRecordDescription } from './useRecordDescription';
+export { getParentKey } from './useParentRecord';
+export { joinAttributes, joinFacts, useRecordDescription } from './useRecordDescription';

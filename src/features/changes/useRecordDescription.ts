@@ -1,11 +1,14 @@
-import type { RecordKind } from '@/components';
+import { useFormatAmount, type RecordKind } from '@/components';
 import { useDescribeSchedule } from '@/features/lists';
 import { useCategoryLabel } from '@/features/money';
-import type { RecordChange, Reminder } from '@/generated/api';
+import { getRecordName } from '@/features/sync';
+import type { MemoryEntry, Receivable, RecordChange, Reminder } from '@/generated/api';
 import { useFormat, useTranslation } from '@/i18n';
 import type { chat } from '@/i18n/en/chat';
 
-import { useParentName } from './useParentName';
+import { useParentRecord } from './useParentRecord';
+
+export const SEPARATOR = ' · ';
 
 /** A record's fields in the user's words. An empty field is null or ''. */
 export type Attributes = Partial<Record<keyof typeof chat.changes.attributes, string | null>>;
@@ -29,7 +32,9 @@ export function useRecordDescription(
   const format = useFormat();
   const describeSchedule = useDescribeSchedule();
   const getCategoryLabel = useCategoryLabel();
-  const parentName = useParentName(change, relatedChanges);
+  const formatAmount = useFormatAmount();
+  const parent = useParentRecord(change, relatedChanges);
+  const parentName = parent && getRecordName(parent);
 
   function describeDeadline(date: string | null): string | null {
     return date && t('changes.deadline', { date: format.formatDate(date) });
@@ -39,6 +44,10 @@ export function useRecordDescription(
     if (!reminder) return null;
     const duration = format.formatDuration(reminder.leadMinutes);
     return reminder.leadMinutes ? t('changes.remindBefore', { duration }) : t('changes.remindAt');
+  }
+
+  function describeLoan({ purpose, amountMinor }: Receivable): string {
+    return purpose || t('changes.loan', { amount: formatAmount(amountMinor) });
   }
 
   const { entity, record } = change;
@@ -65,7 +74,7 @@ export function useRecordDescription(
       return {
         kind: entity,
         title: record.name,
-        primary: { facts: record.facts.replaceAll('\n', ' · ') },
+        primary: { facts: joinFacts(record) },
         secondary: { type: t(`changes.memoryKinds.${record.kind}`) },
       };
     case 'savingsGoal':
@@ -81,7 +90,10 @@ export function useRecordDescription(
         kind: entity,
         title: parentName ?? t(`common:recordKinds.${entity}`),
         amountMinor: record.amountMinor,
-        primary: { date: format.formatDay(record.date) },
+        primary: {
+          purpose: parent && 'purpose' in parent ? describeLoan(parent) : null,
+          date: format.formatDay(record.date),
+        },
       };
     case 'bill':
       return {
@@ -95,6 +107,7 @@ export function useRecordDescription(
       return {
         kind: entity,
         title: parentName ?? t('common:recordKinds.bill'),
+        amountMinor: parent && 'amountMinor' in parent ? parent.amountMinor : undefined,
         primary: { date: format.formatMonth(record.month) },
       };
     case 'receivable':
@@ -127,5 +140,9 @@ export function useRecordDescription(
 
 /** Joins the filled attributes into one line, such as "Food · Today". */
 export function joinAttributes(attributes: Attributes): string {
-  return Object.values(attributes).filter(Boolean).join(' · ');
+  return Object.values(attributes).filter(Boolean).join(SEPARATOR);
+}
+
+export function joinFacts({ facts }: MemoryEntry): string {
+  return facts.replaceAll('\n', SEPARATOR);
 }

@@ -55,7 +55,7 @@ function rebaseNewMemory(change: RecordChange, entry: MemoryEntry, tables: Table
   return zMemoryEntry.safeParse(merged).success ? replaceRecord(change, merged, existing) : change;
 }
 
-/** Recomputes `change` from the current record, so that it keeps edits made since the card was. */
+/** Recomputes `change` from the current record, so that the record's later edits are kept. */
 export function rebaseChange(change: RecordChange, tables: Tables): RecordChange {
   if (!change.previous) {
     return change.entity === 'memoryEntry'

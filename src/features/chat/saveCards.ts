@@ -1,6 +1,6 @@
 import type { RecordWriter } from '@/data/RecordWriter';
 import { completeItem } from '@/domain/items';
-import type { RecordChange } from '@/generated/api';
+import type { ParsedItem, RecordChange } from '@/generated/api';
 import type { Account } from '@/services';
 
 import { findConflict } from './findConflict';
@@ -26,18 +26,18 @@ export function saveCards(
   messageId: string,
   timeZone: string,
 ): { conflictCount: number } {
-  let conflictCount = 0;
-  for (const card of listCards(database.store.getState().tables.parsedItem, messageId)) {
-    if (card.status !== 'pending') continue;
+  const pendingCards = listCards(database.store.getState().tables.parsedItem, messageId).filter(
+    ({ status }) => status === 'pending',
+  );
+  const savedCards: ParsedItem[] = [];
+  for (const card of pendingCards) {
     // Read for each card, because it may depend on what an earlier card wrote.
     const { tables } = database.store.getState();
-    if (findConflict(card.change, tables)) {
-      conflictCount += 1;
-      continue;
-    }
+    if (findConflict(card.change, tables)) continue;
     const change = rebaseChange(card.change, tables);
     applyChange(writer, change, timeZone);
-    writer.updateRecords('parsedItem', [card.id], { status: 'saved', change });
+    savedCards.push({ ...card, status: 'saved', change });
   }
-  return { conflictCount };
+  writer.saveRecords('parsedItem', savedCards);
+  return { conflictCount: pendingCards.length - savedCards.length };
 }

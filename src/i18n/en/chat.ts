@@ -1,7 +1,7 @@
 export const chat = {
   composer: {
     label: 'Message',
-    placeholder: 'Type anything to note…',
+    placeholder: 'Note it, or ask me…',
     send: 'Send',
     counter: '{{length, number}} / {{limit, number}}',
     tooLong_one: 'Too long by {{count, number}} character',
@@ -11,8 +11,7 @@ export const chat = {
   },
   empty: {
     title: 'What’s on your mind?',
-    message:
-      'Type it as you’d say it, in English or Indonesian. Nothing is saved until you confirm.',
+    message: 'Type it as you’d say it, in English or Indonesian. You confirm before it’s saved.',
     tryOne: 'Try one',
     examples: {
       grocery: 'Buy milk, eggs and call dentist tomorrow 10am',
@@ -47,7 +46,7 @@ export const chat = {
     saved: 'Saved',
     drop: 'Drop {{title}}',
     undoDrop: 'Undo dropping {{title}}',
-    choose: '{{count}} match · Choose',
+    choose: 'Choose from {{count}} matches',
     chooseTitle: 'Which one do you mean?',
     notSaved_one: '{{count}} card couldn’t be saved. It says why.',
     notSaved_other: '{{count}} cards couldn’t be saved. Each says why.',
@@ -69,6 +68,7 @@ export const chat = {
     empty: 'None',
     difference: '{{label}}: from {{before}} to {{after}}',
     deadline: 'By {{date}}',
+    loan: 'Loan of {{amount}}',
     remindAt: 'At the time',
     remindBefore: '{{duration}} before',
     attributes: {

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const chat: Translation<typeof english> = {
   composer: {
     label: 'Pesan',
-    placeholder: 'Mau catat apa?',
+    placeholder: 'Catat atau tanya…',
     send: 'Kirim',
     counter: '{{length, number}} / {{limit, number}}',
     tooLong_one: 'Kelebihan {{count, number}} karakter',
@@ -49,7 +49,7 @@ export const chat: Translation<typeof english> = {
     saved: 'Tersimpan',
     drop: 'Buang {{title}}',
     undoDrop: 'Urungkan membuang {{title}}',
-    choose: '{{count}} cocok · Pilih',
+    choose: 'Pilih dari {{count}} yang cocok',
     chooseTitle: 'Yang mana maksudmu?',
     notSaved_one: '{{count}} kartu tidak bisa disimpan. Alasannya ada di kartu.',
     notSaved_other: '{{count}} kartu tidak bisa disimpan. Alasannya ada di tiap kartu.',
@@ -71,6 +71,7 @@ export const chat: Translation<typeof english> = {
     empty: 'Tidak ada',
     difference: '{{label}}: dari {{before}} menjadi {{after}}',
     deadline: 'Paling lambat {{date}}',
+    loan: 'Pinjaman {{amount}}',
     remindAt: 'Tepat waktu',
     remindBefore: '{{duration}} sebelumnya',
     attributes: {

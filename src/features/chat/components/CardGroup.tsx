@@ -57,7 +57,7 @@ export function CardGroup({ messageId }: { messageId: string }): ReactElement | 
         )}
       </RowGroup>
       {isSaved && (
-        <Row gap={4} paddingX={12}>
+        <Row gap={4} paddingX={16}>
           <Icon icon={CheckCheck} size={14} color="accent" />
           <Text variant="caption" weight="medium" color="accent">
             {t('cards.saved')}

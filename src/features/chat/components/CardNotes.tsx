@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { RECORD_APPEARANCE } from '@/components';
 import { Box, Icon, Row, Text, type Tone } from '@/design-system';
+import { joinFacts } from '@/features/changes';
 import { useRecords } from '@/services';
 
 import { findMentionedEntries } from '../findMentionedEntries';
@@ -50,9 +51,9 @@ export function RememberedFacts({ text }: { text: string }): ReactElement[] {
   return findMentionedEntries(text, useRecords('memoryEntry'))
     .filter(({ facts }) => facts !== '')
     .slice(0, MAX_ENTRY_COUNT)
-    .map(({ id, name, facts }) => (
-      <Note key={id} {...RECORD_APPEARANCE.memoryEntry}>
-        {`${name}: ${facts.replaceAll('\n', ' · ')}`}
+    .map((entry) => (
+      <Note key={entry.id} {...RECORD_APPEARANCE.memoryEntry}>
+        {`${entry.name}: ${joinFacts(entry)}`}
       </Note>
     ));
 }

@@ -23,7 +23,7 @@ export function SavedCard({ card: { change } }: { card: ParsedItem }): ReactElem
   });
   return (
     <PressableScale testID="saved-card" onPress={() => router.navigate(getRecordHref(change))}>
-      <Row paddingX={12} paddingY={8} style={styles.savedRow}>
+      <Row gap={12} paddingX={16} paddingY={8} style={styles.savedRow}>
         <Icon icon={icon} size={18} color={tone} />
         <Box flex={1}>
           <Text variant="small" weight="medium" numberOfLines={2}>

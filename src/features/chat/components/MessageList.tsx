@@ -2,14 +2,16 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { Banner, IconButton } from '@/components';
+import { Banner, Divider, IconButton } from '@/components';
 import { Box, GUTTER, radii, shadows, transitions } from '@/design-system';
 import type { Message } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 
 import type { ChatHistory } from '../hooks/useChatHistory';
+import { useTabBarHeight } from '../hooks/useTabBarHeight';
 import { ChatScrollView } from './ChatScrollView';
 import { MessageRow, type MessageHandlers } from './MessageRow';
 
@@ -31,6 +33,7 @@ export function MessageList({
   const { t } = useTranslation(['chat', 'common']);
   const { messages } = history;
   const listRef = useRef<FlashListRef<Message>>(null);
+  const tabBarHeight = useTabBarHeight();
   const isAnimated = !useReducedMotion();
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
@@ -44,6 +47,7 @@ export function MessageList({
 
   return (
     <>
+      <Divider />
       {history.status === 'failed' && (
         <Box paddingX={GUTTER}>
           <Banner
@@ -78,24 +82,21 @@ export function MessageList({
         onScroll={(event) => trackScroll(event.nativeEvent)}
       />
       {isFarFromEnd && (
-        <Animated.View entering={transitions.fadeIn} style={styles.latestButton}>
-          <IconButton
-            icon={ArrowDown}
-            label={t('list.latest')}
-            onPress={() => listRef.current?.scrollToEnd({ animated: isAnimated })}
-          />
-        </Animated.View>
+        <KeyboardStickyView offset={{ opened: tabBarHeight }} style={styles.latestAnchor}>
+          <Animated.View entering={transitions.fadeIn} style={styles.latestButton}>
+            <IconButton
+              icon={ArrowDown}
+              label={t('list.latest')}
+              onPress={() => listRef.current?.scrollToEnd({ animated: isAnimated })}
+            />
+          </Animated.View>
+        </KeyboardStickyView>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  latestButton: {
-    position: 'absolute',
-    bottom: 8,
-    alignSelf: 'center',
-    borderRadius: radii.full,
-    boxShadow: shadows.floating,
-  },
+  latestAnchor: { position: 'absolute', bottom: 8, alignSelf: 'center' },
+  latestButton: { borderRadius: radii.full, boxShadow: shadows.floating },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { Divider } from '@/components';
 import { Box, Column, GUTTER, Row, Text } from '@/design-system';
@@ -36,7 +37,10 @@ export function MessageRow({
       {message.role === 'user' && (
         <>
           <MessageState message={message} onEdit={() => onEdit(message.id)} />
-          <CardGroup messageId={message.id} />
+          {/* Only cards that arrive after their message fade in. */}
+          <LayoutAnimationConfig skipEntering>
+            <CardGroup messageId={message.id} />
+          </LayoutAnimationConfig>
         </>
       )}
     </Column>

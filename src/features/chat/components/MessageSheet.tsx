@@ -42,16 +42,14 @@ export function MessageSheet({ message, isOpen, onClose }: MessageSheetProps): R
       </Text>
       <RowGroup>
         <ListRow icon={Copy} tone="neutral" title={t('message.copy')} onPress={copyMessage} />
-        {message.role === 'user' && (
-          <ListRow
-            icon={Trash}
-            tone="danger"
-            title={t('message.delete')}
-            titleColor="danger"
-            subtitle={t('message.deleteHint')}
-            onPress={deleteMessage}
-          />
-        )}
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title={t('message.delete')}
+          titleColor="danger"
+          subtitle={message.role === 'user' && t('message.deleteHint')}
+          onPress={deleteMessage}
+        />
       </RowGroup>
     </Sheet>
   );

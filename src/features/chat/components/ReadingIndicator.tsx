@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { durations, radii, useColors } from '@/design-system';
+import { durations, radii, sizes, useColors } from '@/design-system';
 import { useTranslation } from '@/i18n';
 
 import { Bubble } from './MessageBubble';
@@ -24,8 +24,7 @@ export function ReadingIndicator(): ReactElement {
       accessible
       role="progressbar"
       aria-label={t('message.reading')}
-      gap={4}
-      paddingX={16}
+      style={styles.dots}
     >
       {DOT_DELAYS_MS.map((delayMs) => (
         <PulsingDot key={delayMs} delayMs={delayMs} />
@@ -47,5 +46,6 @@ function PulsingDot({ delayMs }: { delayMs: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  dots: { flexDirection: 'row', alignItems: 'center', gap: 4, height: sizes.touchTarget },
   dot: { width: 8, height: 8, borderRadius: radii.full },
 });

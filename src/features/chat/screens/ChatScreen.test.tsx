@@ -179,6 +179,21 @@ describe('cards', () => {
     expect(phone.listRecords('item')).toEqual([]);
   });
 
+  test('an edited update card still changes the existing record', async () => {
+    const entry = buildPerson('Sari', 'istri');
+    const phone = await openChat({
+      memoryEntry: [entry],
+      ...buildParsedMessage([buildUpdate('memoryEntry', entry, { facts: 'istri\nsuka mawr' })]),
+    });
+
+    await pressButton(/^Sari/);
+    await fireEvent.changeText(await screen.findByDisplayValue(/suka mawr/), 'istri\nsuka mawar');
+    await pressButton(/^Save$/);
+    await pressButton('Save all');
+
+    expect(phone.listRecords('memoryEntry')).toEqual([{ ...entry, facts: 'istri\nsuka mawar' }]);
+  });
+
   test('a card says that its time has passed', async () => {
     await openTaskCard(buildTask('Report', { schedule: { date: '2027-01-11', time: '09:00' } }));
 
@@ -220,6 +235,15 @@ describe('cards', () => {
 });
 
 describe('history', () => {
+  test('a list in a reply sets the details of each entry under its name', async () => {
+    await openChat({
+      message: [buildMessage('Bills\n• Listrik · Rp420.000 · due today', { role: 'assistant' })],
+    });
+
+    expect(screen.getByText('Listrik')).toBeOnTheScreen();
+    expect(screen.getByText('Rp420.000 · due today')).toBeOnTheScreen();
+  });
+
   test('each local day has one separator', async () => {
     const instants = ['2027-01-10T16:59:00Z', '2027-01-10T17:01:00Z', NOW];
     await openChat({ message: instants.map((createdAt) => buildMessage('halo', { createdAt })) });

@@ -1,4 +1,4 @@
-import { getRecordName } from '@/features/sync';
+import type { AnyRecord } from '@/data/records';
 import type { RecordChange, RecordKey } from '@/generated/api';
 import { useDatabaseState } from '@/services';
 
@@ -19,12 +19,11 @@ export function getParentKey({ entity, record }: RecordChange): RecordKey | unde
 }
 
 /** The parent is a stored record, or one that a change in `relatedChanges` will create. */
-export function useParentName(
+export function useParentRecord(
   change: RecordChange,
   relatedChanges: readonly RecordChange[] = [],
-): string | undefined {
+): AnyRecord | undefined {
   const key = getParentKey(change);
   const stored = useDatabaseState(({ tables }) => key && tables[key.entity].get(key.id));
-  const parent = stored ?? relatedChanges.find(({ record }) => record.id === key?.id)?.record;
-  return parent && getRecordName(parent);
+  return stored ?? relatedChanges.find(({ record }) => record.id === key?.id)?.record;
 }
