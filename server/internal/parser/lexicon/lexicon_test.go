@@ -15,6 +15,7 @@ func TestNormalize(t *testing.T) {
 		"meeting":   {"meetnig", "meetings", "meetingnya"},
 		"battery":   {"batteries"},
 		"telur":     {"tellur"},
+		"express":   {"express"},
 		"hr":        {"HR"},
 		"zorblat":   {"Zorblat"},
 	} {
