@@ -156,3 +156,13 @@ test('a long history opens at the newest message, loads earlier months and follo
 
   await expect(page.getByRole('button', { name: 'Drop susu' })).toBeInViewport();
 });
+
+test('the list follows cards that arrive while it scrolls to their message', async ({ app }) => {
+  const page = await app.openPhone();
+
+  for (const lastGrocery of ['kopi', 'teh', 'roti', 'keju']) {
+    await sendMessage(page, `beli susu, telur, beras, gula, garam, ${lastGrocery}`);
+
+    await expect(page.getByRole('button', { name: `Drop ${lastGrocery}` })).toBeInViewport();
+  }
+});
