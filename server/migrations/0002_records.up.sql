@@ -12,11 +12,14 @@ CREATE TABLE profiles (
     CHECK (id = user_id)
 );
 
+CREATE TYPE message_role AS ENUM ('user', 'assistant');
+CREATE TYPE message_status AS ENUM ('queued', 'parsing', 'parsed', 'failed');
+
 CREATE TABLE messages (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id uuid NOT NULL,
-    role text NOT NULL CHECK (role IN ('user', 'assistant')),
-    status text NOT NULL CHECK (status IN ('queued', 'parsing', 'parsed', 'failed')),
+    role message_role NOT NULL,
+    status message_status NOT NULL,
     reply_to_id uuid,
     content bytea,
     deleted_at timestamptz,
@@ -26,11 +29,13 @@ CREATE TABLE messages (
 
 CREATE INDEX messages_reply_to ON messages (reply_to_id) WHERE reply_to_id IS NOT NULL;
 
+CREATE TYPE parsed_item_status AS ENUM ('pending', 'saved', 'dropped');
+
 CREATE TABLE parsed_items (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id uuid NOT NULL,
     message_id uuid NOT NULL,
-    status text NOT NULL CHECK (status IN ('pending', 'saved', 'dropped')),
+    status parsed_item_status NOT NULL,
     content bytea,
     deleted_at timestamptz,
     PRIMARY KEY (user_id, id),
@@ -39,21 +44,26 @@ CREATE TABLE parsed_items (
 
 CREATE INDEX parsed_items_message ON parsed_items (message_id);
 
+CREATE TYPE goal_status AS ENUM ('active', 'achieved', 'dropped');
+
 CREATE TABLE goals (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id uuid NOT NULL,
-    status text NOT NULL CHECK (status IN ('active', 'achieved', 'dropped')),
+    status goal_status NOT NULL,
     deadline date,
     content bytea,
     deleted_at timestamptz,
     PRIMARY KEY (user_id, id)
 );
 
+CREATE TYPE item_type AS ENUM ('task', 'grocery', 'appointment');
+CREATE TYPE item_status AS ENUM ('open', 'done', 'cancelled');
+
 CREATE TABLE items (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id uuid NOT NULL,
-    type text NOT NULL CHECK (type IN ('task', 'grocery', 'appointment')),
-    status text NOT NULL CHECK (status IN ('open', 'done', 'cancelled')),
+    type item_type NOT NULL,
+    status item_status NOT NULL,
     due_at timestamptz,
     due_date date,
     completed_at timestamptz,
@@ -65,16 +75,18 @@ CREATE TABLE items (
     FOREIGN KEY (user_id, goal_id) REFERENCES goals,
     FOREIGN KEY (user_id, message_id) REFERENCES messages,
     CHECK (due_at IS NULL OR due_date IS NULL)
-);
+) WITH (fillfactor = 90);
 
 CREATE INDEX items_open ON items (user_id) WHERE status = 'open' AND deleted_at IS NULL;
 CREATE INDEX items_goal ON items (goal_id) WHERE goal_id IS NOT NULL;
 CREATE INDEX items_message ON items (message_id) WHERE message_id IS NOT NULL;
 
+CREATE TYPE memory_kind AS ENUM ('person', 'thing');
+
 CREATE TABLE memory_entries (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id uuid NOT NULL,
-    kind text NOT NULL CHECK (kind IN ('person', 'thing')),
+    kind memory_kind NOT NULL,
     content bytea,
     deleted_at timestamptz,
     PRIMARY KEY (user_id, id)
@@ -155,11 +167,13 @@ CREATE TABLE bank_accounts (
     PRIMARY KEY (user_id, id)
 );
 
+CREATE TYPE statement_status AS ENUM ('preview', 'imported', 'failed');
+
 CREATE TABLE statements (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id uuid NOT NULL,
     bank_account_id uuid,
-    status text NOT NULL CHECK (status IN ('preview', 'imported', 'failed')),
+    status statement_status NOT NULL,
     content bytea,
     deleted_at timestamptz,
     PRIMARY KEY (user_id, id),
@@ -199,21 +213,25 @@ CREATE TABLE routines (
     PRIMARY KEY (user_id, id)
 );
 
+CREATE TYPE client_status AS ENUM ('active', 'revoked');
+
 CREATE TABLE connected_clients (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id uuid NOT NULL,
-    status text NOT NULL CHECK (status IN ('active', 'revoked')),
+    status client_status NOT NULL,
     content bytea,
     deleted_at timestamptz,
     PRIMARY KEY (user_id, id)
 );
+
+CREATE TYPE proposal_status AS ENUM ('pending', 'approved', 'rejected', 'expired');
 
 CREATE TABLE proposals (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id uuid NOT NULL,
     client_id uuid,
     routine_id uuid,
-    status text NOT NULL CHECK (status IN ('pending', 'approved', 'rejected', 'expired')),
+    status proposal_status NOT NULL,
     expires_at timestamptz NOT NULL,
     content bytea,
     deleted_at timestamptz,
@@ -226,11 +244,13 @@ CREATE INDEX proposals_pending ON proposals (expires_at) WHERE status = 'pending
 CREATE INDEX proposals_client ON proposals (client_id) WHERE client_id IS NOT NULL;
 CREATE INDEX proposals_routine ON proposals (routine_id) WHERE routine_id IS NOT NULL;
 
+CREATE TYPE summary_source AS ENUM ('app', 'checkin');
+
 CREATE TABLE summaries (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id uuid NOT NULL,
     date date NOT NULL,
-    source text NOT NULL CHECK (source IN ('app', 'checkin')),
+    source summary_source NOT NULL,
     proposal_id uuid,
     content bytea,
     deleted_at timestamptz,
@@ -247,7 +267,7 @@ CREATE TABLE record_versions (
     entity text NOT NULL,
     revision bigint NOT NULL,
     -- For each field edited since the record was created: when, and by which session.
-    field_stamps jsonb NOT NULL,
+    field_stamps json NOT NULL,
     PRIMARY KEY (record_id, user_id, entity)
 );
 

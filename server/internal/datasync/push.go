@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,47 +12,48 @@ import (
 
 	"beres/server/internal/auth"
 	"beres/server/internal/domain"
-	"beres/server/internal/postgres"
 	"beres/server/internal/records"
 )
 
 // Push applies the request's mutations in order. An invalid mutation is rejected alone.
 func (s *Service) Push(ctx context.Context, session auth.Session, request domain.PushRequest) (domain.PushResponse, error) {
-	receivedAt := s.store.Now()
+	now := s.store.Now()
 	response := domain.PushResponse{Rejections: []domain.Rejection{}}
-	mutations := lo.UniqBy(request.Mutations, func(mutation domain.Mutation) uuid.UUID { return mutation.ID })
-	err := s.store.Write(ctx, session.UserID, func(tx *records.Tx) error {
-		appliedIDs, err := tx.Queries.ListAppliedMutationIDs(ctx, postgres.ListAppliedMutationIDsParams{
-			UserID: tx.UserID,
-			Ids:    lo.Map(mutations, func(mutation domain.Mutation, _ int) uuid.UUID { return mutation.ID }),
-		})
-		if err != nil {
-			return fmt.Errorf("list applied mutations: %w", err)
+	var edits []records.Edit
+	var prefetch records.Prefetch
+	for _, mutation := range request.Mutations {
+		// Only the edit's age is taken from the device, whose clock may be wrong.
+		age := max(request.SentAt.Sub(mutation.ChangedAt), 0)
+		edit, err := buildEdit(mutation, records.Stamp{ChangedAt: now.Add(-age), SessionID: session.ID}, now)
+		if err == nil {
+			edits = append(edits, edit)
+			prefetch.Keys = append(prefetch.Keys, edit.Key)
+			prefetch.MutationIDs = append(prefetch.MutationIDs, edit.MutationID)
+		} else if err := rejectMutation(&response, mutation.ID, err); err != nil {
+			return response, err
 		}
-		var keys []domain.RecordKey
-		for _, mutation := range mutations {
-			// Only the edit's age is taken from the device, whose clock may be wrong.
-			age := max(request.SentAt.Sub(mutation.ChangedAt), 0)
-			edit, err := buildEdit(mutation, records.Stamp{ChangedAt: receivedAt.Add(-age), SessionID: session.ID}, tx.Now)
-			if err == nil && !slices.Contains(appliedIDs, mutation.ID) {
-				err = applyEdit(ctx, tx, edit)
+	}
+	err := s.store.WriteWithPrefetch(ctx, session.UserID, prefetch, func(tx *records.Tx) error {
+		for _, edit := range edits {
+			if err := rejectMutation(&response, edit.MutationID, applyEdit(ctx, tx, edit)); err != nil {
+				return err
 			}
-			if rejection, ok := errors.AsType[*domain.APIError](err); ok {
-				response.Rejections = append(response.Rejections, domain.Rejection{MutationID: mutation.ID, Error: *rejection})
-				continue
-			}
-			if err != nil {
-				return fmt.Errorf("apply mutation %s: %w", mutation.ID, err)
-			}
-			keys = append(keys, edit.Key)
 		}
 		// The after-save hooks add records, such as a message's cards, up to the commit.
-		tx.AfterCommit(func() { response.Records = tx.CollectRecords(keys) })
-		// A replayed mutation has not loaded its record, which the device still needs.
-		_, err = tx.LoadJSON(ctx, keys)
-		return err
+		tx.AfterCommit(func() { response.Records = tx.CollectRecords(prefetch.Keys) })
+		return nil
 	})
 	return response, err
+}
+
+// rejectMutation adds an APIError to the rejections of response, and returns any other error.
+func rejectMutation(response *domain.PushResponse, mutationID uuid.UUID, err error) error {
+	rejection, ok := errors.AsType[*domain.APIError](err)
+	if !ok {
+		return err
+	}
+	response.Rejections = append(response.Rejections, domain.Rejection{MutationID: mutationID, Error: *rejection})
+	return nil
 }
 
 func buildEdit(mutation domain.Mutation, stamp records.Stamp, now time.Time) (records.Edit, error) {

@@ -2,7 +2,6 @@ package postgres
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"strings"
 
@@ -34,11 +33,10 @@ func NewRecordTable(name string, plainFields []string) RecordTable {
 			return field, lo.SnakeCase(field)
 		}),
 		name: name,
-		loadSQL: `SELECT record.id, record.content, version.field_stamps
-			FROM unnest($3::uuid[]) AS input (id)
-			JOIN ` + name + ` AS record ON record.user_id = $1 AND record.id = input.id
-			JOIN record_versions AS version
-				ON version.record_id = input.id AND version.user_id = $1 AND version.entity = $2`,
+		// LIMIT forces one primary key lookup for each id, whatever the statistics say of the average user.
+		loadSQL: `SELECT input.id, stored.* FROM unnest($3::uuid[]) AS input (id), LATERAL (
+			SELECT content, field_stamps FROM ` + name + ` AS record JOIN record_versions USING (user_id)
+			WHERE user_id = $1 AND entity = $2 AND record.id = input.id AND record_id = input.id LIMIT 1) AS stored`,
 		upsertSQL: `INSERT INTO ` + name + ` (user_id, id, content, ` + joinColumns("") + `)
 			SELECT $1, input.id, input.content, ` + joinColumns("plain.") + `
 			FROM unnest($2::uuid[], $3::bytea[], $4::json[]) AS input (id, content, columns),
@@ -52,21 +50,6 @@ func NewRecordTable(name string, plainFields []string) RecordTable {
 type RecordRow struct {
 	ID      uuid.UUID
 	Content []byte
-}
-
-// VersionedRow is a RecordRow with its merge state.
-type VersionedRow struct {
-	RecordRow
-	FieldStamps json.RawMessage
-}
-
-// LoadRecords returns the user's rows with the given ids, deleted ones included.
-func (q *Queries) LoadRecords(ctx context.Context, table RecordTable, userID uuid.UUID, entity string, ids []uuid.UUID) ([]VersionedRow, error) {
-	rows, err := q.db.Query(ctx, table.loadSQL, userID, entity, ids)
-	if err != nil {
-		return nil, err
-	}
-	return pgx.CollectRows(rows, pgx.RowToStructByPos[VersionedRow])
 }
 
 // ListRecords returns the user's rows that are not deleted and match every filter.

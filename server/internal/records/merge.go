@@ -62,10 +62,11 @@ type Edit struct {
 	Stamp         Stamp
 }
 
-// Merge applies edit so that the latest write to each field wins. On an error nothing is changed.
+// Merge applies edit so that the latest write to each field wins. A replayed edit, like one that
+// fails, changes nothing.
 func (tx *Tx) Merge(ctx context.Context, edit Edit) error {
 	entry, err := tx.loadEntry(ctx, edit.Key)
-	if err != nil {
+	if err != nil || tx.appliedMutationIDs[edit.MutationID] {
 		return err
 	}
 	stamps := selectWinningFields(entry.stamps, edit)
@@ -80,6 +81,7 @@ func (tx *Tx) Merge(ctx context.Context, edit Edit) error {
 		maps.Copy(entry.stamps, stamps)
 	}
 	tx.mutationIDs = append(tx.mutationIDs, edit.MutationID)
+	tx.appliedMutationIDs[edit.MutationID] = true
 	return nil
 }
 

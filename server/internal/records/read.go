@@ -87,6 +87,15 @@ func (tx *Tx) loadEntry(ctx context.Context, key domain.RecordKey) (*entry, erro
 }
 
 func (tx *Tx) loadEntries(ctx context.Context, keys []domain.RecordKey) error {
+	rows, err := tx.fetchRows(ctx, keys)
+	if err != nil {
+		return err
+	}
+	return tx.fillEntries(rows)
+}
+
+// fetchRows adds an entry for each of keys that has none, and returns the stored rows of those entries.
+func (tx *Tx) fetchRows(ctx context.Context, keys []domain.RecordKey) (map[*entry]postgres.VersionedRow, error) {
 	missingIDs := map[domain.Entity][]uuid.UUID{}
 	for _, key := range keys {
 		if tx.entries[key] == nil {
@@ -94,30 +103,34 @@ func (tx *Tx) loadEntries(ctx context.Context, keys []domain.RecordKey) error {
 			missingIDs[key.Entity] = append(missingIDs[key.Entity], key.ID)
 		}
 	}
+	rows := map[*entry]postgres.VersionedRow{}
 	for entity, ids := range missingIDs {
-		rows, err := tx.Queries.LoadRecords(ctx, definitions[entity].table, tx.UserID, string(entity), ids)
-		if err != nil {
-			return fmt.Errorf("load %d %s records: %w", len(ids), entity, err)
-		}
-		for _, row := range rows {
-			if err := tx.fillEntry(tx.entries[domain.RecordKey{Entity: entity, ID: row.ID}], row); err != nil {
-				return err
-			}
-		}
+		tx.databaseTx.QueueLoadRecords(definitions[entity].table, string(entity), ids, func(row postgres.VersionedRow) {
+			rows[tx.entries[domain.RecordKey{Entity: entity, ID: row.ID}]] = row
+		})
 	}
-	return nil
+	if err := tx.databaseTx.Send(ctx); err != nil {
+		return nil, fmt.Errorf("load %d records of user %s: %w", len(keys), tx.UserID, err)
+	}
+	return rows, nil
 }
 
-func (tx *Tx) fillEntry(entry *entry, row postgres.VersionedRow) error {
-	entry.exists = true
-	if row.Content != nil {
+func (tx *Tx) fillEntries(rows map[*entry]postgres.VersionedRow) error {
+	for entry, row := range rows {
+		entry.exists = true
+		if err := json.Unmarshal(row.FieldStamps, &entry.stamps); err != nil {
+			return fmt.Errorf("decode field stamps of %s %s: %w", entry.key.Entity, row.ID, err)
+		}
+		if row.Content == nil {
+			continue
+		}
 		content, err := tx.Key.Decrypt(string(entry.key.Entity), row.ID, row.Content)
 		if err != nil {
 			return err
 		}
 		entry.content, entry.hookedContent = content, content
 	}
-	return json.Unmarshal(row.FieldStamps, &entry.stamps)
+	return nil
 }
 
 // Decode reads content as a record of entity. Content that does not fit is ErrorCodeInvalidRecord.

@@ -5,13 +5,11 @@ package records
 import (
 	"context"
 	"encoding/binary"
-	"errors"
 	"fmt"
 	"sync"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"beres/server/internal/domain"
@@ -49,73 +47,56 @@ func NewStore(pool *pgxpool.Pool, keyring *encryption.Keyring, publisher *events
 	}
 }
 
+// Prefetch names what a write will read, so that it is loaded in the round trip that takes the lock.
+type Prefetch struct {
+	Keys []domain.RecordKey
+	// MutationIDs must include the MutationID of each Edit that the write merges.
+	MutationIDs []uuid.UUID
+}
+
 // Read calls run with a read-only snapshot of the records of userID.
 func (s *Store) Read(ctx context.Context, userID uuid.UUID, run func(tx *Tx) error) error {
-	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	return pgx.BeginTxFunc(ctx, s.pool, options, func(databaseTx pgx.Tx) error {
-		tx, err := s.openTx(ctx, databaseTx, userID, postgres.New(databaseTx).GetUser)
-		if err != nil {
-			return err
-		}
-		return run(tx)
-	})
+	return s.runTx(ctx, userID, postgres.ReadSnapshot, Prefetch{}, run)
 }
 
 // Write calls run under the row lock of userID and commits unless it fails. The lock serializes
 // the user's writes, so revisions follow commit order.
 func (s *Store) Write(ctx context.Context, userID uuid.UUID, run func(tx *Tx) error) error {
-	tx, err := s.commitWrite(ctx, userID, run)
-	if err != nil {
-		return err
-	}
-	for _, callback := range tx.commitCallbacks {
-		callback()
-	}
-	return nil
+	return s.WriteWithPrefetch(ctx, userID, Prefetch{}, run)
 }
 
-func (s *Store) commitWrite(ctx context.Context, userID uuid.UUID, run func(tx *Tx) error) (tx *Tx, err error) {
+// WriteWithPrefetch is Write for a caller that knows beforehand what it will read.
+func (s *Store) WriteWithPrefetch(ctx context.Context, userID uuid.UUID, prefetch Prefetch, run func(tx *Tx) error) error {
 	// Waiting here, without a connection, keeps one user's concurrent writes from exhausting the pool.
 	mutex := &s.writeMutexes[binary.BigEndian.Uint16(userID[:])]
 	mutex.Lock()
 	defer mutex.Unlock()
 
-	err = pgx.BeginFunc(ctx, s.pool, func(databaseTx pgx.Tx) (err error) {
-		if tx, err = s.openTx(ctx, databaseTx, userID, postgres.New(databaseTx).LockUser); err != nil {
-			return err
-		}
+	return s.runTx(ctx, userID, postgres.LockUser, prefetch, func(tx *Tx) error {
 		if err := run(tx); err != nil {
 			return err
 		}
-		return tx.prepareCommit(ctx)
+		return tx.commit(ctx)
 	})
-	return tx, err
 }
 
-type userQuery func(ctx context.Context, userID uuid.UUID) (postgres.User, error)
+func (s *Store) runTx(ctx context.Context, userID uuid.UUID, mode postgres.TxMode, prefetch Prefetch, run func(tx *Tx) error) error {
+	databaseTx, err := postgres.BeginUserTx(ctx, s.pool, userID, mode)
+	if err != nil {
+		return fmt.Errorf("acquire connection: %w", err)
+	}
+	defer databaseTx.Close(ctx)
 
-func (s *Store) openTx(ctx context.Context, databaseTx pgx.Tx, userID uuid.UUID, queryUser userQuery) (*Tx, error) {
-	user, err := queryUser(ctx, userID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil, domain.Errorf(domain.ErrorCodeAccountDeleted, "user %s is deleted", userID)
+	tx := &Tx{
+		UserID:             userID,
+		Queries:            databaseTx.Queries,
+		store:              s,
+		databaseTx:         databaseTx,
+		entries:            map[domain.RecordKey]*entry{},
+		appliedMutationIDs: map[uuid.UUID]bool{},
 	}
-	if err != nil {
-		return nil, fmt.Errorf("load user %s: %w", userID, err)
+	if err := tx.begin(ctx, prefetch); err != nil {
+		return err
 	}
-	key, err := s.keyring.UnwrapDataKey(userID, encryption.WrappedKey{Ciphertext: user.WrappedKey, MasterKeyVersion: user.MasterKeyVersion})
-	if err != nil {
-		return nil, err
-	}
-	return &Tx{
-		UserID:         userID,
-		Now:            s.Now(),
-		Queries:        postgres.New(databaseTx),
-		Key:            key,
-		LastMutationID: user.LastMutationID,
-		LastMutationAt: user.LastMutationAt,
-		store:          s,
-		databaseTx:     databaseTx,
-		revision:       user.Revision,
-		entries:        map[domain.RecordKey]*entry{},
-	}, nil
+	return run(tx)
 }

@@ -3,6 +3,7 @@ package records
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"time"
 
@@ -26,13 +27,15 @@ type Tx struct {
 	LastMutationAt time.Time
 
 	store           *Store
-	databaseTx      pgx.Tx
+	databaseTx      *postgres.UserTx
 	revision        int64
 	entries         map[domain.RecordKey]*entry
 	savedEntries    []*entry
 	flushedCount    int
 	mutationIDs     []uuid.UUID
 	commitCallbacks []func()
+	// appliedMutationIDs holds mutationIDs and the prefetched ids that earlier writes applied.
+	appliedMutationIDs map[uuid.UUID]bool
 }
 
 // entry is the transaction's view of one record.
@@ -48,7 +51,7 @@ type entry struct {
 	hookedContent json.RawMessage
 }
 
-// AfterCommit registers callback to run once the transaction has committed.
+// AfterCommit registers callback to run once the transaction has committed. It must not block.
 func (tx *Tx) AfterCommit(callback func()) {
 	tx.commitCallbacks = append(tx.commitCallbacks, callback)
 }
@@ -61,11 +64,10 @@ func (tx *Tx) Publish(eventType domain.EventType) {
 
 // Flush writes the buffered records, which a query needs before it can reference them.
 func (tx *Tx) Flush(ctx context.Context) error {
-	batch, err := tx.buildBatch()
-	if err != nil {
+	if err := tx.queueWrites(); err != nil {
 		return err
 	}
-	return batch.Send(ctx, tx.databaseTx)
+	return tx.databaseTx.Send(ctx)
 }
 
 // CollectRecords returns the current state of the saved records and of the loaded ones among keys.
@@ -79,33 +81,58 @@ func (tx *Tx) CollectRecords(keys []domain.RecordKey) domain.RecordSet {
 	return records
 }
 
-func (tx *Tx) prepareCommit(ctx context.Context) error {
-	if len(tx.savedEntries) == 0 && len(tx.mutationIDs) == 0 {
-		return nil
+func (tx *Tx) begin(ctx context.Context, prefetch Prefetch) error {
+	if len(prefetch.MutationIDs) > 0 {
+		tx.databaseTx.QueueFindAppliedMutations(prefetch.MutationIDs, func(id uuid.UUID) { tx.appliedMutationIDs[id] = true })
 	}
-	if err := tx.runAfterSaveHooks(ctx); err != nil {
-		return err
+	rows, err := tx.fetchRows(ctx, prefetch.Keys)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return domain.Errorf(domain.ErrorCodeAccountDeleted, "user %s is deleted", tx.UserID)
 	}
-	batch, err := tx.buildBatch()
 	if err != nil {
 		return err
 	}
-	if len(tx.mutationIDs) == 0 {
+	user := tx.databaseTx.User
+	tx.Now, tx.revision = tx.store.Now(), user.Revision
+	tx.LastMutationID, tx.LastMutationAt = user.LastMutationID, user.LastMutationAt
+	wrappedKey := encryption.WrappedKey{Ciphertext: user.WrappedKey, MasterKeyVersion: user.MasterKeyVersion}
+	if tx.Key, err = tx.store.keyring.UnwrapDataKey(tx.UserID, wrappedKey); err != nil {
+		return err
+	}
+	return tx.fillEntries(rows)
+}
+
+func (tx *Tx) commit(ctx context.Context) error {
+	if err := tx.runAfterSaveHooks(ctx); err != nil {
+		return err
+	}
+	if err := tx.queueWrites(); err != nil {
+		return err
+	}
+	if len(tx.savedEntries) > 0 && len(tx.mutationIDs) == 0 {
 		// A write by the server needs an id too, for cursors to name.
 		tx.mutationIDs = []uuid.UUID{uuid.New()}
 	}
-	batch.AdvanceRevision(tx.revision, tx.mutationIDs, tx.Now)
-	tx.Publish(domain.EventTypeChanged)
-	return batch.Send(ctx, tx.databaseTx)
+	if len(tx.mutationIDs) > 0 {
+		tx.databaseTx.QueueAdvanceRevision(tx.revision, tx.mutationIDs, tx.Now)
+		tx.Publish(domain.EventTypeChanged)
+	}
+	if err := tx.databaseTx.Commit(ctx); err != nil {
+		return fmt.Errorf("commit the writes of user %s: %w", tx.UserID, err)
+	}
+	for _, callback := range tx.commitCallbacks {
+		callback()
+	}
+	return nil
 }
 
-// buildBatch assigns a revision to each record saved since the last flush.
-func (tx *Tx) buildBatch() (*postgres.RecordBatch, error) {
+// queueWrites assigns a revision to each record saved since the last flush.
+func (tx *Tx) queueWrites() error {
 	writes := map[domain.Entity][]postgres.RecordWrite{}
 	for _, entry := range lo.Uniq(tx.savedEntries[tx.flushedCount:]) {
 		stamps, err := json.Marshal(entry.stamps)
 		if err != nil {
-			return nil, fmt.Errorf("encode field stamps of %s %s: %w", entry.key.Entity, entry.key.ID, err)
+			return fmt.Errorf("encode field stamps of %s %s: %w", entry.key.Entity, entry.key.ID, err)
 		}
 		tx.revision++
 		row := postgres.RecordRow{ID: entry.key.ID}
@@ -120,11 +147,10 @@ func (tx *Tx) buildBatch() (*postgres.RecordBatch, error) {
 	}
 	tx.flushedCount = len(tx.savedEntries)
 
-	batch := &postgres.RecordBatch{UserID: tx.UserID}
 	for _, entity := range Entities {
 		if len(writes[entity]) > 0 {
-			batch.UpsertRecords(definitions[entity].table, string(entity), writes[entity])
+			tx.databaseTx.QueueUpsertRecords(definitions[entity].table, string(entity), writes[entity])
 		}
 	}
-	return batch, nil
+	return nil
 }

@@ -4,9 +4,6 @@ WHERE user_id = @user_id AND revision > @after_revision
 ORDER BY revision
 LIMIT @page_size;
 
--- name: ListAppliedMutationIDs :many
-SELECT id FROM applied_mutations WHERE user_id = @user_id AND id = ANY(@ids::uuid[]);
-
 -- name: HasAppliedMutation :one
 SELECT EXISTS (SELECT FROM applied_mutations WHERE user_id = @user_id AND id = @id AND applied_at = @applied_at);
 

@@ -4,12 +4,6 @@ VALUES (@id, @email_hash, @wrapped_key, @master_key_version, @now)
 ON CONFLICT (email_hash) DO UPDATE SET email_hash = excluded.email_hash
 RETURNING id;
 
--- name: GetUser :one
-SELECT * FROM users WHERE id = @id AND deleted_at IS NULL;
-
--- name: LockUser :one
-SELECT * FROM users WHERE id = @id AND deleted_at IS NULL FOR NO KEY UPDATE;
-
 -- name: DestroyUserKey :exec
 UPDATE users SET email_hash = NULL, wrapped_key = NULL, deleted_at = @now::timestamptz WHERE id = @id;
 
