@@ -100,7 +100,7 @@ func buildReplyTexts(ctx context.Context, tx *records.Tx, profile domain.Profile
 		texts = append(texts, strings.Join(lo.Slice(preview.Notices, 0, maxNoticeCount), "\n"))
 	}
 	if result.Report != nil {
-		text, err := report.Build(ctx, tx, profile, *result.Report)
+		text, err := report.BuildAnswer(ctx, tx, profile, *result.Report)
 		return append(texts, text), err
 	}
 	if len(texts) == 0 && len(preview.Cards) == 0 {

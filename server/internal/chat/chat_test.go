@@ -33,7 +33,7 @@ func TestAcceptance1MessageBecomesThreeItemsAfterSaveAll(t *testing.T) {
 	saveCards(t, phone, actual.cards)
 
 	items := servertest.List[domain.Item](phone)
-	require.Equal(t, []string{"grocery susu", "grocery telur", "appointment call dentist"},
+	require.Equal(t, []string{"grocery Susu", "grocery Telur", "appointment Call dentist"},
 		lo.Map(items, func(item domain.Item, _ int) string { return string(item.Type) + " " + item.Title }))
 	assert.Equal(t, getJanuaryInstant(12, 10), *items[2].DueAt)
 	assert.Equal(t, actual.message.ID, *items[2].MessageID)
@@ -139,14 +139,26 @@ func TestMessageWithNoItemGetsAReplyInTheUsersLanguage(t *testing.T) {
 	phone := startPhone(t)
 	profile := servertest.GetOnly[domain.Profile](phone)
 	for locale, cases := range map[domain.Locale]map[string]string{
-		domain.LocaleEn: {"hello": "Buy milk and eggs", "thanks": "You're welcome", "...": "nothing to save"},
-		domain.LocaleID: {"halo": "Beli susu dan telur", "makasih": "Sama-sama", "...": "Tidak ada yang bisa dicatat"},
+		domain.LocaleEn: {"hello": "Buy milk and eggs", "thanks": "Happy to help", "...": "nothing to save"},
+		domain.LocaleID: {"halo": "Beli susu dan telur", "makasih": "Siap!", "...": "Tidak ada yang bisa dicatat"},
 	} {
 		profile.Locale = locale
 		phone.Update(profile, "locale")
 		for text, expected := range cases {
 			assert.Contains(t, getOnlyReply(t, sendText(phone, text)), expected)
 		}
+	}
+}
+
+func TestAgendaQuestionWithNoPeriodListsLaterAndUndatedItems(t *testing.T) {
+	phone := startPhone(t)
+	sendAndSave(t, phone, "kirim laporan", "besok jam 9 rapat", "beli susu")
+
+	for text, expected := range map[string]string{
+		"tugasku apa aja?":  "Nothing due today\n\nUpcoming\n• Rapat · tomorrow 09:00\n\nNo date\n• Kirim laporan",
+		"hari ini ada apa?": "Nothing due today",
+	} {
+		assert.Equal(t, expected, getOnlyReply(t, sendText(phone, text)))
 	}
 }
 

@@ -36,12 +36,26 @@ func TestEachItemTypeBecomesItsEntity(t *testing.T) {
 
 func TestLongTaskKeepsAllWordsInTitleAndNotes(t *testing.T) {
 	phone := startPhone(t)
-	text := "kirim" + strings.Repeat(" laporan", 60)
+	text := "Kirim" + strings.Repeat(" laporan", 60)
 
 	sendAndSave(t, phone, text)
 
 	task := servertest.GetOnly[domain.Item](phone)
 	assert.Equal(t, text, task.Title+" "+*task.Notes)
+}
+
+func TestTitleIsCapitalizedUnlessItsCaseMatters(t *testing.T) {
+	phone := startPhone(t)
+	for text, expected := range map[string]string{
+		"jemput Dika":                "Jemput Dika",
+		"éclair diambil":             "Éclair diambil",
+		"iPhone diservis":            "iPhone diservis",
+		"pajak.go.id cek formulir":   "pajak.go.id cek formulir",
+		"ani@example.com kirim foto": "ani@example.com kirim foto",
+	} {
+		card := getOnlyCard(t, sendText(phone, text))
+		assert.Equal(t, expected, decodeRecord[domain.Item](card.Change.Record).Title)
+	}
 }
 
 func TestCardCarriesTheParsersWarning(t *testing.T) {
@@ -136,7 +150,7 @@ func TestDepositOffersChoicesUnlessOneSavingsGoalMatches(t *testing.T) {
 
 func TestFirstDepositStartsASavingsGoal(t *testing.T) {
 	phone := startPhone(t)
-	for text, expectedName := range map[string]string{"nabung 500rb buat umroh": "umroh", "nabung 500rb": "Savings"} {
+	for text, expectedName := range map[string]string{"nabung 500rb buat umroh": "Umroh", "nabung 500rb": "Savings"} {
 		actual := sendText(phone, text)
 
 		require.Equal(t, []domain.Entity{domain.EntitySavingsGoal, domain.EntitySavingsDeposit}, listEntities(actual))
@@ -209,6 +223,6 @@ func TestUnsupportedRoutineBecomesARepeatingTask(t *testing.T) {
 	sendAndSave(t, phone, "every morning summarize the news")
 
 	task := servertest.GetOnly[domain.Item](phone)
-	assert.Equal(t, "summarize the news", task.Title)
+	assert.Equal(t, "Summarize the news", task.Title)
 	assert.Equal(t, domain.RepeatDaily, task.Recurrence.Series.Repeat)
 }

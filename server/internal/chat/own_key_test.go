@@ -82,7 +82,7 @@ func TestOwnModelsReplyBecomesACardAndSavesNothing(t *testing.T) {
 
 	assert.Equal(t, domain.MessageStatusParsed, message.Status)
 	assert.Nil(t, message.FallbackReason)
-	assert.Equal(t, "from the model", getCardTitle(phone))
+	assert.Equal(t, "From the model", getCardTitle(phone))
 	assert.Empty(t, servertest.List[domain.Item](phone))
 	assert.Len(t, provider.ListRequests(), 1)
 }
@@ -133,7 +133,7 @@ func TestFailedMessageCanBeRetriedUnchanged(t *testing.T) {
 	phone.Update(message, "status")
 
 	assert.Equal(t, domain.MessageStatusParsed, waitUntilAnswered(t, phone, message.ID).Status)
-	assert.Equal(t, "third call", getCardTitle(phone))
+	assert.Equal(t, "Third call", getCardTitle(phone))
 }
 
 func TestProviderFailureFallsBackToTheBuiltInParser(t *testing.T) {
@@ -149,7 +149,7 @@ func TestProviderFailureFallsBackToTheBuiltInParser(t *testing.T) {
 			message := sendAndWait(t, phone, "beli susu")
 
 			assert.Equal(t, &expected, message.FallbackReason)
-			assert.Equal(t, "susu", getCardTitle(phone))
+			assert.Equal(t, "Susu", getCardTitle(phone))
 			assert.Equal(t, domain.AiModeOwnKey, servertest.GetOnly[domain.Profile](phone).AiMode)
 		})
 	}
@@ -175,7 +175,7 @@ func TestJobFinishesAMessageWhoseReplicaStoppedAnswering(t *testing.T) {
 	replica.RunJobs()
 
 	assert.Equal(t, domain.MessageStatusParsed, waitUntilAnswered(t, phone, message.ID).Status)
-	assert.Equal(t, "current", getCardTitle(phone))
+	assert.Equal(t, "Current", getCardTitle(phone))
 }
 
 func TestBuiltInParserAnswersAfterThreeInterruptedAttempts(t *testing.T) {
@@ -186,7 +186,7 @@ func TestBuiltInParserAnswersAfterThreeInterruptedAttempts(t *testing.T) {
 	phone.Server.Clock.Advance(2 * time.Minute)
 	phone.Server.RunJobs()
 
-	assert.Equal(t, "susu", getCardTitle(phone))
+	assert.Equal(t, "Susu", getCardTitle(phone))
 }
 
 func TestReplyToTheTextBeforeAnEditIsDiscarded(t *testing.T) {
@@ -197,7 +197,7 @@ func TestReplyToTheTextBeforeAnEditIsDiscarded(t *testing.T) {
 	close(release)
 
 	waitUntilAnswered(t, phone, message.ID)
-	assert.Equal(t, "current", getCardTitle(phone))
+	assert.Equal(t, "Current", getCardTitle(phone))
 }
 
 func TestKeyAndTextAreAbsentFromTheLogsAndADump(t *testing.T) {

@@ -38,6 +38,36 @@ func (b builder) buildAgenda(ctx context.Context) ([]section, error) {
 	return append(notice, b.describeAgenda(b.selectAgenda(loaded, from, to), from, to)...), nil
 }
 
+// buildOverview returns today's agenda, then the tasks and appointments that are later or undated.
+func (b builder) buildOverview(ctx context.Context) ([]section, error) {
+	sections, err := b.buildAgenda(ctx)
+	if err != nil {
+		return nil, err
+	}
+	items, err := records.List[domain.Item](ctx, b.tx, whereOpen)
+	if err != nil {
+		return nil, err
+	}
+	var upcoming, undated []domain.Item
+	for _, item := range items {
+		occurrence := item.GetCurrentOccurrence(b.tx.Now, b.location)
+		switch dueDate := occurrence.GetDueDate(b.location); {
+		case item.Type == domain.ItemTypeGrocery:
+		case dueDate == nil:
+			undated = append(undated, item)
+		case dueDate.After(b.today):
+			upcoming = append(upcoming, occurrence)
+		}
+	}
+	domain.SortByDue(upcoming, b.location)
+	domain.SortByDue(undated, b.location)
+	return slices.Concat(
+		sections,
+		b.buildList("report.agenda.upcoming", nil, b.formatItems(upcoming, true)),
+		b.buildList("report.agenda.undated", nil, b.formatItems(undated, false)),
+	), nil
+}
+
 func (b builder) buildOverdue(ctx context.Context) ([]section, error) {
 	loaded, err := loadAgendaRecords(ctx, b.tx, b.today)
 	if err != nil {

@@ -39,13 +39,26 @@ func newBuilder(tx *records.Tx, profile domain.Profile, query parser.Report) (bu
 	}, nil
 }
 
-// Build returns the answer to query at tx.Now, in the language of profile. It fits in a chat message.
+// Build returns the report for query at tx.Now, in the language of profile. It fits in a chat message.
 func Build(ctx context.Context, tx *records.Tx, profile domain.Profile, query parser.Report) (string, error) {
+	return buildText(ctx, tx, profile, query, builder.buildSections)
+}
+
+// BuildAnswer is Build for a chat question. An agenda with no period, such as "what are my tasks?",
+// is not limited to today.
+func BuildAnswer(ctx context.Context, tx *records.Tx, profile domain.Profile, query parser.Report) (string, error) {
+	if query == (parser.Report{Kind: parser.ReportAgenda}) {
+		return buildText(ctx, tx, profile, query, builder.buildOverview)
+	}
+	return Build(ctx, tx, profile, query)
+}
+
+func buildText(ctx context.Context, tx *records.Tx, profile domain.Profile, query parser.Report, buildSections func(builder, context.Context) ([]section, error)) (string, error) {
 	b, err := newBuilder(tx, profile, query)
 	if err != nil {
 		return "", err
 	}
-	sections, err := b.buildSections(ctx)
+	sections, err := buildSections(b, ctx)
 	if err != nil {
 		return "", err
 	}

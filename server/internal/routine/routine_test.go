@@ -116,7 +116,7 @@ func TestRunAddsItemsOnlyThroughAProposal(t *testing.T) {
 	assert.Equal(t, "Sent for your approval: telur, beras", *servertest.GetOnly[domain.Routine](phone).LastResult)
 	require.Empty(t, servertest.List[domain.Item](phone))
 	approveOnlyProposal(phone)
-	assert.Equal(t, []string{"telur", "beras"}, lo.Map(servertest.List[domain.Item](phone), func(item domain.Item, _ int) string { return item.Title }))
+	assert.Equal(t, []string{"Telur", "Beras"}, lo.Map(servertest.List[domain.Item](phone), func(item domain.Item, _ int) string { return item.Title }))
 }
 
 func TestProposedItemTakesNoScheduleFromTheRoutinesOwn(t *testing.T) {

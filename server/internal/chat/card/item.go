@@ -2,8 +2,11 @@ package card
 
 import (
 	"cmp"
+	"regexp"
 	"strings"
 	"time"
+	"unicode"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -12,6 +15,8 @@ import (
 	"beres/server/internal/parser"
 	"beres/server/internal/routine/instruction"
 )
+
+var lowerCaseFirstWord = regexp.MustCompile(`^\p{Ll}[\p{Ll}'’-]*[,:]?(\s|$)`)
 
 const defaultRoutineTime = "09:00"
 
@@ -44,10 +49,19 @@ func (b *builder) addItem(item parser.Item) (err error) {
 	return err
 }
 
+// capitalizeTitle changes only a first word of lower-case letters, so "iPhone" and a URL stay as typed.
+func capitalizeTitle(title string) string {
+	if !lowerCaseFirstWord.MatchString(title) {
+		return title
+	}
+	initial, size := utf8.DecodeRuneInString(title)
+	return string(unicode.ToTitle(initial)) + title[size:]
+}
+
 // getTitle returns the title of item, or the name of its type if it has none.
 func (b *builder) getTitle(item parser.Item) string {
 	if item.Title != "" {
-		return item.Title
+		return capitalizeTitle(item.Title)
 	}
 	return b.Translate("chat.untitled."+string(item.Type), nil)
 }

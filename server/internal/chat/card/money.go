@@ -64,8 +64,8 @@ func (b *builder) addReceivable(item parser.Item) error {
 	}
 	receivable := domain.Receivable{
 		ID:          uuid.New(),
-		PersonName:  item.PersonName,
-		Purpose:     strings.TrimSpace(item.Title + " " + item.Notes),
+		PersonName:  capitalizeTitle(item.PersonName),
+		Purpose:     capitalizeTitle(strings.TrimSpace(item.Title + " " + item.Notes)),
 		AmountMinor: item.AmountMinor,
 		DueDate:     b.getDeadline(item),
 		CreatedAt:   b.now,
