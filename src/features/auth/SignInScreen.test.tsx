@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { BackHandler } from 'react-native';
 
 import { pressButton } from '@/components/testing/pressButton';
 import { EMAIL, TestPhone } from '@/testing/phone';
@@ -76,4 +77,15 @@ test('a new code can be requested after 30 seconds', async () => {
   await pressButton('Send a new code');
 
   expect(server.codes.has(EMAIL)).toBe(true);
+});
+
+test('the hardware back button returns from the code to the typed email', async () => {
+  await typeEmail();
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await pressButton('Send code');
+  await screen.findByText('Check your email');
+
+  await act(() => addListener.mock.lastCall[1]());
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
 });

@@ -1,2 +1,3 @@
+export { useBackButton } from './hooks/useBackButton';
 export { useSignOut } from './hooks/useSignOut';
 export { SignInScreen } from './screens/SignInScreen';

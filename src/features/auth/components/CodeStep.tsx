@@ -5,6 +5,7 @@ import { Button, FieldError, StepScreen } from '@/components';
 import { Column } from '@/design-system';
 import { useTranslation } from '@/i18n';
 
+import { useBackButton } from '../hooks/useBackButton';
 import { CODE_LENGTH, type SignInViewModel } from '../hooks/useSignInViewModel';
 import { CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
@@ -17,6 +18,8 @@ interface CodeStepProps {
 export function CodeStep({ viewModel, codeSentAt }: CodeStepProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { code, error } = viewModel;
+  useBackButton(viewModel.returnToEmail);
+
   const footer = (
     <Button
       label={viewModel.hasTimedOut ? t('common:actions.retry') : t('signIn')}

@@ -38,7 +38,7 @@ export function EmailStep({ viewModel, signOutReason }: EmailStepProps): ReactEl
         />
       </Row>
       {signOutReason && <Banner tone="info" title={t(`signedOut.${signOutReason}`)} />}
-      <Column flex={1} gap={24} justify="center" style={{ flexBasis: 'auto' }}>
+      <Column gap={24} justify="center" style={{ flexGrow: 1 }}>
         <Column gap={8}>
           <Text role="heading" variant="display" maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
             {t('headline')}

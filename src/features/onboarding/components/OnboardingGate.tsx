@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { ChooseAiStep } from '@/features/ai';
+import { useBackButton } from '@/features/auth';
 
 import { useOnboardingViewModel } from '../hooks/useOnboardingViewModel';
 import { NotificationsStep } from './NotificationsStep';
@@ -10,16 +10,7 @@ import { SummaryTimeStep } from './SummaryTimeStep';
 /** Shows the remaining onboarding steps in place of `children`. */
 export function OnboardingGate({ children }: { children: ReactNode }): ReactNode {
   const { stepName, ...stepProps } = useOnboardingViewModel();
-  const { onBack } = stepProps;
-
-  useEffect(() => {
-    if (!onBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useBackButton(stepProps.onBack);
 
   switch (stepName) {
     case 'ai':
