@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@/components/testing/pressButton';
-import { buildTask, startPhone } from '@/testing/phone';
+import { buildTask, NOW, startPhone } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
 
 test('the summary time is saved to the profile', async () => {
@@ -54,4 +54,14 @@ test('the language choice translates the app and reaches the profile', async () 
 
   expect(await screen.findByText('Ringkasan pagi')).toBeOnTheScreen();
   expect(phone.listRecords('profile')).toMatchObject([{ locale: 'id' }]);
+});
+
+test('the data can be exported from the deletion screen', async () => {
+  const phone = await startPhone();
+  phone.server.handlers.set('GET /account/export', () => ({ exportedAt: NOW, records: {} }));
+  await renderApp(phone, '/delete-account');
+
+  await pressButton(/Export your data first/);
+
+  await waitFor(() => expect(phone.device.sharedFiles.size).toBe(1));
 });

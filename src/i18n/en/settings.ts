@@ -24,7 +24,7 @@ export const settings = {
     records: 'All your chats, lists, goals and money are erased',
     devices: 'Every device is signed out',
     clients: 'Linked assistants and your AI key are removed',
-    exportFirst: 'To keep a copy, export your data first',
+    exportFirst: 'Export your data first',
     confirm: 'Type {{word}} to confirm',
     submit: 'Delete my account',
   },

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,30 +6,18 @@ import type { ReactElement } from 'react';
 
 import { ListRow, RowGroup } from '@/components';
 import { useSignOut } from '@/features/auth';
-import { useDescribeFailure } from '@/features/sync';
 import { useTranslation } from '@/i18n';
 
-import { useExportData } from '../hooks/useExportData';
+import { ExportRow } from './ExportRow';
 
 export function AccountRows(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
-  const describeFailure = useDescribeFailure();
   const signOut = useSignOut();
-  const { send: exportData, isPending, failure } = useExportData();
-  const exportHint = isPending ? t('export.pending') : t('export.subtitle');
 
   return (
     <>
       <RowGroup title={t('data')}>
-        <ListRow
-          icon={Download}
-          tone="info"
-          title={t('export.title')}
-          subtitle={failure ? describeFailure(failure) : exportHint}
-          subtitleColor={failure ? 'danger' : undefined}
-          hasChevron
-          onPress={() => exportData()}
-        />
+        <ExportRow title={t('export.title')} />
         <ListRow
           icon={ShieldCheck}
           tone="accent"

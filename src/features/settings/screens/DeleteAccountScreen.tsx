@@ -1,4 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import Unplug from 'lucide-react-native/icons/unplug';
@@ -9,6 +8,8 @@ import { playHaptic } from '@/design-system';
 import { useDescribeFailure } from '@/features/sync';
 import { useTranslation } from '@/i18n';
 import { useAccount, useRequest, useServices } from '@/services';
+
+import { ExportRow } from '../components/ExportRow';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -40,7 +41,7 @@ export function DeleteAccountScreen(): ReactElement {
         <ListRow icon={Trash} tone="danger" title={t('deletion.records')} />
         <ListRow icon={Smartphone} tone="neutral" title={t('deletion.devices')} />
         <ListRow icon={Unplug} tone="neutral" title={t('deletion.clients')} />
-        <ListRow icon={Download} tone="info" title={t('deletion.exportFirst')} />
+        <ExportRow title={t('deletion.exportFirst')} />
       </RowGroup>
       <FieldFrame
         label={label}
