@@ -6,7 +6,7 @@ export const ai: Translation<typeof english> = {
   step: {
     title: 'Pilih AI kamu',
     message: 'AI membaca yang kamu ketik di Chat. Bisa diganti di Pengaturan.',
-    linkLater: 'Tautkan kapan saja di Pengaturan, bagian Koneksi.',
+    linkLater: 'Hubungkan kapan saja di Pengaturan, bagian Koneksi.',
   },
   modes: {
     builtin: {
@@ -20,8 +20,8 @@ export const ai: Translation<typeof english> = {
         'Gemini, Claude, atau OpenRouter. Penyedia itu menerima pesanmu dan memori yang terkait.',
     },
     connector: {
-      label: 'Tautkan asisten',
-      laterLabel: 'Tautkan asisten nanti',
+      label: 'Hubungkan asisten',
+      laterLabel: 'Hubungkan asisten nanti',
       description:
         'Claude atau ChatGPT membaca ringkasanmu dan memberi usulan. Chat tetap memakai model bawaan.',
     },
@@ -66,7 +66,7 @@ export const ai: Translation<typeof english> = {
     },
     provider_unavailable: {
       title: '{{providerName}} tidak merespons',
-      message: 'Kuncimu belum bisa diuji. Coba lagi beberapa menit lagi.',
+      message: 'Kuncimu belum bisa diuji. Coba beberapa menit lagi.',
     },
     rate_limited: {
       title: 'Terlalu sering mencoba',

@@ -22,7 +22,7 @@ export const auth: Translation<typeof english> = {
   resend: 'Kirim kode baru',
   resendIn: 'Kirim kode baru dalam {{seconds}} dtk',
   failures: {
-    code_invalid: 'Kodenya belum benar. Cek lagi, lalu coba lagi.',
+    code_invalid: 'Kodenya belum benar. Cek emailmu, lalu coba lagi.',
     code_expired: 'Kode ini sudah tidak berlaku. Minta kode baru.',
     mail_failed: 'Email gagal dikirim. Cek alamatnya, lalu coba lagi.',
   },

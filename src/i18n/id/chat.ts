@@ -39,7 +39,7 @@ export const chat: Translation<typeof english> = {
   },
   fallback: {
     keyRejected: 'Kunci AI-mu ditolak, jadi pesan ini dibaca model bawaan.',
-    noCredit: 'Saldo kunci AI-mu habis, jadi pesan ini dibaca model bawaan.',
+    noCredit: 'Kredit kunci AI-mu habis, jadi pesan ini dibaca model bawaan.',
     rateLimited: 'Kunci AI-mu mencapai batas pemakaian, jadi pesan ini dibaca model bawaan.',
     providerUnavailable: 'Penyedia AI-mu tidak menjawab, jadi pesan ini dibaca model bawaan.',
     openSettings: 'Pengaturan AI',

@@ -12,7 +12,7 @@ export const reminders: Translation<typeof english> = {
   titles: {
     task: '{{name}}',
     appointment: '{{name}}',
-    bill: 'Tagihan jatuh tempo: {{name}}',
+    bill: 'Jatuh tempo: {{name}}',
     receivable: 'Utang {{name}} jatuh tempo',
   },
   proposalTitle: 'Usulan baru · {{name}}',

@@ -11,7 +11,7 @@ export const settings: Translation<typeof english> = {
   languages: { system: 'Ikuti ponsel', en: 'English', id: 'Bahasa Indonesia' },
   assistant: 'Asisten',
   ai: 'AI kamu',
-  aiModes: { builtin: 'Bawaan', ownKey: 'Kunci sendiri', connector: 'Asisten tertaut' },
+  aiModes: { builtin: 'Bawaan', ownKey: 'Kunci sendiri', connector: 'Asisten terhubung' },
   links: {
     memory: { title: 'Memori', subtitle: 'Orang dan benda' },
     routines: { title: 'Rutinitas', subtitle: 'Tugas terjadwal' },
@@ -26,8 +26,8 @@ export const settings: Translation<typeof english> = {
     warning: 'Ini tidak bisa dibatalkan.',
     records: 'Semua chat, daftar, target, dan keuangan dihapus',
     devices: 'Semua perangkat keluar dari akun',
-    clients: 'Asisten tertaut dan kunci AI dicabut',
-    exportFirst: 'Mau punya salinan? Ekspor datamu dulu',
+    clients: 'Asisten terhubung dan kunci AI dicabut',
+    exportFirst: 'Ekspor datamu dulu',
     confirm: 'Ketik {{word}} untuk konfirmasi',
     submit: 'Hapus akun saya',
   },
@@ -48,7 +48,7 @@ export const settings: Translation<typeof english> = {
       body: 'Dengan model bawaan, tidak ada: model ini berjalan di server kami. Dengan kunci sendiri, setiap pesanmu, waktu dan zona waktunya, serta memori yang disebut di dalamnya dikirim ke penyedia pilihanmu, sesuai ketentuan mereka.',
     },
     connector: {
-      title: 'Yang dilihat asisten tertaut',
+      title: 'Yang dilihat asisten terhubung',
       body: 'Ringkasan hari ini: tugas, janji, tagihan, piutang, dan tenggat target yang jatuh tempo. Asisten tidak pernah melihat chat, memori, atau transaksimu, dan tidak mengubah apa pun sebelum kamu setujui.',
     },
     statements: {

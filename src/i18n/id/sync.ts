@@ -14,7 +14,7 @@ export const sync: Translation<typeof english> = {
     message: 'Ada gangguan di sisi kami. Perubahanmu aman di ponsel ini dan terus kami coba kirim.',
   },
   storageFull: {
-    badge: 'Memori penuh',
+    badge: 'Ruang penuh',
     title: 'Gagal menyimpan di ponsel ini',
     message:
       'Kosongkan sebagian penyimpanan. Sebelum itu, perubahan saat offline hilang jika aplikasi ditutup.',
@@ -36,6 +36,6 @@ export const sync: Translation<typeof english> = {
     timeout: 'Terlalu lama. Coba lagi.',
     rate_limited: 'Terlalu banyak percobaan. Tunggu beberapa menit, lalu coba lagi.',
     not_found: 'Ini sudah tidak tersedia.',
-    unknown: 'Ada gangguan di sisi kami. Coba lagi sebentar lagi.',
+    unknown: 'Ada gangguan di sisi kami. Coba sebentar lagi.',
   },
 };

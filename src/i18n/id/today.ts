@@ -33,7 +33,7 @@ export const today: Translation<typeof english> = {
     goals: 'Tenggat target',
     doneTasks: 'Selesai hari ini',
   },
-  timeline: { allDay: 'Seharian', now: 'Sedang berlangsung', startsIn: '{{duration}} lagi' },
+  timeline: { allDay: 'Sepanjang hari', now: 'Sedang berlangsung', startsIn: '{{duration}} lagi' },
   nothingPlanned: {
     title: 'Harimu lowong',
     message: 'Ketik rencana di Chat atau ketuk +, nanti muncul di sini pada harinya.',
