@@ -1,7 +1,7 @@
 import { UnauthorizedError } from '@modelcontextprotocol/client';
 
 import { TestAssistant } from './support/assistant';
-import { EMAIL, expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { EMAIL, expect, getVisibleText, openTab, pressButton, test } from './support/fixtures';
 
 const PROTOCOL_OPTIONS = {
   '2025-11-25': {},
@@ -67,6 +67,41 @@ test('acceptance 9: a denied client is not listed, and an approved one is listed
   await pressButton(page, 'Done');
   await expect(getVisibleText(page, 'Desk assistant')).toBeVisible();
   await expect(getVisibleText(page, 'Active')).toBeVisible();
+});
+
+test('acceptance 10: a proposal from the connector adds its task only when approved', async ({
+  app,
+  server,
+}) => {
+  const { page, client } = await linkAssistant(app, new TestAssistant(app, server));
+  await page.goto('/proposals');
+
+  await callTool(client, 'create_proposal', buildProposal('Wash the car'));
+  await pressButton(page, 'Reject');
+  await expect(page.getByRole('button', { name: 'Reject', exact: true })).toBeHidden();
+  await callTool(client, 'create_proposal', buildProposal('Call the dentist'));
+  await pressButton(page, 'Approve');
+  await expect(page.getByRole('button', { name: 'Approve', exact: true })).toBeHidden();
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Lists');
+  await expect(getVisibleText(page, 'Call the dentist')).toBeVisible();
+  await expect(getVisibleText(page, 'Wash the car')).toBeHidden();
+});
+
+test('a check-in shows on Today with its idea and leads to its proposal', async ({
+  app,
+  server,
+}) => {
+  const { page, client } = await linkAssistant(app, new TestAssistant(app, server));
+  await page.goto('/today');
+
+  await callTool(client, 'submit_checkin', CHECK_IN);
+
+  await expect(getVisibleText(page, CHECK_IN.summary)).toBeVisible();
+  await expect(getVisibleText(page, CHECK_IN.idea)).toBeVisible();
+  await pressButton(page, 'Review the proposal');
+  await expect(getVisibleText(page, 'Call the dentist')).toBeVisible();
 });
 
 test('the Open Beres link leads to code entry after signing in', async ({ app, server }) => {
