@@ -124,3 +124,13 @@ test('undoing an import removes its transactions', async ({ app }) => {
   await pressButton(page, 'Back');
   await expect(getVisibleText(page, 'Nothing in May')).toBeVisible();
 });
+
+test('Back in the reopened column mapping returns to the preview', async ({ app }) => {
+  const page = await app.openPhone({ path: TRANSACTIONS_PATH });
+  await pickStatement(page, getSamplePath('plain-20-rows.csv'));
+  await page.getByRole('button', { name: /^Columns/ }).click();
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: 'Import 20 transactions' })).toBeVisible();
+});

@@ -80,3 +80,11 @@ test('a failed save shows an error and retains the input', async () => {
   expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Water plants');
 });
+
+test('the footer reports a rejected submit until the field is valid', async () => {
+  await openForm(' ');
+  await pressButton('Save');
+  expect(await screen.findByText('Check the marked fields.')).toBeOnTheScreen();
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'Water plants');
+  expect(screen.queryByText('Check the marked fields.')).toBeNull();
+});

@@ -50,6 +50,11 @@ export function FormScreen({
   const { t } = useTranslation();
   const hasChanges = useSelector(form.store, (state) => !state.isDefaultValue);
   const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
+  // The invalid field may be scrolled out of view.
+  const hasErrors = useSelector(
+    form.store,
+    (state) => state.submissionAttempts > 0 && !state.isFieldsValid,
+  );
   const disableLeaveGuard = useLeaveGuard(hasChanges);
   const [status, setStatus] = useState<'editing' | 'failed' | 'closing'>('editing');
   // The buttons stay on screen during the closing transition, where a press would save twice.
@@ -101,6 +106,7 @@ export function FormScreen({
       footer={
         <>
           {status === 'failed' && <Banner tone="danger" message={t('form.saveFailed')} />}
+          {hasErrors && <Banner tone="danger" message={t('form.hasErrors')} />}
           <Row align="stretch">
             {secondarySubmit && (
               <Button

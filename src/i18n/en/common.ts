@@ -49,6 +49,7 @@ export const common = {
     optional: 'Optional',
     clear: 'Clear {{label}}',
     choose: 'Choose',
+    hasErrors: 'Check the marked fields.',
     saveFailed: 'Couldn’t save. Your changes are still here, so try again.',
     discardTitle: 'Discard changes?',
     discardMessage: 'What you changed hasn’t been saved.',

@@ -56,6 +56,7 @@ export const common: Translation<typeof english> = {
     optional: 'Opsional',
     clear: 'Kosongkan {{label}}',
     choose: 'Pilih',
+    hasErrors: 'Periksa isian yang ditandai.',
     saveFailed: 'Gagal menyimpan. Perubahanmu masih ada, coba lagi.',
     discardTitle: 'Buang perubahan?',
     discardMessage: 'Perubahanmu belum disimpan.',

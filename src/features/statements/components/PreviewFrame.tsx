@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Banner, Button, DetailScreen, type Action } from '@/components';
@@ -28,6 +29,8 @@ export function PreviewFrame({
   const describeFailure = useDescribeImportFailure();
   const { preview, question, failure, isPending, reopenQuestion } = viewModel;
   const isReopened = question !== preview.question;
+  // Back returns to the preview, because leaving the route would discard the upload.
+  usePreventRemove(isReopened, () => reopenQuestion(null));
   return (
     <DetailScreen
       title={t('title')}

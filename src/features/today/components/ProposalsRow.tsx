@@ -14,7 +14,7 @@ export function ProposalsRow(): ReactElement | null {
     <RowGroup>
       <ListRow
         icon={Inbox}
-        tone="info"
+        tone="warning"
         title={t('proposals', { count })}
         hasChevron
         onPress={() => router.navigate('/proposals')}
