@@ -1,1 +1,1 @@
-DROP TABLE statement_preferences, statement_merges, statement_uploads;
+DROP TABLE statement_preferences, statement_duplicates, statement_merges, statement_uploads;

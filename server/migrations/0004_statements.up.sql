@@ -25,6 +25,15 @@ CREATE TABLE statement_merges (
 
 CREATE INDEX statement_merges_transaction ON statement_merges (user_id, transaction_id);
 
+-- The rows that an import skipped as duplicates. It inherits them if the import that added them is undone.
+CREATE TABLE statement_duplicates (
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    statement_id uuid NOT NULL,
+    row_ids uuid[] NOT NULL,
+    PRIMARY KEY (user_id, statement_id),
+    FOREIGN KEY (user_id, statement_id) REFERENCES statements
+);
+
 -- The column mappings and bank accounts that a user's imports have confirmed.
 CREATE TABLE statement_preferences (
     user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,

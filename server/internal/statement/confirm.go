@@ -72,10 +72,18 @@ func (p *importPlan) applyImport(ctx context.Context, tx *records.Tx, statement 
 			return err
 		}
 	}
+	if err := p.saveDuplicates(ctx, tx, statement.ID); err != nil {
+		return err
+	}
 	if err := savePreferences(ctx, tx, p, confirmation.Options.Mapping); err != nil {
 		return err
 	}
 	return deleteUpload(ctx, tx, statement.ID)
+}
+
+func (p *importPlan) saveDuplicates(ctx context.Context, tx *records.Tx, statementID uuid.UUID) error {
+	rowIDs := lo.FilterMap(p.rows, func(row plannedRow, _ int) (uuid.UUID, bool) { return row.id, row.isDuplicate })
+	return tx.Queries.InsertStatementDuplicates(ctx, postgres.InsertStatementDuplicatesParams{UserID: tx.UserID, StatementID: statementID, RowIds: rowIDs})
 }
 
 // mergeRows links the accepted transactions to the statement, keeping what the user typed, and returns

@@ -4,13 +4,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"beres/server/internal/domain"
-	"beres/server/internal/postgres"
 	"beres/server/internal/records"
 )
 
@@ -24,10 +21,7 @@ func (s *Service) Delete(ctx context.Context, userID, id uuid.UUID) error {
 		if err := deleteStatement(ctx, tx, statement); err != nil || statement.BankAccountID == nil {
 			return err
 		}
-		if err := deleteImportedTransactions(ctx, tx, id); err != nil {
-			return err
-		}
-		return deleteBankAccountIfUnused(ctx, tx, *statement.BankAccountID)
+		return undoImport(ctx, tx, statement)
 	})
 }
 
@@ -59,44 +53,4 @@ func deleteStatement(ctx context.Context, tx *records.Tx, statement domain.State
 		return err
 	}
 	return deleteUpload(ctx, tx, statement.ID)
-}
-
-// deleteImportedTransactions keeps the merged transactions, which the user typed, and unlinks them.
-func deleteImportedTransactions(ctx context.Context, tx *records.Tx, statementID uuid.UUID) error {
-	mergedIDs, err := tx.Queries.DeleteStatementMerges(ctx, postgres.DeleteStatementMergesParams{UserID: tx.UserID, StatementID: statementID})
-	if err != nil {
-		return fmt.Errorf("delete merges of statement %s: %w", statementID, err)
-	}
-	transactions, err := records.List[domain.Transaction](ctx, tx, postgres.WhereEqual("statement_id", statementID))
-	if err != nil {
-		return err
-	}
-	merged := lo.Keyify(mergedIDs)
-	for batch := range slices.Chunk(transactions, saveBatchSize) {
-		for index := range batch {
-			if lo.HasKey(merged, batch[index].ID) {
-				batch[index].StatementID = nil
-			} else {
-				batch[index].DeletedAt = &tx.Now
-			}
-		}
-		if err := saveAndFlush(ctx, tx, batch...); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-// deleteBankAccountIfUnused lets an undo remove a mistyped account, which devices cannot delete.
-func deleteBankAccountIfUnused(ctx context.Context, tx *records.Tx, id uuid.UUID) error {
-	statements, err := records.List[domain.Statement](ctx, tx, postgres.WhereEqual("bank_account_id", id))
-	if err != nil || len(statements) > 0 {
-		return err
-	}
-	account, err := records.Get[domain.BankAccount](ctx, tx, id)
-	if err != nil {
-		return err
-	}
-	account.DeletedAt = &tx.Now
-	return records.Save(ctx, tx, account)
 }

@@ -33,7 +33,16 @@ INSERT INTO statement_merges (user_id, statement_id, row_id, transaction_id)
 SELECT @user_id, @statement_id, unnest(@row_ids::uuid[]), unnest(@transaction_ids::uuid[]);
 
 -- name: DeleteStatementMerges :many
-DELETE FROM statement_merges WHERE user_id = $1 AND statement_id = $2 RETURNING transaction_id;
+DELETE FROM statement_merges WHERE user_id = $1 AND statement_id = $2 RETURNING row_id, transaction_id;
+
+-- name: InsertStatementDuplicates :exec
+INSERT INTO statement_duplicates (user_id, statement_id, row_ids) VALUES ($1, $2, $3);
+
+-- name: ListStatementDuplicates :many
+SELECT unnest(row_ids)::uuid FROM statement_duplicates WHERE user_id = $1 AND statement_id = $2;
+
+-- name: DeleteStatementDuplicates :exec
+DELETE FROM statement_duplicates WHERE user_id = $1 AND statement_id = $2;
 
 -- name: GetStatementPreferences :one
 SELECT content FROM statement_preferences WHERE user_id = $1;
