@@ -156,3 +156,17 @@ func TestAnotherUsersStatementIsNotFound(t *testing.T) {
 	assert.Equal(t, domain.ErrorCodeNotFound, stranger.sendConfirmation(preview).GetErrorCode())
 	assert.Equal(t, domain.ErrorCodeNotFound, stranger.sendDeletion(preview).GetErrorCode())
 }
+
+func TestPreviewListsUnreadableRows(t *testing.T) {
+	t.Parallel()
+	actual := startImporter(t).uploadFile(buildCSV("2027-01-05,Kopi,-5000", "2027-01-06,Teh,n/a"))
+	assert.Equal(t, 1, actual.UnreadableCount)
+	assert.Equal(t, []domain.SkippedRow{{Reason: domain.SkipReasonUnreadable, Text: "2027-01-06 Teh n/a"}}, actual.SkippedRows)
+}
+
+func TestPreviewStatesTheReconciliationDifference(t *testing.T) {
+	t.Parallel()
+	actual := startImporter(t).uploadFile(buildCSV("2027-01-05,Kopi,-5000", "Total Debit,7000"))
+	assert.Equal(t, domain.ReconciliationStatusMismatched, actual.Reconciliation)
+	assert.EqualValues(t, 200_000, actual.DifferenceMinor)
+}

@@ -70,7 +70,7 @@ func ParseAmount(text string) (Amount, bool) {
 	}
 	minor, ok := parseNumber(number)
 	amount := Amount{Minor: minor}
-	if !ok || !amount.parseAffixes(strings.ReplaceAll(prefix, ".", " ")+" "+suffix) {
+	if !ok || !amount.parseAffixes(unwrapAffix(strings.ReplaceAll(prefix, ".", " "))+" "+unwrapAffix(suffix)) {
 		return Amount{}, false
 	}
 	return amount, true
@@ -108,6 +108,14 @@ func ParseMark(text string) Sign {
 	default:
 		return Unsigned
 	}
+}
+
+// unwrapAffix removes the opening parenthesis of a mark such as "(CR)". Only one that encloses the number is a minus.
+func unwrapAffix(affix string) string {
+	if before, after, _ := strings.Cut(affix, "("); strings.Contains(after, ")") {
+		return before + " " + after
+	}
+	return affix
 }
 
 func (a *Amount) parseAffixes(affixes string) bool {

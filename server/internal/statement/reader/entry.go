@@ -48,7 +48,7 @@ func parseEntries(records []table.Record) []*entry {
 	for index := range records {
 		record := &records[index]
 		if record.Header != header {
-			header, headerUnit = record.Header, findCurrency(record.Header.GetAmountName())
+			header, headerUnit = record.Header, vocabulary.FindCurrency(record.Header.GetAmountName())
 		}
 		parsed := parseEntry(record, headerUnit)
 		if record.HasDate {
@@ -103,9 +103,9 @@ func parseEntry(record *table.Record, headerUnit vocabulary.Value) *entry {
 		record: record, description: record.GetText(vocabulary.RoleDescription),
 		amount: amount, balanceMinor: balance.GetSignedMinor(), hasBalance: hasBalance,
 	}
-	status := vocabulary.Values.FindLabel(cmp.Or(record.GetText(vocabulary.RoleStatus), record.Caption))
+	status := vocabulary.FindStatus(cmp.Or(record.GetText(vocabulary.RoleStatus), record.Caption))
 	if !record.HasDate {
-		status = cmp.Or(status, vocabulary.Values.FindLabel(record.GetText(vocabulary.RoleDate)))
+		status = cmp.Or(status, vocabulary.FindStatus(record.GetText(vocabulary.RoleDate)))
 	}
 	switch {
 	case status == vocabulary.ValuePending || record.Section == vocabulary.SectionPending ||
@@ -151,10 +151,4 @@ func getUnit(record *table.Record, statedUnit vocabulary.Value) vocabulary.Value
 	default:
 		return vocabulary.ValueRupiah
 	}
-}
-
-func findCurrency(text string) vocabulary.Value {
-	return lo.FindOrElse([]vocabulary.Value{vocabulary.ValueRupiah, vocabulary.ValueForeignCurrency}, "", func(unit vocabulary.Value) bool {
-		return vocabulary.Values.HasLabel(phrase.Tokenize(text), unit)
-	})
 }

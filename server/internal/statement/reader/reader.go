@@ -61,6 +61,9 @@ func Read(source document.Document, options domain.StatementOptions) (Result, er
 	}
 
 	entries := parseEntries(content.Records)
+	if options.Mapping == nil && len(entries) > 0 && lo.EveryBy(entries, func(entry *entry) bool { return entry.description == "" }) {
+		return result, domain.Errorf(domain.ErrorCodeMissingColumn, "the description column is empty in all %d rows", len(entries))
+	}
 	if !assignSigns(entries, notes, result.Account.IsCreditCard, options.Mapping != nil) {
 		return result, domain.Errorf(domain.ErrorCodeMissingColumn, "no sign, mark or balance gives the direction of the amounts")
 	}

@@ -80,7 +80,10 @@ func followChain(entries []*entry, polarity int64, openings []int64, knownBalanc
 	chain := balanceChain{polarity: polarity}
 	previous, hasPrevious := lo.First(openings)
 	var changeMinor int64
-	for _, entry := range entries {
+	for index, entry := range entries {
+		if index > 0 && len(openings) == 0 && entry.record.AccountNumber != entries[index-1].record.AccountNumber {
+			hasPrevious = false // Nothing states the balance before this account's first row.
+		}
 		changeMinor += polarity * entry.getSignedMinor()
 		if !entry.hasBalance {
 			continue

@@ -20,10 +20,10 @@ var emptyHeader = &Header{}
 
 // builder sorts the rows of a document into records and notes.
 type builder struct {
-	content   Content
-	header    *Header
-	section   vocabulary.Section
-	isForeign bool
+	content Content
+	header  *Header
+	section vocabulary.Section
+	account accountState
 	// isSectionUsed is true once a row has followed the section's heading.
 	isSectionUsed bool
 	// isAfterTotal is true from a total to the next dated row.
@@ -52,14 +52,10 @@ func (b *builder) addNote(line Line) {
 	}
 	if section := getSection(line); section != "" {
 		b.section, b.isSectionUsed = section, false
+	} else if b.section == vocabulary.SectionSchedule && slices.ContainsFunc(getSpanTexts(line.Spans), cell.IsAmount) {
+		b.isSectionUsed = true // The heading belongs to these figures, not to the next table.
 	}
-	tokens := phrase.Tokenize(line.GetText())
-	for _, match := range vocabulary.Labels.FindMatches(tokens) {
-		unit, _ := vocabulary.Values.MatchPrefix(tokens[match.End:])
-		if match.Label == vocabulary.LabelCurrency && (unit == vocabulary.ValueRupiah || unit == vocabulary.ValueForeignCurrency) {
-			b.isForeign = unit == vocabulary.ValueForeignCurrency
-		}
-	}
+	b.account.readNote(line.GetText())
 }
 
 // addOutsideLine adds a line that is in no table. One that looks like a transaction becomes an
@@ -91,7 +87,7 @@ func getSection(line Line) vocabulary.Section {
 // addRecord adds cells if they are a transaction, readable or not, or a date heading.
 // It returns nil for any other row.
 func (b *builder) addRecord(cells []string) *Record {
-	record := Record{Header: b.header, Cells: cells, Section: b.section, IsForeign: b.isForeign}
+	record := Record{Header: b.header, Cells: cells, Section: b.section, AccountNumber: b.account.number, IsForeign: b.account.isForeign}
 	dateText := record.GetText(vocabulary.RoleDate)
 	record.Date, record.HasDate = cell.ParseDate(dateText)
 	label, isCertain := getSummaryLabel(&record)
@@ -118,7 +114,7 @@ func (b *builder) addRecord(cells []string) *Record {
 		return nil
 	}
 	b.content.Records = append(append(b.content.Records, b.rowsAfterTotal...), record)
-	b.isAfterTotal, b.rowsAfterTotal = false, nil
+	b.isAfterTotal, b.rowsAfterTotal, b.account.hasStatedCurrency = false, nil, false
 	return b.getLastRecord()
 }
 
@@ -135,6 +131,7 @@ func (b *builder) isUndatedTransaction(record *Record, dateText string) bool {
 		return true
 	}
 	isTotal := vocabulary.Labels.FindLabel(dateText) != "" || cell.IsFormattedAmount(dateText) && !cell.IsTimeOrEmpty(dateText) ||
+		lo.EveryBy(lo.Compact(record.Cells), cell.IsAmount) ||
 		isNonZeroAmount(record.GetText(vocabulary.RoleDebit)) && isNonZeroAmount(record.GetText(vocabulary.RoleCredit))
 	return !isTotal && (cell.HasDigit(dateText) || isProse(record.GetText(vocabulary.RoleDescription)))
 }

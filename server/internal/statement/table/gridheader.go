@@ -136,4 +136,5 @@ func (h *Header) fitToRows(rows [][]string) {
 	h.Names = padCells(h.Names, width)
 	h.Samples = samples
 	h.refineRoles()
+	h.excludeExtraDescriptions()
 }

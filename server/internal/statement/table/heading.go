@@ -19,10 +19,14 @@ var (
 func isHeading(line Line) bool {
 	text := line.GetText()
 	tokens := phrase.Tokenize(text)
-	label, _ := vocabulary.Labels.MatchPrefix(tokens)
+	// A transfer note such as "saldo awal arisan" or "info cicilan motor" only starts like a heading.
+	words := getLabelWords(text)
+	label, _ := vocabulary.Labels.MatchPrefix(words)
+	isBalance := (label == vocabulary.LabelOpeningBalance || label == vocabulary.LabelClosingBalance) &&
+		(len(line.Spans) > 1 || vocabulary.Labels.CountMatchedTokens(words) == len(words))
 	section := getSection(line)
-	return pageNumberPattern.MatchString(text) || cardHeadingPattern.MatchString(text) ||
-		vocabulary.Labels.HasLabel(tokens, vocabulary.LabelHeading) ||
-		label == vocabulary.LabelOpeningBalance || label == vocabulary.LabelClosingBalance ||
-		len(tokens) > 1 && (section == vocabulary.SectionPending || section == vocabulary.SectionSchedule)
+	isSection := (section == vocabulary.SectionPending || section == vocabulary.SectionSchedule) &&
+		len(tokens) > 1 && vocabulary.Sections.CountMatchedTokens(tokens) == len(tokens)
+	return isBalance || isSection || pageNumberPattern.MatchString(text) || cardHeadingPattern.MatchString(text) ||
+		vocabulary.Labels.HasLabel(tokens, vocabulary.LabelHeading)
 }

@@ -125,7 +125,7 @@ func (b *pageBlock) separateMargins() []*pageBlock {
 	}
 	b.classifyLines()
 	start, end := b.findTableBounds()
-	before, after := &pageBlock{lines: b.lines[:start]}, &pageBlock{lines: b.lines[end:]}
+	before, after := &pageBlock{lines: b.lines[:start], isContinuation: b.isContinuation}, &pageBlock{lines: b.lines[end:]}
 	b.lines = b.lines[start:end]
 	return []*pageBlock{before, b, after}
 }

@@ -3,6 +3,7 @@ package table
 import (
 	"cmp"
 	"math"
+	"regexp"
 	"slices"
 
 	"github.com/samber/lo"
@@ -21,6 +22,9 @@ const (
 	maxHeaderSpanCount = 30
 )
 
+// fieldValuePattern matches the value in a field such as "Tanggal Awal : 01-Aug-2026".
+var fieldValuePattern = regexp.MustCompile(`: *\d|\d{4}`)
+
 // pageHeader is a table header at lines[start:end] of a page.
 type pageHeader struct {
 	start, end int
@@ -32,7 +36,7 @@ func findPageHeaders(lines []Line, isAccepted func(*Header) bool) []pageHeader {
 	var headers []pageHeader
 	for index := 0; index < len(lines); index++ {
 		names := getSpanTexts(lines[index].Spans)
-		if len(names) < 2 || !canBeHeader(names) || len(lo.Compact(newHeader(names).Roles)) < 2 {
+		if len(names) < 2 || !canBeHeader(names) || fieldValuePattern.MatchString(names[0]) || len(lo.Compact(newHeader(names).Roles)) < 2 {
 			continue
 		}
 		start, end := index, index+1
@@ -58,7 +62,7 @@ func canBeHeader(names []string) bool {
 func isHeaderLine(line Line, gap float64) bool {
 	names := getSpanTexts(line.Spans)
 	maxGap := lo.Ternary(len(names) > 1, maxHeaderLineGap, defaultLineGap)
-	return canBeHeader(names) &&
+	return canBeHeader(names) && !slices.ContainsFunc(names, fieldValuePattern.MatchString) &&
 		(gap < maxOverlappingGap || gap <= maxGap && isHeaderWording(names) || gap <= defaultLineGap && len(names) > minColumnCount)
 }
 

@@ -14,6 +14,10 @@ func readBlocks(blocks []*pageBlock) Content {
 	var result builder
 	for _, block := range blocks {
 		if block.header == nil {
+			// A notice about instalments at the foot of a page says nothing about the next page's rows.
+			if block.isContinuation && result.section == vocabulary.SectionSchedule {
+				result.section = ""
+			}
 			for _, line := range block.lines {
 				result.addOutsideLine(line.Line)
 			}

@@ -51,6 +51,7 @@ func (b *pageBlock) classifyLines() {
 		})
 		line.hasDate = isDate && (line.hasAmount || !cell.IsDottedTime(dateText))
 	}
+	b.ignoreStackedBalances()
 	indexes := lo.Range(len(b.lines))
 	b.hasStackedDates = 2*lo.CountBy(indexes, b.hasDate) > 3*lo.CountBy(indexes, b.hasAmount)
 }

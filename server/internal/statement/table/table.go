@@ -35,6 +35,8 @@ type Header struct {
 	IsGuessed bool
 	// minWidth is the cell count of the shortest sample.
 	minWidth int
+	// hasStackedBalances is true if a PDF prints the balance under the amount.
+	hasStackedBalances bool
 }
 
 // Record is a row that has a date or an amount.
@@ -48,6 +50,8 @@ type Record struct {
 	// Date is the parsed date cell, if HasDate.
 	Date    cell.Date
 	HasDate bool
+	// AccountNumber is the last one that a note above the row states, or "".
+	AccountNumber string
 	// IsForeign is true in the statement of an account that is not in rupiah.
 	IsForeign bool
 	// IsUnreliable is true if the cells do not line up with a header, or the row may be a total.
@@ -102,7 +106,9 @@ func (h *Header) IsComplete() bool {
 
 // startsTable is also true for a schedule, whose rows must not be read under the header before it.
 func (h *Header) startsTable() bool {
-	return h.IsComplete() || h.HasRole(vocabulary.RoleSchedule) && h.HasRole(vocabulary.RoleDescription) && len(lo.Compact(h.Roles)) > minColumnCount
+	isInstalmentList := h.HasRole(vocabulary.RoleDescription) && len(lo.Compact(h.Roles)) > minColumnCount
+	isDailyInterest := h.HasRole(vocabulary.RoleDate) && h.HasRole(vocabulary.RoleBalance)
+	return h.IsComplete() || h.HasRole(vocabulary.RoleSchedule) && (isInstalmentList || isDailyInterest)
 }
 
 // GetName returns the names of the columns with role.

@@ -55,6 +55,7 @@ const (
 	ValuePoints          Value = "points"
 	ValuePending         Value = "pending"
 	ValueRefunded        Value = "refunded"
+	ValueQualifier       Value = "qualifier"
 	ValueFailed          Value = "failed"
 )
 
@@ -86,4 +87,19 @@ var (
 
 func loadIndex[Label ~string](name string) *phrase.Index[Label] {
 	return phrase.MustParseIndex[Label](lo.Must(lexiconFiles.ReadFile("lexicon/" + name + ".yaml")))
+}
+
+// FindCurrency returns ValueRupiah or else ValueForeignCurrency if text names one, or "".
+func FindCurrency(text string) Value {
+	return findValue(text, ValueRupiah, ValueForeignCurrency)
+}
+
+// FindStatus returns ValueFailed, ValuePending or ValueRefunded if text names one, or "".
+func FindStatus(text string) Value {
+	return findValue(text, ValueFailed, ValuePending, ValueRefunded)
+}
+
+func findValue(text string, candidates ...Value) Value {
+	tokens := phrase.Tokenize(text)
+	return lo.FindOrElse(candidates, "", func(value Value) bool { return Values.HasLabel(tokens, value) })
 }

@@ -5,7 +5,8 @@ pending: >
 schedule: >
   ringkasan cicilan, informasi cicilan, info cicilan, daftar cicilan, jadwal cicilan, transaksi terjadwal, ringkasan poin,
   informasi poin, riwayat poin, installment summary, instalment summary, installment plan summary, scheduled transactions,
-  scheduled payments, upcoming payments, points summary, reward points
+  scheduled payments, upcoming payments, points summary, reward points, ilustrasi perhitungan, simulasi perhitungan,
+  contoh perhitungan, ilustrasi bunga, simulasi cicilan, interest calculation, illustration of interest
 moneyIn: >
   pemasukan, uang masuk, dana masuk, transaksi masuk, pembayaran dan kredit, pembayaran kredit, income, money in, deposits,
   credits, payments and credits, payments credits, payments and other credits, deposits and other credits

@@ -11,6 +11,8 @@ failed: >
   gagal, batal, dibatalkan, ditolak, tidak berhasil, kedaluwarsa, kadaluarsa, failed, unsuccessful, cancelled, canceled,
   declined, rejected, reverted, expired, void
 refunded: dikembalikan, refunded, reversed
+# What can follow the label of a balance or a total, as in "Saldo Akhir Bulan Ini".
+qualifier: ini, lalu, per, pada, laporan, halaman, this, page, on
 # What can follow "payment" in the description of a card's own payment.
 channel: >
   via, melalui, dari, by, from, atm, bank, banking, mobile, internet, online, auto, autodebet, autodebit, transfer, kartu,
