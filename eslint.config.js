@@ -6,7 +6,7 @@ const prettierConfig = require('eslint-config-prettier/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'benchmarks/app/**'];
 
 /** The layers that each layer under src/ may import. src/generated is open to all of them. */
 const LAYER_DEPENDENCIES = {
