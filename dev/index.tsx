@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
 import { createExpoDeviceServices } from '@/services/device/expoDeviceServices';
 
-import { createBrowserStandIns, enableGrowingTextareas } from './standIns/browser';
+import { addPhoneStyles, createBrowserStandIns } from './standIns/browser';
 
 const DEV_SERVER_PORT = 8080;
 
@@ -21,5 +21,5 @@ function findDevServerUrl(): string {
 
 const device = createExpoDeviceServices(Constants.expoConfig?.extra?.apiUrl ?? findDevServerUrl());
 
-if (isBrowser) enableGrowingTextareas();
+if (isBrowser) addPhoneStyles();
 registerApp(isBrowser ? { ...device, ...createBrowserStandIns() } : device);

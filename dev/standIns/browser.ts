@@ -58,9 +58,15 @@ export function createBrowserStandIns(): Partial<DeviceServices> {
   };
 }
 
-/** A phone's multiline input grows with its text. A textarea does so only with this rule. */
-export function enableGrowingTextareas(): void {
+const PHONE_STYLE_RULES = [
+  // A phone's multiline input grows with its text.
+  'textarea { field-sizing: content; }',
+  // A phone detaches an inactive tab. A browser only stacks it below, where focus still reaches it.
+  '[style*="z-index: -1"] { visibility: hidden; }',
+];
+
+export function addPhoneStyles(): void {
   const style = document.createElement('style');
-  style.textContent = 'textarea { field-sizing: content; }';
+  style.textContent = PHONE_STYLE_RULES.join('\n');
   document.head.append(style);
 }

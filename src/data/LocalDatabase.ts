@@ -93,16 +93,20 @@ export class LocalDatabase {
     });
   }
 
-  /** Advances the cursor only from `previousCursor`; a corrupt entry may have invalidated it since. */
+  /**
+   * Advances the cursor only from `previousCursor`; a corrupt entry may have invalidated it since.
+   * Without `shouldStore`, the page and its cursor are stored with the next change.
+   */
   applyPage(
     page: Omit<PullResponse, 'hasMore'>,
     previousCursor: string | undefined,
+    shouldStore = true,
   ): Promise<void> {
     return this.changeCache(async () => {
       await this.cache.applyChanges(page.records, page.erased);
       if (this.cache.cursor === previousCursor) this.cache.cursor = page.cursor;
       return [];
-    });
+    }, shouldStore);
   }
 
   /** Moves the mutations that were rejected with `code` to the end of the queue. */
@@ -127,9 +131,10 @@ export class LocalDatabase {
   }
 
   /** `change` returns the entities whose pending mutations it changed. */
-  private changeCache(change: () => Promise<Entity[]>): Promise<void> {
+  private changeCache(change: () => Promise<Entity[]>, shouldStore = true): Promise<void> {
     return this.cacheTasks.add(async () => {
       this.publishState(await change());
+      if (!shouldStore) return;
       let hasWriteFailed = false;
       try {
         await this.queue.writeMutations();

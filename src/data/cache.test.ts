@@ -112,3 +112,20 @@ test('a failed write is reported and made again later', async () => {
 
   expect(phone.listRecords('item')).toHaveLength(1);
 });
+
+test('every page of a long pull is stored', async () => {
+  const phone = await startPhone();
+  const tasks = buildTasks(13);
+  phone.server.handlers.set('GET /sync', () => {
+    const records = { item: tasks.splice(0, 1) };
+    return { records, erased: [], cursor: `page-${tasks.length}`, hasMore: tasks.length > 0 };
+  });
+  await phone.account.sync.synchronize();
+
+  // `launch` would first store what the running app still holds in memory.
+  phone.services.stop();
+  phone.services = undefined;
+  await relaunchOffline(phone);
+
+  expect(phone.listRecords('item')).toHaveLength(13);
+});

@@ -10,6 +10,8 @@ export const sizes = {
   control: 52,
   header: 64,
   tabBar: 64,
+  /** FlashList's default on a phone. Its browser default would mount twice as many hidden rows. */
+  listDrawDistance: 250,
   floatingButton: 56,
   /** Bottom padding that lets the last row scroll clear of the floating button. */
   floatingButtonClearance: 96,

@@ -39,11 +39,14 @@ export interface Agenda extends AgendaTasks {
 }
 
 function groupTasks(items: readonly Item[], date: string, timeZone: string): AgendaTasks {
+  // In any offset, an instant on `date` sorts after this. Older ones need no zone conversion.
+  const earliestCompletion = addDays(date, -2);
   const tasks = items.filter((item) => {
     if (item.type === 'appointment' || item.deletedAt) return false;
     const isDoneOnDate =
       item.status === 'done' &&
       item.completedAt &&
+      item.completedAt > earliestCompletion &&
       toLocalDate(item.completedAt, timeZone) === date;
     return (
       (isOpen(item) || isDoneOnDate) && (getDueDate(item, timeZone) ?? NO_DATE_SORT_KEY) <= date

@@ -114,16 +114,31 @@ export function isPastDue(item: Item, now: string, timeZone: string): boolean {
   return dueDate !== null && dueDate < toLocalDate(now, timeZone);
 }
 
+interface DueSortKey {
+  item: Item;
+  timeZone: string;
+  due: string;
+  createdMs: number;
+}
+
+// An edit replaces one item and sorts thousands again.
+const dueSortKeys = new WeakMap<Item, DueSortKey>();
+
+function getDueSortKey(item: Item, timeZone: string): DueSortKey {
+  let key = dueSortKeys.get(item);
+  if (key?.timeZone !== timeZone) {
+    const date = getDueDate(item, timeZone) ?? NO_DATE_SORT_KEY;
+    const time = getDueTime(item, timeZone) ?? NO_TIME_SORT_KEY;
+    key = { item, timeZone, due: date + time, createdMs: toEpochMs(item.createdAt) };
+    dueSortKeys.set(item, key);
+  }
+  return key;
+}
+
 /** Sorts by date, time and creation. No time sorts last in its day, and no date last of all. */
 export function sortByDue(items: readonly Item[], timeZone: string): Item[] {
   return items
-    .map((item) => ({
-      item,
-      due:
-        (getDueDate(item, timeZone) ?? NO_DATE_SORT_KEY) +
-        (getDueTime(item, timeZone) ?? NO_TIME_SORT_KEY),
-      createdAt: toEpochMs(item.createdAt),
-    }))
-    .sort((a, b) => compareDates(a.due, b.due) || a.createdAt - b.createdAt)
+    .map((item) => getDueSortKey(item, timeZone))
+    .sort((a, b) => compareDates(a.due, b.due) || a.createdMs - b.createdMs)
     .map(({ item }) => item);
 }

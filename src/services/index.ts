@@ -6,7 +6,14 @@ export type { PickedFile } from './device/types';
 export { useNow, useTimeZone, useToday } from './hooks/clock';
 export { AccountContext, ServicesContext, useAccount, useServices } from './hooks/contexts';
 export { useMonths, useUnloadedMonths } from './hooks/months';
-export { useDatabaseState, useIsOffline, useProfile, useRecord, useRecords } from './hooks/records';
+export {
+  useDatabaseState,
+  useDeferredRecords,
+  useIsOffline,
+  useProfile,
+  useRecord,
+  useRecords,
+} from './hooks/records';
 export { resolveLanguage } from './preferences';
 export type { Account } from './session/account';
 export { startServices, type Services } from './startServices';

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box, GUTTER, Icon, radii, sizes, useColors } from '@/design-system';
@@ -38,6 +38,7 @@ export function GroupedList<Item>({
 }: GroupedListProps<Item>): ReactElement {
   const [expandedKeys, setExpandedKeys] = useState<readonly string[]>([]);
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const hasHeader = header !== undefined;
 
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -54,17 +55,19 @@ export function GroupedList<Item>({
       return (
         <SectionHeader
           entry={entry}
-          isAtTop={index === 0 && !header}
+          isAtTop={index === 0 && !hasHeader}
           onToggle={() => toggleSection(entry.key)}
         />
       );
     }
-    if (variant === 'cards')
-      return <Box paddingTop={entry.isFirst ? 0 : 12}>{renderItem(entry.item)}</Box>;
     return (
-      <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
-        {renderItem(entry.item)}
-      </CardSegment>
+      <MemoizedItemCell
+        item={entry.item}
+        isFirst={entry.isFirst}
+        isLast={entry.isLast}
+        variant={variant}
+        renderItem={renderItem}
+      />
     );
   }
 
@@ -75,6 +78,7 @@ export function GroupedList<Item>({
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
+      drawDistance={sizes.listDrawDistance}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
@@ -123,6 +127,30 @@ function SectionHeader({
     </PressableScale>
   );
 }
+
+interface ItemCellProps<Item> extends Pick<GroupedListProps<Item>, 'renderItem' | 'variant'> {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function ItemCell<Item>({
+  item,
+  isFirst,
+  isLast,
+  variant,
+  renderItem,
+}: ItemCellProps<Item>): ReactElement {
+  if (variant === 'cards') return <Box paddingTop={isFirst ? 0 : 12}>{renderItem(item)}</Box>;
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      {renderItem(item)}
+    </CardSegment>
+  );
+}
+
+// FlashList creates each cell's element again when the data changes, so the compiler cannot skip it.
+const MemoizedItemCell = memo(ItemCell) as typeof ItemCell;
 
 interface CardSegmentProps {
   isFirst: boolean;

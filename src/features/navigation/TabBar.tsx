@@ -1,4 +1,4 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { BottomTabBarProps, BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -30,42 +30,55 @@ export function TabBar({
         align="stretch"
         style={[styles.bar, { borderColor: colors.border }]}
       >
-        {state.routes.map(({ key }, index) => {
-          const options = descriptors[key]?.options;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'textSecondary';
-          return (
-            <PressableScale
-              key={key}
-              role="tab"
-              aria-selected={isSelected}
-              hasHaptic
-              onPress={() => selectTab(key)}
-              style={styles.tab}
-            >
-              <Box
-                align="center"
-                justify="center"
-                radius="full"
-                background={isSelected ? 'accentTint' : 'surface'}
-                style={styles.indicator}
-              >
-                {options?.tabBarIcon?.({ focused: isSelected, color: colors[color], size: 20 })}
-              </Box>
-              <Text
-                variant="caption"
-                weight={isSelected ? 'semibold' : 'medium'}
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
-              >
-                {options?.title}
-              </Text>
-            </PressableScale>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={name}
+            title={descriptors[key]?.options.title}
+            tabBarIcon={descriptors[key]?.options.tabBarIcon}
+            isSelected={index === state.index}
+            onPress={() => selectTab(key)}
+          />
+        ))}
       </Row>
     </Box>
+  );
+}
+
+interface TabButtonProps extends Pick<BottomTabNavigationOptions, 'title' | 'tabBarIcon'> {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ title, tabBarIcon, isSelected, onPress }: TabButtonProps): ReactElement {
+  const colors = useColors();
+  const color = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <PressableScale
+      role="tab"
+      aria-selected={isSelected}
+      hasHaptic
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Box
+        align="center"
+        justify="center"
+        radius="full"
+        background={isSelected ? 'accentTint' : 'surface'}
+        style={styles.indicator}
+      >
+        {tabBarIcon?.({ focused: isSelected, color: colors[color], size: 20 })}
+      </Box>
+      <Text
+        variant="caption"
+        weight={isSelected ? 'semibold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+      >
+        {title}
+      </Text>
+    </PressableScale>
   );
 }
 

@@ -4,7 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sun from 'lucide-react-native/icons/sun';
 import Target from 'lucide-react-native/icons/target';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Icon } from '@/design-system';
 import { useTranslation } from '@/i18n';
@@ -19,16 +19,31 @@ const TABS = [
   { route: 'money', labelKey: 'tabs.money', icon: Wallet },
 ] as const;
 
+const PRELOAD_INTERVAL_MS = 500;
+
+/** The tabs mount one at a time after the launch, so that a first visit has nothing to build. */
+function usePreloadedTabCount(): number {
+  const [tabCount, setTabCount] = useState(0);
+  useEffect(() => {
+    if (tabCount === TABS.length) return;
+    const timeout = setTimeout(() => setTabCount(tabCount + 1), PRELOAD_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, [tabCount]);
+  return tabCount;
+}
+
 export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
+  const preloadedTabCount = usePreloadedTabCount();
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ route, labelKey, icon }) => (
+      {TABS.map(({ route, labelKey, icon }, index) => (
         <Tabs.Screen
           key={route}
           name={route}
           options={{
             title: t(labelKey),
+            lazy: index >= preloadedTabCount,
             tabBarIcon: ({ focused, size }) => (
               <Icon icon={icon} size={size} color={focused ? 'accent' : 'textSecondary'} />
             ),

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import type { DatabaseState } from '@/data/LocalDatabase';
@@ -13,6 +14,11 @@ export function useDatabaseState<Value>(selector: (state: DatabaseState) => Valu
 /** The records that are not deleted, in no particular order. A monthly entity needs `useMonths`. */
 export function useRecords<E extends Entity>(entity: E): readonly RecordOf<E>[] {
   return useDatabaseState(({ tables }) => listLiveRecords<E>(tables[entity]));
+}
+
+/** Like `useRecords`, for a view that is slow to derive: it follows an edit after the next paint. */
+export function useDeferredRecords<E extends Entity>(entity: E): readonly RecordOf<E>[] {
+  return useDeferredValue(useRecords(entity));
 }
 
 /** The record with `id`, or undefined if it is missing or deleted. */

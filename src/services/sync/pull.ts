@@ -16,15 +16,21 @@ const SERVER_ENTITIES: readonly Entity[] = [
   'summary',
 ];
 
-/** Passes each page after `since` to `onPage`, and returns the last cursor. */
+// A page changes every shard of the partition index, so a long pull stores several at once.
+const PAGES_PER_WRITE = 10;
+
+/** Passes each page after `cursor` to `onPage`, and returns the last cursor. */
 async function readPages(
   api: Api,
-  since: string | undefined,
-  onPage: (page: PullResponse, since: string | undefined) => Promise<void>,
+  cursor: string | undefined,
+  onPage: (page: PullResponse, since: string | undefined, shouldStore: boolean) => Promise<void>,
 ): Promise<string> {
-  const { data: page } = await api.pullChanges({ query: { since } });
-  await onPage(page, since);
-  return page.hasMore ? readPages(api, page.cursor, onPage) : page.cursor;
+  for (let since = cursor, pageCount = 1; ; pageCount++) {
+    const { data: page } = await api.pullChanges({ query: { since } });
+    await onPage(page, since, !page.hasMore || pageCount % PAGES_PER_WRITE === 0);
+    if (!page.hasMore) return page.cursor;
+    since = page.cursor;
+  }
 }
 
 export async function pullChanges(
@@ -33,7 +39,9 @@ export async function pullChanges(
   writer: RecordWriter,
 ): Promise<void> {
   try {
-    await readPages(api, database.cursor, (page, since) => database.applyPage(page, since));
+    await readPages(api, database.cursor, (page, since, shouldStore) =>
+      database.applyPage(page, since, shouldStore),
+    );
   } catch (error) {
     if (getFailureCode(error) !== 'cursor_expired' || !database.cursor) throw error;
     await pullEverything(api, database, writer, database.cursor);
@@ -48,9 +56,9 @@ async function pullEverything(
   expiredCursor: string,
 ): Promise<void> {
   const serverIds = new Set<string>();
-  const cursor = await readPages(api, undefined, (page) => {
+  const cursor = await readPages(api, undefined, (page, _since, shouldStore) => {
     for (const { id } of [...Object.values(page.records).flat(), ...page.erased]) serverIds.add(id);
-    return database.applyPage({ ...page, cursor: expiredCursor }, expiredCursor);
+    return database.applyPage({ ...page, cursor: expiredCursor }, expiredCursor, shouldStore);
   });
 
   // The server lacks a cached record only after a restore from a backup.

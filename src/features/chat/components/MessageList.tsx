@@ -6,7 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { Banner, Divider, IconButton } from '@/components';
-import { Box, GUTTER, radii, shadows, transitions } from '@/design-system';
+import { Box, GUTTER, radii, shadows, sizes, transitions } from '@/design-system';
 import type { Message } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 
@@ -71,6 +71,7 @@ export function MessageList({
             onSelect={onSelect}
           />
         )}
+        drawDistance={sizes.listDrawDistance}
         renderScrollComponent={ChatScrollView}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,

@@ -1,6 +1,6 @@
 import { getGoalProgress, type GoalProgress } from '@/domain/progress';
-import { useRecords, useTimeZone } from '@/services';
+import { useDeferredRecords, useTimeZone } from '@/services';
 
 export function useGoalProgress(goalId: string): GoalProgress {
-  return getGoalProgress(goalId, useRecords('item'), useTimeZone());
+  return getGoalProgress(goalId, useDeferredRecords('item'), useTimeZone());
 }

@@ -5,7 +5,6 @@ import { EmptyState, GroupedList, NoSearchResults, RECORD_APPEARANCE } from '@/c
 import { getDueDate, isOpen } from '@/domain/occurrences';
 import type { Item, ItemType } from '@/generated/api';
 import { useFormat, useTranslation } from '@/i18n';
-import { useRecord } from '@/services';
 
 import { useItemSections } from '../hooks/useItemSections';
 import { openNewItemForm } from '../navigation';
@@ -69,11 +68,9 @@ export function ItemList({ type, items, pendingCount, query }: ItemListProps): R
 
 function ItemRow({ item }: { item: Item }): ReactElement {
   const { timeZone, today } = useFormat();
-  // `item` is still open for a moment after its completion; see useListedItems.
-  const storedItem = useRecord('item', item.id);
   if (item.status === 'cancelled') return <CancelledRow item={item} />;
   if (item.type === 'appointment') return <AppointmentRow item={item} />;
   const isInTodaySection =
     item.type === 'task' && isOpen(item) && getDueDate(item, timeZone) === today;
-  return <TaskRow item={storedItem ?? item} isDayHidden={isInTodaySection} />;
+  return <TaskRow item={item} isDayHidden={isInTodaySection} />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Checkbox, ListRow } from '@/components';
 import { isPastDue } from '@/domain/occurrences';
 import type { Item } from '@/generated/api';
-import { useNow, useTimeZone } from '@/services';
+import { useNow, useRecord, useTimeZone } from '@/services';
 
 import { useDescribeSchedule } from '../hooks/useDescribeSchedule';
 import { useItemActions } from '../hooks/useItemActions';
@@ -21,7 +21,7 @@ interface TaskRowProps {
 }
 
 export function TaskRow({
-  item,
+  item: listedItem,
   isDayHidden,
   isGoalHidden,
   trailingControl,
@@ -30,6 +30,9 @@ export function TaskRow({
   const describeSchedule = useDescribeSchedule();
   const now = useNow();
   const timeZone = useTimeZone();
+  // A list regroups only after a tick is painted, so the status of `listedItem` may be stale.
+  const storedItem = useRecord('item', listedItem.id);
+  const item = storedItem && storedItem.status !== listedItem.status ? storedItem : listedItem;
   const isDone = item.status === 'done';
   return (
     <SwipeableItem item={item}>

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { durations } from '@/design-system';
 import type { Item } from '@/generated/api';
-import { useRecords } from '@/services';
+import { useDeferredRecords } from '@/services';
 
 function countDone(items: readonly Item[]): number {
   return items.filter((item) => item.status === 'done').length;
@@ -13,7 +13,7 @@ function countDone(items: readonly Item[]): number {
  * check mark before it moves, and rows keep their positions during consecutive taps.
  */
 export function useListedItems(): readonly Item[] {
-  const items = useRecords('item');
+  const items = useDeferredRecords('item');
   const [debouncedItems, setDebouncedItems] = useState(items);
 
   useEffect(() => {

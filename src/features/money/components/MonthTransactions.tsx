@@ -25,15 +25,24 @@ export function MonthTransactions({ month, onMonthChange }: MonthProps): ReactEl
   const { formatMonth } = useFormat();
   const getCategoryLabel = useCategoryLabel();
   const monthsState = useMonths('transaction', [month]);
-  const transactions = useRecords('transaction').filter(({ date }) => date.startsWith(month));
-  const spending = summarizeSpending(transactions);
+  const loadedTransactions = useRecords('transaction');
   const [selectedCategory, setSelectedCategory] = useState<Category | null>(null);
+  // A `key` would also reset the selection, but would mount every row again.
+  const [previousMonth, setPreviousMonth] = useState(month);
+  if (month !== previousMonth) {
+    setPreviousMonth(month);
+    setSelectedCategory(null);
+  }
+
+  const transactions = loadedTransactions.filter(({ date }) => date.startsWith(month));
+  const spending = summarizeSpending(transactions);
   // An edit can remove the selected category from the legend.
   const filterCategory =
     spending.categories.find(({ category }) => category === selectedCategory)?.category ?? null;
 
   return (
     <TransactionList
+      resetKey={month}
       monthsState={monthsState}
       transactions={
         filterCategory

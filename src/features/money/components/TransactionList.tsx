@@ -22,6 +22,8 @@ interface TransactionListProps {
   monthsState: MonthsState;
   header: ReactElement;
   empty: ReactElement;
+  /** A new value scrolls to the top. */
+  resetKey?: string;
 }
 
 /** A bank's description can bury the merchant under reference numbers. The form still shows it. */
@@ -35,6 +37,7 @@ export function TransactionList({
   monthsState,
   header,
   empty,
+  resetKey,
 }: TransactionListProps): ReactElement {
   const { formatDay } = useFormat();
   const isReady = monthsState.status === 'ready';
@@ -46,6 +49,7 @@ export function TransactionList({
   }));
   return (
     <GroupedList
+      resetKey={resetKey}
       header={sections.length > 0 ? header : undefined}
       sections={sections}
       getItemKey={({ id }) => id}

@@ -45,7 +45,7 @@ export function TransactionsSegment({ month, onMonthChange }: MonthProps): React
         </Card>
         <IconButton icon={Search} label={t('transactions.search')} onPress={() => setQuery('')} />
       </Row>
-      <MonthTransactions key={month} month={month} onMonthChange={onMonthChange} />
+      <MonthTransactions month={month} onMonthChange={onMonthChange} />
     </>
   );
 }

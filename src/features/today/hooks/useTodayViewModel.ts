@@ -1,7 +1,7 @@
 import { buildAgenda, type Agenda } from '@/domain/agenda';
 import { getMonth } from '@/domain/dates';
 import type { Summary } from '@/generated/api';
-import { useMonths, useRecords, useTimeZone, useToday } from '@/services';
+import { useDeferredRecords, useMonths, useRecords, useTimeZone, useToday } from '@/services';
 
 interface TodayViewModel {
   today: string;
@@ -12,7 +12,7 @@ interface TodayViewModel {
 }
 
 function useAgenda(date: string): Agenda {
-  const items = useRecords('item');
+  const items = useDeferredRecords('item');
   const bills = useRecords('bill');
   const billPayments = useRecords('billPayment');
   const receivables = useRecords('receivable');
