@@ -72,3 +72,7 @@ func TestCurrencyInAnAdvertisementIsIgnored(t *testing.T) {
 	actual := mustReadText(t, "Buka tabungan USD sekarang lewat WhatsApp 081100001111\n"+header+"2027-01-01,Kopi,-1000")
 	assert.Empty(t, actual.SkippedRows)
 }
+
+func TestPayLaterBillHasPositivePurchases(t *testing.T) {
+	assert.Equal(t, []int64{-100_000}, getAmounts(mustReadText(t, "Tagihan SPayLater\n"+header+"2027-01-01,Kopi,1000")))
+}

@@ -43,7 +43,7 @@ currency: mata uang, kode mata uang, valuta, currency, ccy
 creditCard: >
   kartu kredit, pembayaran minimum, pembayaran minimal, tagihan minimum, batas kredit, limit kredit, kredit limit,
   pagu kredit, limit kartu, lembar tagihan, lembar penagihan, billing statement,
-  credit card, card statement, minimum payment, credit limit, paylater
+  credit card, card statement, minimum payment, credit limit, paylater, pay later, spaylater, gopaylater, gopay later
 # Text between rows that is no part of a description.
 heading: >
   bersambung, berlanjut, batas akhir transaksi, akhir laporan, kartu utama, kartu tambahan, continued, end of statement,
