@@ -54,3 +54,8 @@ func trimScheduleVerb(c *clause) token.List {
 	}
 	return rest
 }
+
+// isScheduledByVerb separates "schedule gym for Friday", which dates the gym, from the task "schedule the plumber tomorrow".
+func isScheduledByVerb(c *clause) bool {
+	return c.words.Is(0, lexicon.CalendarVerb) && !c.isRequest && strings.HasPrefix(c.tokens.At(c.tokens.FindKind(token.Temporal)).Text, "for ")
+}

@@ -49,7 +49,8 @@ func continuesDate(left *openClause, right *clause) bool {
 // isDetail reports whether right only adds an amount, place, reason or repayment date to left.
 func isDetail(left *openClause, right *clause) bool {
 	if right.hasAmount() {
-		return !left.hasAmount && len(removeAmount(right.words)) == 0
+		// A label may precede the amount: "target 8jt", "budget 300rb".
+		return !left.hasAmount && len(trimPhrases(removeAmount(right.words), lexicon.GoalMarker, lexicon.UnpaidWord)) == 0
 	}
 	if right.words.Match(0, lexicon.BuyVerb) == len(right.words) && left.last.words.MatchSuffix(lexicon.OutOfStock) > 0 {
 		return true // "gas habis, beli besok"

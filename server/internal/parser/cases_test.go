@@ -70,7 +70,7 @@ func matchItem(expected, actual parser.Item) bool {
 }
 
 // knownMismatches are the cases in which the parser differs from the label. docs/parser.md lists why.
-var knownMismatches = []string{"batch1-033", "batch2-024", "batch2-030", "batch2-036", "batch3-049", "batch6-045"}
+var knownMismatches = []string{"batch1-033", "batch2-024", "batch2-030", "batch2-036", "batch6-045"}
 
 func TestLabelledCases(t *testing.T) {
 	for _, testCase := range readCases(t) {

@@ -38,7 +38,7 @@ func (m *message) classifyClause(c *clause) []Item {
 		return []Item{item}
 	}
 	if item, ok := m.readMoney(c); ok {
-		return []Item{item}
+		return splitByBorrower(item, c)
 	}
 	if items := m.readGroceries(c); len(items) > 0 {
 		return items
@@ -59,6 +59,8 @@ func (m *message) buildScheduledItems(c *clause, itemType ItemType) []Item {
 	switch {
 	case itemType == TypeAppointment:
 		words = trimScheduleVerb(c)
+	case isScheduledByVerb(c):
+		words = trimPhrases(words[1:], lexicon.Determiner)
 	case itemType == TypeRoutine && c.listType == TypeGrocery:
 		// Each run parses the title again, so it needs its "to my shopping list".
 		words = trimSymbols(removeTemporalTokens(c.tokens))

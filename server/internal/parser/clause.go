@@ -55,8 +55,8 @@ func (c *clause) hasAmount() bool {
 }
 
 // getAmountMinor returns the first amount, or zero.
-func (c *clause) getAmountMinor() int64 {
-	return c.words.At(c.words.FindKind(token.Amount)).Value
+func getAmountMinor(words token.List) int64 {
+	return words.At(words.FindKind(token.Amount)).Value
 }
 
 func (c *clause) endsWithSymbol(symbols string) bool {

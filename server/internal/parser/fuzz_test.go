@@ -67,7 +67,9 @@ func FuzzParse(f *testing.F) {
 		}
 		for _, update := range actual.Updates {
 			assert.NotEmpty(t, update.Subject)
-			assertFitsSchema(t, *update.Fallback)
+			if isCancellationByTime := update.Action == parser.ActionCancel && update.Time != nil; !isCancellationByTime {
+				assertFitsSchema(t, *update.Fallback)
+			}
 		}
 	})
 }

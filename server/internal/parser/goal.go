@@ -24,7 +24,7 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 	purpose := trimPhrases(removeAmount(removeTemporalTokens(c.words)),
 		lexicon.SavingsWord, lexicon.CollectVerb, lexicon.SavingsFiller, lexicon.GoalMarker,
 		lexicon.Purpose, lexicon.Determiner, lexicon.Intent, lexicon.Self, lexicon.DonePrefix, lexicon.TrailingFiller)
-	item := Item{Type: TypeSavingsGoal, Title: purpose.String(), AmountMinor: c.getAmountMinor()}
+	item := Item{Type: TypeSavingsGoal, Title: purpose.String(), AmountMinor: getAmountMinor(c.words)}
 	m.applyDeadline(&item, c)
 	isFuture := item.DueDate.After(civil.DateOf(m.now)) && !m.namesCurrentPeriod(c)
 	switch {

@@ -4,8 +4,6 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/samber/lo"
-
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/token"
 )
@@ -14,7 +12,8 @@ import (
 func (m *message) readGroceries(c *clause) []Item {
 	isList := c.listType == TypeGrocery || m.continuesProductList(c)
 	verbStart, verbEnd := findBuyingVerb(c.words)
-	products := trimPhrases(c.words[verbEnd:], lexicon.OutOfStock)
+	occasionStart := len(c.words) - c.words[verbEnd:].MatchSuffix(lexicon.Occasion)
+	products := trimPhrases(c.words[verbEnd:occasionStart], lexicon.OutOfStock)
 	if !isList && (c.hasAmount() || !products.Contains(lexicon.Product, lexicon.Brand, lexicon.GroceryUnit, lexicon.GroceryCue)) ||
 		verbEnd == 0 && !c.hasDestination && startsWithAction(products) {
 		return nil
@@ -23,7 +22,7 @@ func (m *message) readGroceries(c *clause) []Item {
 	if !isList && !isShoppingList(c, entries) {
 		return nil
 	}
-	template := Item{Type: TypeGrocery, Notes: c.words[:verbStart].String()}
+	template := Item{Type: TypeGrocery, Notes: joinText(c.words[:verbStart].String(), c.words[occasionStart:].String())}
 	m.applySchedule(&template, c, &c.schedule)
 	items := make([]Item, len(entries))
 	for index, entry := range entries {
@@ -39,8 +38,7 @@ func (m *message) readGroceries(c *clause) []Item {
 
 // continuesProductList reports whether c is a single unlisted word that follows a grocery.
 func (m *message) continuesProductList(c *clause) bool {
-	previous, _ := lo.Last(m.result.Items)
-	return previous.Type == TypeGrocery && c.schedule.IsEmpty() && !c.isPlanned && skipQuantity(c.words, 1) == len(c.words) &&
+	return m.getPreviousType() == TypeGrocery && c.schedule.IsEmpty() && !c.isPlanned && skipQuantity(c.words, 1) == len(c.words) &&
 		c.words[0].IsUnlisted() && !startsWithVerb(c.words)
 }
 

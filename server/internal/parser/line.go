@@ -58,7 +58,9 @@ func (m *message) interpretLines(lines []token.List) {
 			blockHeading = *heading
 		}
 		previousItemCount := len(m.result.Items)
-		for _, c := range m.splitClauses(body, heading.listType) {
+		segments := m.splitClauses(body, heading.listType)
+		m.shareDateWithDayParts(segments)
+		for _, c := range segments {
 			if c.strength != separatorNone && endsGoalList(heading, c) {
 				heading = &clause{}
 			}

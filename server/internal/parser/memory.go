@@ -51,6 +51,9 @@ func findSubject(words token.List) (start, end int) {
 	for index := range min(limit, len(words)-1) {
 		isName := words[index].IsTitleCase() && !words.Is(index, lexicon.Attribute, lexicon.DurableGood) && (index > 0 || limit <= maxNameWordCount)
 		isOwner := trimPossessive(words[index].Text) != words[index].Text
+		if isName && index == 1 && words.Is(0, lexicon.NamedNoun) {
+			return 0, 1 + measureName(words[1:min(limit, len(words)-1)]) // "toko Sinar"
+		}
 		if isName || isOwner || words.Is(index, lexicon.Relative, lexicon.Honorific) {
 			return index, index + measureName(words[index:min(limit, len(words)-1)])
 		}

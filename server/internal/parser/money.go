@@ -4,6 +4,7 @@ import (
 	"cloud.google.com/go/civil"
 
 	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
 )
 
 // maxExpenseAgeDays is how far back a date is read as past when the wording has no tense.
@@ -18,36 +19,51 @@ func (m *message) readMoney(c *clause) (Item, bool) {
 		return Item{}, false // A deposit that is planned or repeats.
 	}
 	verbIndex := c.words.Skip(0, lexicon.DonePrefix)
-	if c.words.Is(verbIndex, lexicon.LendVerb) || c.words.Contains(lexicon.BorrowVerb, lexicon.LendVerb) && !c.words.Is(verbIndex, lexicon.PayVerb) {
+	if c.words.Is(verbIndex, lexicon.LendVerb) ||
+		c.words.Contains(lexicon.BorrowVerb, lexicon.LendVerb) && !c.words.Is(verbIndex, lexicon.PayVerb, lexicon.SpentVerb) {
 		return m.readReceivable(c)
-	}
-	if item, ok := m.readFurtherBorrower(c); ok {
-		return item, true
 	}
 	if item, ok := m.readAdvance(c); ok {
 		return item, true
 	}
-	words := trimPhrases(removeAmount(c.words), lexicon.TrailingFiller, lexicon.Purpose)
-	words = trimSymbols(words[words.Skip(0, lexicon.MoneyPrefix, lexicon.DonePrefix, lexicon.Purpose):])
-	item := Item{Title: words.String(), AmountMinor: c.getAmountMinor()}
+	if item, ok := m.readFurtherBorrower(c); ok {
+		return item, true
+	}
 	schedule := c.schedule
 	if Repeat(m.sharedDate.Repeat()) == RepeatMonthly && c.words.Contains(lexicon.BillNoun) && !isSpent(c) {
 		schedule.InheritDate(&m.sharedDate) // "tiap tgl 1 kos 1jt, wifi 300rb"
 	}
-	if Repeat(schedule.Repeat()) == RepeatMonthly || isImpliedBill(c) {
-		item.Type, item.DueDay = TypeBill, schedule.DayOfMonth()
+	if Repeat(schedule.Repeat()) == RepeatMonthly || m.isImpliedBill(c) {
+		item := newPayment(TypeBill, c.words) // "12 x 500rb" is 500rb a month.
+		item.DueDay = schedule.DayOfMonth()
 		return item, true
 	}
 	today := civil.DateOf(m.now)
-	item.Type, item.TransactionDate = TypeExpense, schedule.ResolvePastDate(m.now)
+	item := newPayment(TypeExpense, multiplyUnitPrice(c.words))
+	item.TransactionDate = schedule.ResolvePastDate(m.now)
 	isRepeated := schedule.Repeat() != "" || schedule.IsUnsupportedRepeat
 	return item, !isRepeated && !item.TransactionDate.After(today) && (isSpent(c) || !m.isPaymentPlanned(c))
 }
 
-// isImpliedBill reports whether a heading or an adjective ("iuran bulanan") makes the payment monthly.
-func isImpliedBill(c *clause) bool {
+// newPayment takes the amount and the title from words.
+func newPayment(itemType ItemType, words token.List) Item {
+	title := trimPhrases(removeAmount(words), lexicon.TrailingFiller, lexicon.Purpose)
+	title = trimSymbols(title[title.Skip(0, lexicon.MoneyPrefix, lexicon.DonePrefix, lexicon.Purpose):])
+	length := title.MatchSuffix(lexicon.PaymentSuffix)
+	if title.At(len(title) - 2).IsSymbol(",") {
+		length = title.MatchSuffix(lexicon.PaymentSuffix, lexicon.PayVerb) // "kos 1jt, bayar tiap tanggal 3"
+	}
+	if length < len(title) {
+		title = trimSymbols(title[:len(title)-length])
+	}
+	return Item{Type: itemType, Title: title.String(), AmountMinor: getAmountMinor(words)}
+}
+
+// isImpliedBill reports whether a heading, an adjective ("iuran bulanan") or the preceding bill makes the payment monthly.
+func (m *message) isImpliedBill(c *clause) bool {
+	continuesBills := m.getPreviousType() == TypeBill && !startsWithVerb(c.words) && !c.isPlanned
 	return c.schedule.Repeat() == "" && !isSpent(c) &&
-		(c.listType == TypeBill || c.words.Contains(lexicon.MonthlyWord) && c.schedule.DayOfMonth() > 0)
+		(c.listType == TypeBill || c.schedule.DayOfMonth() > 0 && (continuesBills || c.words.Contains(lexicon.MonthlyWord)))
 }
 
 // isSpent reports whether the wording puts the payment in the past.

@@ -9,18 +9,20 @@ import (
 // maxEntryWordCount bounds the description between two amounts or times of a list.
 const maxEntryWordCount = 4
 
-// insertOmittedCommas separates the entries of "kopi 20rb roti 15rb" and "jam 7 antar anak jam 9 rapat".
+// insertOmittedCommas separates the entries of "kopi 20rb roti 15rb", "beli susu bayar listrik" and "jam 7 antar anak jam 9 rapat".
 func (m *message) insertOmittedCommas(line token.List) token.List {
 	var separated token.List
-	var schedule temporal.Expression // Of the tokens since start.
+	var schedule temporal.Expression // Of the tokens since the latest separator.
 	start := 0
 	for index := 1; index < len(line); index++ {
 		previous := &line[index-1]
 		if previous.Kind == token.Temporal {
 			schedule.Merge(&m.expressions[previous.Value])
+		} else if !schedule.IsEmpty() && isScheduleSeparator(line[index-1:index]) {
+			schedule = temporal.Expression{} // A typed separator has already ended the entry.
 		}
 		startsPricedEntry := previous.Kind == token.Amount && line[0].Kind != token.Amount && measureDescription(line[index:], token.Amount) > 0
-		if startsPricedEntry || !schedule.IsEmpty() && m.startsScheduledEntry(line, index, &schedule) {
+		if startsPricedEntry || startsVerbEntry(line, index) || !schedule.IsEmpty() && m.startsScheduledEntry(line, index, &schedule) {
 			separated = append(append(separated, line[start:index]...), token.Token{Kind: token.Punctuation, Text: ","})
 			start, schedule = index, temporal.Expression{}
 		}
@@ -46,6 +48,31 @@ func (m *message) startsScheduledEntry(line token.List, index int, previous *tem
 	}
 	return actionIndex != phraseIndex && previous.ConflictsWith(&m.expressions[line[phraseIndex].Value]) &&
 		startsWithAction(line[actionIndex:]) && !line.Is(actionIndex, lexicon.Preposition, lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.Request)
+}
+
+// objectClasses are the nouns that complete an entry's verb.
+var objectClasses = []lexicon.Class{lexicon.Product, lexicon.Brand, lexicon.BillNoun, lexicon.DurableGood, lexicon.EntryObject, lexicon.Relative}
+
+// entryVerbs rejects most words with one test.
+var entryVerbs = lexicon.NewClassSet(lexicon.EntryVerb, lexicon.ModifierVerb)
+
+// startsVerbEntry reports whether a verb with an object starts at index, directly after another verb and its object.
+func startsVerbEntry(line token.List, index int) bool {
+	if !line.CanStart(index, &entryVerbs) || line.Match(index-1, lexicon.FixedPhrase, lexicon.Product) > 1 {
+		return false
+	}
+	verbEnd := index + line.Match(index, lexicon.EntryVerb, lexicon.ModifierVerb)
+	objectStart := index - line[:index].MatchSuffix(objectClasses...)
+	previous := line[:objectStart-line[:objectStart].MatchSuffix(lexicon.Determiner)]
+	// "bayar parkir ambil paket 5rb" describes one expense.
+	hasAmount := measureDescription(line[index:], token.Amount) > 0
+	if verbEnd == index || objectStart == index || hasAmount || previous.MatchSuffix(lexicon.EntryVerb, lexicon.ModifierVerb) == 0 {
+		return false
+	}
+	if line.Is(index, lexicon.ModifierVerb) {
+		return previous.MatchSuffix(lexicon.BuyVerb) == 0 && line.Is(line.Skip(verbEnd, lexicon.Determiner), objectClasses...)
+	}
+	return line.At(verbEnd).IsAlphanumeric() && !line.Is(verbEnd, lexicon.Preposition, lexicon.Continuation, lexicon.TrailingFiller, lexicon.Manner)
 }
 
 // measureDescription returns the token count of the few words before the next token of kind, or zero when they are no entry of their own.

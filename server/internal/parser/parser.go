@@ -43,6 +43,10 @@ func (m *message) interpretClause(c *clause, opensLine bool) {
 		}
 		return
 	}
+	if update, ok := m.readCancellationByTime(c); ok {
+		m.result.Updates = append(m.result.Updates, update)
+		return
+	}
 	if update, ok := m.readUpdate(c); ok {
 		update.Fallback = &m.buildItems(c)[0]
 		m.result.Updates = append(m.result.Updates, splitByProduct(update)...)
@@ -56,4 +60,12 @@ func (m *message) interpretClause(c *clause, opensLine bool) {
 	} else {
 		m.result.Items = append(m.result.Items, items...)
 	}
+}
+
+// getPreviousType returns the type of the latest item, or "" when there is none.
+func (m *message) getPreviousType() ItemType {
+	if len(m.result.Items) == 0 {
+		return ""
+	}
+	return m.result.Items[len(m.result.Items)-1].Type
 }

@@ -66,6 +66,9 @@ func measureFirstProduct(words token.List) int {
 
 // skipQuantity returns the index after "2 kg", "sebungkus" or "a bottle of", or index when there is none.
 func skipQuantity(words token.List, index int) int {
+	if words.Is(index, lexicon.Times) && words.At(index+1).Kind == token.Number {
+		return index + 2 // "x12"
+	}
 	_, end := words.ReadDecimal(index)
 	if words.At(index).Kind == token.Number || words.At(index).Normal == "a" {
 		end = max(end, index+1)
@@ -74,7 +77,7 @@ func skipQuantity(words token.List, index int) int {
 	if end == index {
 		return index
 	}
-	end += words.Match(end, lexicon.Unit)
+	end += words.Match(end, lexicon.Unit, lexicon.Times)
 	if words.At(end).Normal == "of" {
 		end++
 	}

@@ -11,7 +11,7 @@ const maxNameWordCount = 4
 
 // readReceivable reads "Budi pinjam 200rb" and "lent Sari 1jt". A debt of the user is not a receivable.
 func (m *message) readReceivable(c *clause) (Item, bool) {
-	words := removeTemporalTokens(c.words)
+	words := removeTemporalTokens(c.words).RemovePhrases(lexicon.PerUnit)
 	start, end := words.Find(lexicon.BorrowVerb, lexicon.LendVerb)
 	subject := trimPhrases(removeAmount(words[:start]), lexicon.Auxiliary, lexicon.MoneyPrefix)
 	name, rest := subject, words[end:]
@@ -24,7 +24,7 @@ func (m *message) readReceivable(c *clause) (Item, bool) {
 
 // readFurtherBorrower reads the second clause of "nalangin Dika 40rb, Rio 35rb".
 func (m *message) readFurtherBorrower(c *clause) (Item, bool) {
-	if count := len(m.result.Items); count == 0 || m.result.Items[count-1].Type != TypeReceivable {
+	if m.getPreviousType() != TypeReceivable {
 		return Item{}, false
 	}
 	name := removeAmount(c.words)
@@ -36,14 +36,17 @@ func (m *message) readFurtherBorrower(c *clause) (Item, bool) {
 	return m.buildReceivable(c, name, nil)
 }
 
-// readAdvance reads a payment that somebody will reimburse: "paid for Sarah's lunch 60k, she'll pay me back".
+// readAdvance reads a payment that somebody will reimburse: "paid for Sarah's lunch 60k, she'll pay me back", "gave Tom a 200k loan".
 func (m *message) readAdvance(c *clause) (Item, bool) {
 	start, end := c.words.Find(lexicon.Reimbursement)
+	if start < 0 && c.words.Is(0, lexicon.GiveVerb) && !c.isPlanned && !c.words.Contains(lexicon.BillNoun, lexicon.PayVerb) {
+		start, end = c.words.Find(lexicon.LoanNoun)
+	}
 	if start < 1 {
 		return Item{}, false
 	}
 	words := removeTemporalTokens(c.words.RemoveRange(start, end))
-	name, rest := findBorrower(words[words.Skip(0, lexicon.DonePrefix, lexicon.Verb, lexicon.SpentVerb):])
+	name, rest := findBorrower(words[words.Skip(0, lexicon.DonePrefix, lexicon.Verb, lexicon.SpentVerb, lexicon.GiveVerb):])
 	if !name.At(0).IsTitleCase() && !name.Is(0, lexicon.Honorific, lexicon.Relative) {
 		return Item{}, false
 	}
@@ -52,15 +55,30 @@ func (m *message) readAdvance(c *clause) (Item, bool) {
 
 // buildReceivable takes the title from rest, which holds the words of c other than name and the verb.
 func (m *message) buildReceivable(c *clause, name, rest token.List) (Item, bool) {
-	if !isPersonName(name) || name.Contains(lexicon.BillNoun) {
+	if !isPersonName(name) || name.Contains(lexicon.BillNoun) && !name.Is(0, lexicon.Honorific, lexicon.Relative) {
 		return Item{}, false
 	}
 	purpose := trimPhrases(removeAmount(rest), lexicon.LoanFiller, lexicon.RepaymentTerm, lexicon.Purpose, lexicon.Self, lexicon.TrailingFiller)
-	item := Item{Type: TypeReceivable, Title: purpose.String(), PersonName: trimPossessive(name.String()), AmountMinor: c.getAmountMinor()}
+	item := Item{Type: TypeReceivable, Title: purpose.String(), PersonName: trimPossessive(name.String()), AmountMinor: getAmountMinor(multiplyUnitPrice(c.words))}
 	if !c.opensWithSchedule || c.words.FindKind(token.Temporal) >= 0 {
 		m.applyDeadline(&item, c)
 	}
 	return item, true
+}
+
+// splitByBorrower returns one receivable for each name of "Nina and Leo owe me 50k each", and otherwise item alone.
+func splitByBorrower(item Item, c *clause) []Item {
+	if item.Type != TypeReceivable || !c.words.Contains(lexicon.PerUnit) {
+		return []Item{item}
+	}
+	names := token.Tokenize(item.PersonName)
+	end, next, _ := findSeparator(names, 0, false)
+	if end == 0 || next == len(names) {
+		return []Item{item}
+	}
+	first, second := item, item
+	first.PersonName, second.PersonName = names[:end].String(), names[next:].String()
+	return []Item{first, second}
 }
 
 // findBorrower reads the name in "Sari 1jt" or "1jt ke Sari", and returns the other words as rest.
@@ -96,7 +114,7 @@ func measureName(words token.List) int {
 		return 0
 	}
 	length := 1
-	if words.Is(0, lexicon.Honorific) && words.At(1).IsUnlisted() {
+	if words.Is(0, lexicon.Honorific) && (words.At(1).IsUnlisted() || words.At(1).IsCapitalized()) {
 		length++
 	}
 	for length < maxNameWordCount && words.At(length).IsTitleCase() && trimPossessive(words[length-1].Text) == words[length-1].Text {

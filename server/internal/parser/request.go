@@ -26,7 +26,10 @@ func (c *clause) trimWords() {
 		if c.isPolite {
 			length = max(length, c.words.MatchSuffix(lexicon.QuestionTag))
 		}
-		if length == 0 {
+		if length == 0 && !c.schedule.IsEmpty() && len(c.words) > 1 && !c.words.Is(0, lexicon.Verb) {
+			length = c.words.MatchSuffix(lexicon.DateLink)
+		}
+		if length == 0 || c.words.Is(len(c.words)-1, lexicon.Relative) && c.words.Is(len(c.words)-2, lexicon.Companion) { // "bareng bestie"
 			break
 		}
 		c.isRequest = c.isRequest || c.words.Is(len(c.words)-length, lexicon.TrailingRequest)

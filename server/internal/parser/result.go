@@ -92,9 +92,10 @@ type Update struct {
 	// AmountMinor is zero for a repayment of the whole balance.
 	AmountMinor int64 `json:"amountMinor,omitempty"`
 	// A reschedule keeps the record's date when Date is zero and its time when Time is nil.
+	// A cancellation has both only when they, and not Subject, identify the record.
 	Date civil.Date  `json:"date,omitzero"`
 	Time *civil.Time `json:"time,omitempty"`
-	// Fallback is the same clause read as a new item, for when no record matches Subject.
+	// Fallback is the same clause read as a new item, for when no record matches Subject. A cancellation by time has none.
 	Fallback *Item `json:"fallback,omitempty"`
 }
 

@@ -1,6 +1,8 @@
 package parser
 
 import (
+	"strings"
+
 	"cloud.google.com/go/civil"
 
 	"beres/server/internal/parser/lexicon"
@@ -100,6 +102,16 @@ func endsWeekdayRange(gap token.List, phrase token.Token, betweenCount int) bool
 		return gap.Match(0, lexicon.RangeWord) == len(gap)
 	}
 	return phrase.Separator == '-' && betweenCount >= minBetweenCount || token.Tokenize(phrase.Text).Is(0, lexicon.RangeWord)
+}
+
+// shareDateWithDayParts gives "siangnya" (that day's noon) the date of the previous segment.
+func (m *message) shareDateWithDayParts(segments []segment) {
+	for index := 1; index < len(segments); index++ {
+		first := segments[index].tokens.At(0)
+		if first.Kind == token.Temporal && strings.HasSuffix(first.Text, "nya") && m.expressions[first.Value].HasTime() {
+			segments[index].schedule.InheritDate(&segments[index-1].schedule)
+		}
+	}
 }
 
 // mergeExpressions merges every temporal token of tokens. The first of two conflicting components wins.

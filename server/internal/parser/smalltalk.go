@@ -21,7 +21,7 @@ func classifySmallTalk(tokens token.List) SmallTalk {
 // trimGreeting removes a leading "Pagi," or "malam kak" before it can be read as a time.
 func trimGreeting(tokens token.List) token.List {
 	start := tokens.Skip(0, lexicon.Greeting)
-	end := tokens.Skip(start+1, lexicon.TrailingFiller)
+	end := tokens.Skip(start+1, lexicon.TrailingFiller, lexicon.Addressee)
 	if tokens.Is(start, lexicon.ShortGreeting) && !tokens.At(end).IsAlphanumeric() && !tokens.At(end).IsSymbol(":") {
 		return tokens[end:]
 	}
@@ -37,7 +37,10 @@ func isSmallTalk(c *clause) bool {
 		return true
 	case c.listType != "" || c.hasAmount() || c.schedule.HasClock():
 		return false
-	case !c.isPlanned && len(c.words) > 0 && c.words.Match(0, lexicon.Acknowledgement) == len(c.words):
+	case !c.isPlanned && len(c.words) == 0:
+		// The date is part of the farewell in "see you tomorrow" and "sampai besok".
+		return token.Tokenize(c.tokens.String()).Contains(lexicon.Greeting, lexicon.Thanks)
+	case !c.isPlanned && isAcknowledgement(c):
 		return true
 	case c.isRequest:
 		return c.tokens.Is(opening, lexicon.Thanks) && c.schedule.IsEmpty() && len(c.words.RemovePhrases(lexicon.Pleasantry)) == 0
@@ -48,4 +51,14 @@ func isSmallTalk(c *clause) bool {
 	rest = trimSymbols(rest)
 	isAddressee := len(rest) == 1 && c.tokens.FindSymbol(",.") < 0 && rest[0].IsUnlisted() // "makasih Rina"
 	return len(rest) == 0 || isAddressee
+}
+
+// isAcknowledgement reports whether c is one listed acknowledgement, or several conversational words and nothing else.
+func isAcknowledgement(c *clause) bool {
+	words := c.words
+	if words.Match(0, lexicon.Acknowledgement) == len(words) {
+		return true
+	}
+	return len(words) > 1 && c.schedule.IsEmpty() && !words.Is(0, lexicon.Verb, lexicon.Request) &&
+		words.Skip(0, lexicon.Acknowledgement, lexicon.Pleasantry, lexicon.TrailingFiller, lexicon.Greeting, lexicon.Thanks) == len(words)
 }

@@ -55,7 +55,7 @@ func (m *message) readSegments(line token.List) []segment {
 		isPrefix := len(c.words) == 0 &&
 			(len(segments) == 0 || c.schedule.IsEmpty() || strength >= separatorSequence && !segments[len(segments)-1].schedule.IsEmpty())
 		switch {
-		case next < len(line) && index == 0 && isExclamation(c):
+		case next < len(line) && index == 0 && (isExclamation(c) || nextStrength == separatorComma && m.isReason(c, line[next:])):
 			start, strength, exclamation = next, nextStrength, line[start:end].String()
 		case next < len(line) && isPrefix:
 			// "besok," and "tolong," belong to the following segment.
@@ -155,4 +155,14 @@ func isExclamation(c *clause) bool {
 	const maxWordCount = 2
 	return c.endsWithSymbol("!") && len(c.words) > 0 && len(c.words) <= maxWordCount && c.schedule.IsEmpty() &&
 		!c.hasAmount() && !startsWithAction(c.words) && !c.words.Contains(lexicon.Product)
+}
+
+// isReason reports whether c states why the action that starts rest is needed: "anak demam, beli obat".
+func (m *message) isReason(c *clause, rest token.List) bool {
+	if c.words.MatchSuffix(lexicon.Condition) == 0 || !c.schedule.IsEmpty() || c.listType != "" || c.hasAmount() ||
+		startsWithAction(c.words) || c.words.Is(0, lexicon.Product) {
+		return false
+	}
+	end, _, _ := findSeparator(rest, 0, false)
+	return startsWithAction(m.newClause(rest[:end]).words)
 }

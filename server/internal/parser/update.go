@@ -36,6 +36,17 @@ func readCancellation(c *clause) Update {
 	return Update{Action: ActionCancel, Subject: formatSubject(c.words, lexicon.CancelVerb, lexicon.Cancelled)}
 }
 
+// readCancellationByTime reads "cancel my 3pm", which names its record only by the time.
+func (m *message) readCancellationByTime(c *clause) (Update, bool) {
+	if !c.words.Is(0, lexicon.CancelVerb) || c.isRequest || !c.schedule.HasClock() ||
+		len(trimPhrases(c.words, lexicon.CancelVerb, lexicon.Determiner, lexicon.Preposition, lexicon.RecordNoun, lexicon.Self)) > 0 {
+		return Update{}, false
+	}
+	start := c.schedule.Resolve(m.now, 0).Start
+	subject := trimPhrases(c.tokens[c.tokens.FindKind(token.Temporal):], lexicon.TrailingFiller, lexicon.CancelVerb)
+	return Update{Action: ActionCancel, Subject: subject.String(), Date: civil.DateOf(start), Time: new(civil.TimeOf(start))}, !start.IsZero()
+}
+
 // readRepayment reads "Budi bayar 100rb" and "Budi udah lunas".
 func (m *message) readRepayment(c *clause) Update {
 	start, end := c.words.Find(lexicon.RepayVerb)
@@ -48,7 +59,7 @@ func (m *message) readRepayment(c *clause) Update {
 	if !isPersonName(name) || namesThing || name.Contains(lexicon.UnpaidWord) || len(rest) > 0 {
 		return Update{}
 	}
-	return Update{Action: ActionRepay, Subject: name.String(), AmountMinor: c.getAmountMinor()}
+	return Update{Action: ActionRepay, Subject: name.String(), AmountMinor: getAmountMinor(c.words)}
 }
 
 // readReceipt reads "terima 100rb dari Budi".
@@ -61,7 +72,7 @@ func readReceipt(c *clause) Update {
 	if length == 0 || !isPersonName(words[length:]) {
 		return Update{}
 	}
-	return Update{Action: ActionRepay, Subject: words[length:].String(), AmountMinor: c.getAmountMinor()}
+	return Update{Action: ActionRepay, Subject: words[length:].String(), AmountMinor: getAmountMinor(c.words)}
 }
 
 // readCompletion reads "udah bayar listrik" and "laporan udah selesai". With an amount the clause is an expense.

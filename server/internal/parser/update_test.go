@@ -103,3 +103,9 @@ func TestItemsThatResembleUpdatesOrReports(t *testing.T) {
 		})
 	}
 }
+
+func TestCancellationByTimeHasNoFallback(t *testing.T) {
+	expected := parser.Update{Action: parser.ActionCancel, Subject: "3pm", Date: parseDate("2027-01-11"), Time: &civil.Time{Hour: 15}}
+
+	assert.Equal(t, parser.Result{Items: []parser.Item{}, Updates: []parser.Update{expected}}, parser.Parse("cancel my 3pm", monday))
+}

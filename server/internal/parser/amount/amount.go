@@ -3,6 +3,7 @@ package amount
 
 import (
 	"math"
+	"slices"
 	"strings"
 
 	"beres/server/internal/parser/lexicon"
@@ -13,6 +14,8 @@ const (
 	minorUnitsPerRupiah = 100
 	// maxRupiah keeps the minor units within the integer range of JavaScript.
 	maxRupiah = 1e13
+	// MaxMinor is the largest amount, in minor units.
+	MaxMinor = maxRupiah * minorUnitsPerRupiah
 	// A number without a currency, scale or separator is an amount only as a multiple of the smallest common coin.
 	bareAmountStep = 500
 	minBareAmount  = 1000
@@ -30,6 +33,9 @@ func Recognize(tokens token.List) token.List {
 	result := tokens[:0]
 	for index := 0; index < len(tokens); {
 		rupiah, end := readAmount(tokens, index)
+		if millions, length := readShortMillions(result, tokens[index:]); length > 0 {
+			rupiah, end = millions, index+length
+		}
 		if rupiah < 1 || rupiah > maxRupiah || isOtherNumber(result, tokens[index:], end-index) {
 			result = append(result, tokens[index])
 			index++
@@ -86,6 +92,21 @@ func readScaledNumber(tokens token.List, index int) (total float64, end int) {
 	}
 }
 
+// readShortMillions reads the "1.5m" that starts rest. It needs an English money word nearby,
+// because "m" also means miliar, metres and minutes.
+func readShortMillions(preceding, rest token.List) (rupiah float64, length int) {
+	const million, contextLength = 1e6, 6
+	if rest[0].Kind != token.Number || rest.At(1).Normal != "m" || rest[1].Separator != 0 || preceding.MatchSuffix(lexicon.OffsetPrefix) > 0 {
+		return 0, 0
+	}
+	context := slices.Concat(preceding[max(0, len(preceding)-contextLength):], rest[:min(len(rest), contextLength)])
+	if !context.Contains(lexicon.EnglishMoneyWord) || context.Contains(lexicon.MeasuredInMetres) {
+		return 0, 0
+	}
+	count, _ := rest.ReadDecimal(0)
+	return count * million, 2
+}
+
 func isBareAmount(number *token.Token, value float64) bool {
 	if number.Kind != token.Number || number.Text[0] == '0' || value < minBareAmount {
 		return false
@@ -105,6 +126,7 @@ func isOtherNumber(preceding, rest token.List, length int) bool {
 		return rest.Is(length, lexicon.Unit) || preceding.MatchSuffix(lexicon.NumberLabel) > 0 && !strings.ContainsAny(rest[0].Text, ".,")
 	}
 	count, _ := rest.ReadInteger(0)
+	isShortForKe := rest.At(1).Separator != 0 && preceding.MatchSuffix(lexicon.HourMarker, lexicon.DayMarker) > 0 // "jam 8 k kantor"
 	return rest.At(1).Normal == "k" && count <= maxRaceKilometers &&
-		(preceding.MatchSuffix(lexicon.MeasuredInK) > 0 || rest.Is(length, lexicon.MeasuredInK))
+		(isShortForKe || preceding.MatchSuffix(lexicon.MeasuredInK) > 0 || rest.Is(length, lexicon.MeasuredInK))
 }

@@ -221,3 +221,17 @@ func getEdgeMonth(edgeDay int) time.Month {
 	}
 	return time.June
 }
+
+// readFurtherDay reads the 15 of "tanggal 1 dan 15". A number before a noun is a quantity.
+func (s scanner) readFurtherDay(index int) (Expression, int) {
+	if s.continuedFields != fieldDay || s.hasPrefix {
+		return Expression{}, 0
+	}
+	day, end := s.ReadInteger(index)
+	endsPhrase := s.At(end).Kind != token.Word && !s.At(end).IsSymbol(".)") || s.Is(end, lexicon.Conjunction, lexicon.Every, lexicon.Verb) ||
+		s.Is(end, lexicon.HourMarker) && s.At(end+1).Kind == token.Number
+	if day < 1 || day > maxDayOfMonth || !endsPhrase || s.Is(end, lexicon.Unit) {
+		return Expression{}, 0
+	}
+	return Expression{fields: fieldDay, day: day}, end
+}

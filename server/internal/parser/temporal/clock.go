@@ -81,7 +81,8 @@ func (s scanner) readClock(index int) (clock, int) {
 	if end == 0 {
 		result, end = s.readHourAndMinutes(start)
 	}
-	if end == 0 || s.Is(end, lexicon.Scale) || s.Is(end, lexicon.Unit) && !s.Is(end, lexicon.Verb) && !s.Is(index, lexicon.NumberPrefix) && !result.isCertain {
+	isScaled := s.Is(end, lexicon.Scale) && (start == index || s.At(end).Separator == 0) // "k" is "ke" in "jam 8 k kantor".
+	if end == 0 || isScaled || s.Is(end, lexicon.Unit) && !s.Is(end, lexicon.Verb) && !s.Is(index, lexicon.NumberPrefix) && !result.isCertain {
 		return clock{}, 0
 	}
 	suffixEnd := s.Skip(end, lexicon.HourSuffix)
@@ -129,7 +130,9 @@ func (s scanner) readDayPart(index int) (Expression, int) {
 	part, end := s.lookupDayPart(index)
 	continuesList := s.Is(index-1, lexicon.Conjunction) && s.Is(index-2, lexicon.DependentDayPart)
 	countsNights := part == partNight && s.At(index-1).Kind == token.Number && !s.Is(index-2, lexicon.NumberLabel)
-	if (countsNights || !s.Is(index, lexicon.DayPart)) && !s.followsPhrase && !continuesList && s.List[:index].MatchSuffix(lexicon.DayPartPrefix) == 0 {
+	precedesDay := s.At(index-1).Kind != token.Word && s.Is(end, lexicon.RelativeDay) // "subuh besok"
+	hasContext := s.followsPhrase || continuesList || precedesDay || s.List[:index].MatchSuffix(lexicon.DayPartPrefix) > 0
+	if (countsNights || !s.Is(index, lexicon.DayPart)) && !hasContext {
 		return Expression{}, 0
 	}
 	return Expression{fields: fieldDayPart, dayPart: part}, end
@@ -177,8 +180,8 @@ func (s scanner) readHourAndMinutes(index int) (clock, int) {
 		result.isCertain = s.hasPrefix || s.followsPhrase
 	}
 	// "by 5" is a time unless a noun follows the number.
-	result.isCertain = result.isCertain ||
-		s.List[:index].MatchSuffix(lexicon.WeakHourMarker) > 0 &&
+	result.isCertain = result.isCertain || hour > 0 && s.isHourAfterDay(index, end) ||
+		s.followsWeakHourMarker(index) &&
 			(s.At(end).Kind != token.Word || s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.TemporalPrefix))
 	return result, end
 }

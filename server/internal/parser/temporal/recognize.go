@@ -17,6 +17,8 @@ type scanner struct {
 	followsPhrase bool
 	// hasPrefix is true after a preposition such as "on" or "pada".
 	hasPrefix bool
+	// continuedFields are those of the previous phrase when only a comma or conjunction follows it: "tanggal 1 dan".
+	continuedFields field
 }
 
 // bounds is the token range of a phrase.
@@ -33,7 +35,12 @@ func Recognize(tokens token.List) (token.List, []Expression) {
 			index += length
 			continue
 		}
-		expression, end := scanner{List: tokens, followsPhrase: index == previousEnd}.readPrefixedPhrase(index)
+		last := len(expressions) - 1
+		s := scanner{List: tokens, followsPhrase: index == previousEnd}
+		if last >= 0 && index > previousEnd && index == skipListSeparator(tokens, previousEnd) {
+			s.continuedFields = expressions[last].fields
+		}
+		expression, end := s.readPrefixedPhrase(index)
 		if end == 0 {
 			index++
 			continue
@@ -41,10 +48,22 @@ func Recognize(tokens token.List) (token.List, []Expression) {
 		if expressions == nil {
 			expressions = make([]Expression, 0, usualPhraseCount)
 		}
-		phrases, expressions = append(phrases, bounds{index, end}), append(expressions, expression)
+		if index == previousEnd && expression.fields == fieldDayPart && expressions[last].has(fieldDayPart) && tokens.Is(index, lexicon.DayPartPrefix) {
+			phrases[last].end, expressions[last].dayPart = end, expression.dayPart // "pagi habis subuh" is one time.
+		} else {
+			phrases, expressions = append(phrases, bounds{index, end}), append(expressions, expression)
+		}
 		index, previousEnd = end, end
 	}
 	return collapsePhrases(tokens, phrases), expressions
+}
+
+// skipListSeparator returns the index after ",", "dan" or ", dan", or index when there is none.
+func skipListSeparator(tokens token.List, index int) int {
+	if tokens.At(index).IsSymbol(",") {
+		index++
+	}
+	return index + tokens.Match(index, lexicon.Conjunction)
 }
 
 func collapsePhrases(tokens token.List, phrases []bounds) token.List {
@@ -104,6 +123,7 @@ var rules = []rule{
 	{scanner.readPeriodEdge, lexicon.NewClassSet(lexicon.PeriodEdge)},
 	{scanner.readCalendarDate, lexicon.NewClassSet(lexicon.DayMarker, lexicon.Month, lexicon.Ordinal, lexicon.Cardinal)},
 	{scanner.readClockRange, lexicon.NewClassSet(lexicon.HourMarker, lexicon.NamedHour, lexicon.MinuteWord, lexicon.Fraction, lexicon.Cardinal)},
+	{scanner.readFurtherDay, lexicon.NewClassSet(lexicon.Cardinal)},
 	{scanner.readRelativeDay, lexicon.NewClassSet(lexicon.RelativeDay, lexicon.PastDay, lexicon.PartOfToday)},
 	{scanner.readWeekday, lexicon.NewClassSet(lexicon.WeekPrefix, lexicon.Weekday, lexicon.ShortWeekday)},
 	{scanner.readRelativePeriod, lexicon.NewClassSet(lexicon.RelativeWeek, lexicon.RelativeMonth, lexicon.RelativeYear)},

@@ -77,7 +77,7 @@ func (s scanner) isWeekdayInContext(start, end int) bool {
 	}
 	return s.Is(start, lexicon.Weekday) || s.hasPrefix && s.At(start-1).Normal != "the" || s.followsPhrase ||
 		s.At(end).Kind != token.Word && s.At(start-1).Normal != "the" ||
-		s.Is(end, lexicon.HourMarker, lexicon.DayPart, lexicon.DependentDayPart, lexicon.Conjunction)
+		s.Is(end, lexicon.HourMarker, lexicon.DayPart, lexicon.DependentDayPart, lexicon.Conjunction, lexicon.Weekday, lexicon.ShortWeekday)
 }
 
 // isSequenceWord reports whether "lalu" at index means "then" rather than "ago" for the phrase that begins at start.

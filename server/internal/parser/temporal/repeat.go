@@ -30,7 +30,11 @@ func (s scanner) readRepeat(index int) (Expression, int) {
 		return newRepeat(interval.Label), index + length
 	}
 	if interval, length := s.Lookup(index, lexicon.RepeatAdjective); length > 0 && !s.modifiesNoun(index+length) {
-		return newRepeat(interval.Label), index + length
+		expression := newRepeat(interval.Label)
+		if part, end := s.lookupDayPart(index); end > 0 {
+			expression.SetDefaultHour(int(part)) // "nightly"
+		}
+		return expression, index + length
 	}
 	if interval, length := s.Lookup(index, lexicon.ReminderInterval); length > 0 && s.Is(index-1, lexicon.Request) {
 		return newRepeat(interval.Label), index + length
