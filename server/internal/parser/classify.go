@@ -28,6 +28,10 @@ func (m *message) classifyClause(c *clause) []Item {
 	if item, ok := readMemory(c); ok {
 		return []Item{item}
 	}
+	if isCorrection(c) {
+		// No update changes an amount. The date identifies the record, so it stays in the title.
+		return []Item{{Type: TypeTask, Title: trimPhrases(c.tokens, lexicon.LeadingFiller, lexicon.TrailingFiller).String()}}
+	}
 	if isRoutine(c) {
 		return m.buildScheduledItems(c, TypeRoutine)
 	}

@@ -132,6 +132,10 @@ func TestLinkingWordsAreRemovedFromTheTitle(t *testing.T) {
 
 func TestDictatedCommandIsRemovedFromTheTitle(t *testing.T) {
 	assertPhrasings(t, map[string]string{
+		"saya minta diingatkan lusa untuk membayar iuran": "task|membayar iuran|Jan 13",
+		"belikan saya roti":                                    "grocery|roti",
+		"shopping list eggs flour":                             "grocery|eggs; grocery|flour",
+		"tiap pagi kirimin jadwal hari ini":                    "routine|kirimin jadwal hari ini|Jan 12 08:00|daily",
 		"remind me later to email bob":                         "task|email bob",
 		"put down dentist for the fourteenth at eleven":        "appointment|dentist|Jan 14 11:00",
 		"block my calendar from 1 to 3 tomorrow for deep work": "appointment|deep work|Jan 12 13:00|until 15:00",
@@ -152,6 +156,23 @@ func TestMultiplierIsAGroceryQuantity(t *testing.T) {
 	assertPhrasings(t, map[string]string{
 		"milk x2, eggs x12": "grocery|milk x2; grocery|eggs x12",
 		"2x aqua galon":     "grocery|2x aqua galon",
+	})
+}
+
+func TestCorrectedAmountIsNotNewSpending(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"eh makan siang kemarin harusnya 45rb": "task|makan siang kemarin harusnya 45rb",
+		"indihome naik jadi 400rb":             "task|indihome naik jadi 400rb",
+		"ralat, bensin tadi 35rb":              "task|ralat, bensin tadi 35rb",
+		"kopi tadi 25rb bukan 20rb":            "task|kopi tadi 25rb bukan 20rb",
+		"lunch should be 60k":                  "task|lunch should be 60k",
+	})
+}
+
+func TestDateMayFollowANumberLabel(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"tes TOEFL 30 jan jam 8":      "appointment|tes TOEFL|Jan 30 08:00",
+		"antar kue ke Jl. 17 Agustus": "task|antar kue ke Jl. 17 Agustus",
 	})
 }
 

@@ -66,6 +66,19 @@ func (m *message) isImpliedBill(c *clause) bool {
 		(c.listType == TypeBill || c.schedule.DayOfMonth() > 0 && (continuesBills || c.words.Contains(lexicon.MonthlyWord)))
 }
 
+// isCorrection recognizes "makan siang kemarin harusnya 45rb" and "indihome naik jadi 400rb".
+func isCorrection(c *clause) bool {
+	if !c.hasAmount() || c.listType == TypeGoal || c.words.Contains(lexicon.GoalMarker) {
+		return false
+	}
+	for index := range c.words {
+		if c.words[index].Kind == token.Amount && c.words[:index].MatchSuffix(lexicon.Correction) > 0 {
+			return true
+		}
+	}
+	return c.words.Is(0, lexicon.CorrectionVerb)
+}
+
 // isSpent reports whether the wording puts the payment in the past.
 func isSpent(c *clause) bool {
 	return c.schedule.IsPast || c.listType == TypeExpense || c.words.Is(0, lexicon.DonePrefix) || c.words.Contains(lexicon.SpentVerb)

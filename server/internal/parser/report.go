@@ -37,8 +37,7 @@ func isQuestion(c *clause) bool {
 	case c.isPolite && !c.words.Is(0, lexicon.ReportVerb, lexicon.LookupVerb) && !c.words.Contains(lexicon.QuestionWord),
 		c.listType == TypeMemory && !c.endsWithSymbol("?"):
 		return false
-	case c.words.Is(0, lexicon.QuestionOpener) && !c.isSelfSubject, c.endsWithSymbol("?"),
-		len(c.words) > 0 && c.words.Match(0, lexicon.HelpRequest) == len(c.words):
+	case c.words.Is(0, lexicon.QuestionOpener) && !c.isSelfSubject, c.endsWithSymbol("?"):
 		return true
 	}
 	// In "tanya Budi kapan rapat" the question is the object of a task.

@@ -64,7 +64,6 @@ func TestReports(t *testing.T) {
 		{"where did i park", parser.ReportMemory, "park", "", ""},
 		{"besok hujan gak?", parser.ReportUnknown, "", "", ""},
 		{"what is the capital of France?", parser.ReportUnknown, "", "", ""},
-		{"help", parser.ReportUnknown, "", "", ""},
 	} {
 		t.Run(testCase.text, func(t *testing.T) {
 			expected := &parser.Report{Kind: testCase.kind, Subject: testCase.subject}
@@ -74,5 +73,11 @@ func TestReports(t *testing.T) {
 
 			assert.Equal(t, parser.Result{Items: []parser.Item{}, Report: expected}, parser.Parse(testCase.text, monday))
 		})
+	}
+}
+
+func TestHelpRequestIsAGreeting(t *testing.T) {
+	for _, text := range []string{"help", "kamu bisa apa aja?", "what can you do?", "mau nanya dong"} {
+		assert.Equal(t, parser.Result{Items: []parser.Item{}, SmallTalk: parser.SmallTalkGreeting}, parser.Parse(text, monday), text)
 	}
 }

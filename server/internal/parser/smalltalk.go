@@ -10,7 +10,7 @@ func classifySmallTalk(tokens token.List) SmallTalk {
 	switch {
 	case tokens.Contains(lexicon.Thanks):
 		return SmallTalkThanks
-	case tokens.Contains(lexicon.Greeting, lexicon.ShortGreeting):
+	case tokens.Contains(lexicon.Greeting, lexicon.ShortGreeting, lexicon.HelpRequest):
 		return SmallTalkGreeting
 	case tokens.FindKind(token.Word) >= 0, tokens.FindKind(token.Emoji) >= 0:
 		return SmallTalkThanks // An acknowledgement such as "oke".
@@ -40,7 +40,7 @@ func isSmallTalk(c *clause) bool {
 	case !c.isPlanned && len(c.words) == 0:
 		// The date is part of the farewell in "see you tomorrow" and "sampai besok".
 		return token.Tokenize(c.tokens.String()).Contains(lexicon.Greeting, lexicon.Thanks)
-	case !c.isPlanned && isAcknowledgement(c):
+	case !c.isPlanned && isAcknowledgement(c), c.schedule.IsEmpty() && !c.isRequest && c.words.Match(0, lexicon.HelpRequest) == len(c.words):
 		return true
 	case c.isRequest:
 		return c.tokens.Is(opening, lexicon.Thanks) && c.schedule.IsEmpty() && len(c.words.RemovePhrases(lexicon.Pleasantry)) == 0

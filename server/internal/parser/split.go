@@ -52,13 +52,13 @@ func (m *message) readSegments(line token.List) []segment {
 	for index := start; index < len(line); {
 		end, next, nextStrength := findSeparator(line, index, isNumbered)
 		c := m.newClause(line[index:end])
-		isPrefix := len(c.words) == 0 &&
+		isPrefix := len(c.words) == c.words.Match(0, lexicon.CorrectionVerb) &&
 			(len(segments) == 0 || c.schedule.IsEmpty() || strength >= separatorSequence && !segments[len(segments)-1].schedule.IsEmpty())
 		switch {
 		case next < len(line) && index == 0 && (isExclamation(c) || nextStrength == separatorComma && m.isReason(c, line[next:])):
 			start, strength, exclamation = next, nextStrength, line[start:end].String()
 		case next < len(line) && isPrefix:
-			// "besok," and "tolong," belong to the following segment.
+			// "besok,", "tolong," and "ralat," belong to the following segment.
 		default:
 			if start < index {
 				c = m.newClause(line[start:end])

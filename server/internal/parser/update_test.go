@@ -35,6 +35,7 @@ func TestUpdates(t *testing.T) {
 		"move the standup from 2pm to 4pm":  {Action: parser.ActionReschedule, Subject: "standup", Time: &civil.Time{Hour: 16}},
 		"move gym from Monday to Friday":    {Action: parser.ActionReschedule, Subject: "gym", Date: friday},
 		"postpone the report until Friday":  {Action: parser.ActionReschedule, Subject: "report", Date: friday},
+		"hapus susu dari belanjaan":         {Action: parser.ActionCancel, Subject: "susu"},
 		"listrik udah":                      {Action: parser.ActionPayBill, Subject: "listrik"},
 		"udah transfer kos":                 {Action: parser.ActionPayBill, Subject: "kos"},
 		"got 50k back from Sari":            {Action: parser.ActionRepay, Subject: "Sari", AmountMinor: 50_000_00},

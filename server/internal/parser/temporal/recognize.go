@@ -142,8 +142,8 @@ func (s scanner) readPhrase(index int) (Expression, int) {
 	if !isDigits && !s.CanStart(index, &firstWordsOfAnyRule) {
 		return Expression{}, 0
 	}
-	if (isDigits || s.Is(index, lexicon.Cardinal)) && s.Is(index-1, lexicon.NumberLabel) && !s.Is(index+1, lexicon.Meridiem) {
-		return Expression{}, 0 // "lantai 3"
+	if (isDigits || s.Is(index, lexicon.Cardinal)) && s.isLabelledNumber(index) {
+		return Expression{}, 0
 	}
 	for ruleIndex := range rules {
 		candidate := &rules[ruleIndex]
@@ -154,4 +154,12 @@ func (s scanner) readPhrase(index int) (Expression, int) {
 		}
 	}
 	return Expression{}, 0
+}
+
+// isLabelledNumber accepts "lantai 3" and "Jl. 17 Agustus", and rejects "TOEFL 30 Jan".
+func (s scanner) isLabelledNumber(index int) bool {
+	if !s.Is(index-1, lexicon.NumberLabel) || s.Is(index+1, lexicon.Meridiem) {
+		return false
+	}
+	return !s.Is(index+1, lexicon.Month) || !s.Is(index-1, lexicon.DatedLabel)
 }
