@@ -53,14 +53,30 @@ func TestAcceptance8InvalidGeminiKeyIsRejectedAndAiModeIsUnchanged(t *testing.T)
 	assert.Equal(t, expected, servertest.GetOnly[domain.Profile](phone))
 }
 
-func TestWorkingKeyIsTrimmedSavedAndSelectedAfterOneCall(t *testing.T) {
-	phone, provider := startPhone(t, validReply)
+func TestWorkingKeyIsSelectedInTheProfile(t *testing.T) {
+	phone, _ := startPhone(t, validReply)
 
-	submitKey(phone, domain.AiProviderGemini, " "+geminiKey+"\n").RequireSuccess()
+	submitGeminiKey(phone).RequireSuccess()
 
 	profile := servertest.GetOnly[domain.Profile](phone)
 	assert.Equal(t, domain.AiModeOwnKey, profile.AiMode)
 	assert.Equal(t, &domain.SavedAiKey{Provider: domain.AiProviderGemini, Last4: "9876"}, profile.AiKey)
+}
+
+func TestKeyIsSavedWithoutSurroundingWhitespace(t *testing.T) {
+	phone, _ := startPhone(t, validReply)
+
+	submitKey(phone, domain.AiProviderGemini, " "+geminiKey+"\n").RequireSuccess()
+
+	actual, _ := loadKey(t, phone)
+	assert.Equal(t, geminiKey, actual)
+}
+
+func TestKeyTestMakesOneProviderCall(t *testing.T) {
+	phone, provider := startPhone(t, validReply)
+
+	submitGeminiKey(phone).RequireSuccess()
+
 	assert.Len(t, provider.ListRequests(), 1)
 }
 

@@ -1,7 +1,6 @@
 package chat_test
 
 import (
-	"fmt"
 	"math/rand/v2"
 	"strings"
 	"testing"
@@ -12,7 +11,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"beres/server/internal/domain"
-	"beres/server/internal/records"
 	"beres/server/internal/servertest"
 )
 
@@ -35,19 +33,19 @@ func TestAcceptance1MessageBecomesThreeItemsAfterSaveAll(t *testing.T) {
 	items := servertest.List[domain.Item](phone)
 	require.Equal(t, []string{"grocery Susu", "grocery Telur", "appointment Call dentist"},
 		lo.Map(items, func(item domain.Item, _ int) string { return string(item.Type) + " " + item.Title }))
-	assert.Equal(t, getJanuaryInstant(12, 10), *items[2].DueAt)
+	assert.Equal(t, servertest.GetJanuaryInstant(12, "10:00"), *items[2].DueAt)
 	assert.Equal(t, actual.message.ID, *items[2].MessageID)
 }
 
 func TestP3DatesCountFromWhenAndWhereTheMessageWasTyped(t *testing.T) {
 	phone := startPhone(t)
-	message := newMessage("besok jam 9 rapat")
-	message.TypedAt = getJanuaryInstant(11, 6).Add(30 * time.Minute)
+	message := servertest.NewMessage("besok jam 9 rapat")
+	message.TypedAt = servertest.GetJanuaryInstant(11, "06:30")
 	phone.Server.Clock.Advance(24 * time.Hour)
 
 	card := getOnlyCard(t, pushMessage(phone, message))
 
-	assert.Equal(t, getJanuaryInstant(12, 9), *decodeRecord[domain.Item](card.Change.Record).DueAt)
+	assert.Equal(t, servertest.GetJanuaryInstant(12, "09:00"), *decodeRecord[domain.Item](card.Change.Record).DueAt)
 }
 
 func TestS8SaveAllOnTwoDevicesSavesEachRecordOnce(t *testing.T) {
@@ -64,7 +62,7 @@ func TestS8SaveAllOnTwoDevicesSavesEachRecordOnce(t *testing.T) {
 
 func TestResentMessageIsParsedOnce(t *testing.T) {
 	phone := startPhone(t)
-	message := newMessage(threeItemText)
+	message := servertest.NewMessage(threeItemText)
 	expected := pushMessage(phone, message).cards
 
 	pushMessage(phone, message)
@@ -75,7 +73,7 @@ func TestResentMessageIsParsedOnce(t *testing.T) {
 }
 
 func TestMessageSentAsParsingIsParsed(t *testing.T) {
-	message := newMessage("beli susu")
+	message := servertest.NewMessage("beli susu")
 	message.Status = domain.MessageStatusParsing
 
 	assert.Len(t, pushMessage(startPhone(t), message).cards, 1)
@@ -93,7 +91,7 @@ func TestMessageWithAnInvalidCardFailsAndKeepsItsText(t *testing.T) {
 
 func TestFailedMessageCanBeEditedAndRetried(t *testing.T) {
 	phone := startPhone(t)
-	message := newMessage(oversizedFactText)
+	message := servertest.NewMessage(oversizedFactText)
 	require.Equal(t, domain.MessageStatusFailed, pushMessage(phone, message).message.Status)
 
 	message.Text = "ingat, Rina suka bunga"
@@ -105,7 +103,7 @@ func TestFailedMessageCanBeEditedAndRetried(t *testing.T) {
 
 func TestEditedMessageReplacesItsPendingCardsAndReplies(t *testing.T) {
 	phone := startPhone(t)
-	message := newMessage("beli susu, telur\nbesok ada apa?")
+	message := servertest.NewMessage("beli susu, telur\nbesok ada apa?")
 	require.Len(t, pushMessage(phone, message).replies, 1)
 
 	message.Text = "beli roti"
@@ -126,7 +124,7 @@ func TestQuestionIsAnsweredFromTheUsersData(t *testing.T) {
 }
 
 func TestReplySortsAfterAMessageFromAFastClock(t *testing.T) {
-	message := newMessage("halo")
+	message := servertest.NewMessage("halo")
 	message.CreatedAt = now.Add(time.Hour)
 
 	reply := pushMessage(startPhone(t), message).replies[0]
@@ -174,18 +172,18 @@ func TestAnotherUsersRecordsAreNotMatched(t *testing.T) {
 func TestAnotherUserCannotEditACard(t *testing.T) {
 	phone := startPhone(t)
 	card := getOnlyCard(t, sendText(phone, "beli susu"))
-	stranger := phone.Server.SignIn("budi@example.com")
+	otherUser := phone.Server.SignIn("budi@example.com")
 
 	card.Status = domain.ParsedItemStatusDropped
 
-	assert.Len(t, stranger.Push(stranger.NewMutation(card, "status")).Rejections, 1)
+	assert.Len(t, otherUser.Push(otherUser.NewMutation(card, "status")).Rejections, 1)
 	assert.Equal(t, domain.ParsedItemStatusPending, servertest.GetOnly[domain.ParsedItem](phone).Status)
 }
 
 func TestMessageTypedAtTheEndOfTheCalendarFails(t *testing.T) {
 	phone := startPhone(t)
 	for _, text := range []string{"besok jam 9 rapat", "bayar pajak bulan depan"} {
-		message := newMessage(text)
+		message := servertest.NewMessage(text)
 		message.TypedAt = time.Date(9999, time.December, 31, 12, 0, 0, 0, time.UTC)
 		assert.Equal(t, domain.MessageStatusFailed, pushMessage(phone, message).message.Status, text)
 	}
@@ -204,21 +202,5 @@ func TestRandomTextGetsAnAnswerWhoseCardsCanBeSaved(t *testing.T) {
 		require.Equal(t, domain.MessageStatusParsed, actual.message.Status, "%q", text)
 		require.Positive(t, len(actual.cards)+len(actual.replies), "%q", text)
 		saveCards(t, phone, actual.cards)
-	}
-}
-
-// BenchmarkMessage measures POST /sync of one message for a user with 5,000 open items.
-func BenchmarkMessage(b *testing.B) {
-	phone := startPhone(b)
-	tasks := lo.Times(5000, func(index int) domain.Item { return servertest.NewTask(fmt.Sprintf("kirim laporan k%d", index)) })
-	require.NoError(b, phone.Server.Store.Write(b.Context(), phone.UserID, func(tx *records.Tx) error {
-		return records.Save(b.Context(), tx, tasks...)
-	}))
-	for name, text := range map[string]string{"capture": threeItemText, "update": "laporan k42 udah selesai", "question": "besok ada apa?"} {
-		b.Run(name, func(b *testing.B) {
-			for b.Loop() {
-				sendText(phone, text)
-			}
-		})
 	}
 }

@@ -68,7 +68,7 @@ func TestExpenseIsANegativeTransactionWithACategory(t *testing.T) {
 	actual := decodeRecord[domain.Transaction](getOnlyCard(t, sendText(startPhone(t), "kemarin makan siang 45rb")).Change.Record)
 
 	assert.Equal(t, int64(-45_000_00), actual.AmountMinor)
-	assert.Equal(t, getJanuaryDate(10), actual.Date)
+	assert.Equal(t, servertest.GetJanuaryDate(10), actual.Date)
 	assert.Equal(t, domain.CategoryFood, *actual.Category)
 }
 
@@ -213,7 +213,7 @@ func TestRoutineCardHoldsItsSchedule(t *testing.T) {
 
 	sendAndSave(t, phone, "tiap Sabtu tambah belanja telur dan beras")
 
-	expected := domain.Series{Repeat: domain.RepeatWeekly, StartDate: getJanuaryDate(16), StartTime: new("09:00")}
+	expected := domain.Series{Repeat: domain.RepeatWeekly, StartDate: servertest.GetJanuaryDate(16), StartTime: new("09:00")}
 	assert.Equal(t, expected, servertest.GetOnly[domain.Routine](phone).Schedule)
 }
 

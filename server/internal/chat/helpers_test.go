@@ -4,9 +4,7 @@ import (
 	"encoding/json"
 	"slices"
 	"testing"
-	"time"
 
-	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
@@ -29,21 +27,6 @@ func startPhone(tb testing.TB) *servertest.Device {
 	return servertest.Start(tb).SignIn("sari@example.com")
 }
 
-func getJanuaryDate(day int) civil.Date {
-	return civil.Date{Year: 2027, Month: time.January, Day: day}
-}
-
-func getJanuaryInstant(day, hour int) time.Time {
-	return time.Date(2027, time.January, day, hour, 0, 0, 0, servertest.StartTime.Location()).UTC()
-}
-
-func newMessage(text string) domain.Message {
-	return domain.Message{
-		ID: uuid.New(), Role: domain.MessageRoleUser, Status: domain.MessageStatusQueued,
-		Text: text, TypedAt: now, TimeZone: servertest.TimeZone, CreatedAt: now,
-	}
-}
-
 func newPerson(name, facts string) domain.MemoryEntry {
 	return domain.MemoryEntry{ID: uuid.New(), Kind: domain.MemoryKindPerson, Name: name, Facts: facts, CreatedAt: now}
 }
@@ -54,7 +37,7 @@ func decodeRecord[R any](content json.RawMessage) (record R) {
 }
 
 func sendText(phone *servertest.Device, text string) answer {
-	return pushMessage(phone, newMessage(text))
+	return pushMessage(phone, servertest.NewMessage(text))
 }
 
 func pushMessage(phone *servertest.Device, message domain.Message, fields ...string) (actual answer) {

@@ -49,7 +49,7 @@ func startDelayedCall(t *testing.T) (phone *servertest.Device, message domain.Me
 	delayed := newTaskReply("stale")
 	delayed.Release = make(chan struct{})
 	phone, provider := startOwnKeyPhone(t, delayed, newTaskReply("current"))
-	message = newMessage("beli susu")
+	message = servertest.NewMessage("beli susu")
 	phone.Create(message)
 	require.Eventually(t, func() bool { return len(provider.ListRequests()) == 1 }, waitTimeout, pollInterval)
 	return phone, message, delayed.Release

@@ -105,7 +105,7 @@ func TestMoveWithNoItemChangesTheGoalsDeadline(t *testing.T) {
 
 	sendAndSave(t, phone, "goal: skripsi", "pindahin skripsi ke Jumat")
 
-	assert.Equal(t, getJanuaryDate(15), *servertest.GetOnly[domain.Goal](phone).Deadline)
+	assert.Equal(t, servertest.GetJanuaryDate(15), *servertest.GetOnly[domain.Goal](phone).Deadline)
 }
 
 func TestMoveToAnotherDayKeepsTheTime(t *testing.T) {
@@ -113,7 +113,7 @@ func TestMoveToAnotherDayKeepsTheTime(t *testing.T) {
 
 	sendAndSave(t, phone, "besok jam 2 siang dokter gigi", "pindahin dokter ke Jumat")
 
-	assert.Equal(t, getJanuaryInstant(15, 14), *servertest.GetOnly[domain.Item](phone).DueAt)
+	assert.Equal(t, servertest.GetJanuaryInstant(15, "14:00"), *servertest.GetOnly[domain.Item](phone).DueAt)
 }
 
 func TestMoveToAnotherTimeKeepsTheDay(t *testing.T) {
@@ -121,7 +121,7 @@ func TestMoveToAnotherTimeKeepsTheDay(t *testing.T) {
 
 	sendAndSave(t, phone, "besok jam 9 rapat", "rapat diundur jadi jam 3")
 
-	assert.Equal(t, getJanuaryInstant(12, 15), *servertest.GetOnly[domain.Item](phone).DueAt)
+	assert.Equal(t, servertest.GetJanuaryInstant(12, "15:00"), *servertest.GetOnly[domain.Item](phone).DueAt)
 }
 
 func TestCancellationCancelsAOneTimeItem(t *testing.T) {
@@ -139,7 +139,7 @@ func TestCancellationSkipsOneOccurrenceOfARepeatingItem(t *testing.T) {
 
 	actual := servertest.GetOnly[domain.Item](phone)
 	assert.Equal(t, domain.ItemStatusOpen, actual.Status)
-	assert.Equal(t, getJanuaryInstant(19, 9), *actual.DueAt)
+	assert.Equal(t, servertest.GetJanuaryInstant(19, "09:00"), *actual.DueAt)
 }
 
 func TestUpdateWithNoMatchBecomesANewItemWithAnExplanation(t *testing.T) {

@@ -6,7 +6,6 @@ import (
 	"net/url"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/modelcontextprotocol/go-sdk/mcp"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/oauth2"
@@ -81,8 +80,4 @@ func (f fixture) proposeAndDecide(decision string, changes ...object) {
 
 func newProposal(changes ...object) object {
 	return object{"summary": "A suggestion.", "changes": changes}
-}
-
-func newItem(itemType domain.ItemType, title string, schedule domain.Schedule) domain.Item {
-	return domain.NewItem(uuid.New(), itemType, title, schedule, servertest.StartTime, location)
 }

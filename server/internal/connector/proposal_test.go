@@ -5,7 +5,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
@@ -27,7 +26,7 @@ func TestProposalChangesDataOnlyOnApproval(t *testing.T) {
 func TestProposalNamingOtherUsersRecordFails(t *testing.T) {
 	f := newFixture(t)
 	task := servertest.NewTask("Other user's task")
-	goal := domain.Goal{ID: uuid.New(), Title: "Other user's goal", Status: domain.GoalStatusActive, CreatedAt: servertest.StartTime}
+	goal := servertest.NewGoal("Other user's goal")
 	f.server.SignIn("budi@example.com").Create(task, goal)
 
 	for _, change := range []object{

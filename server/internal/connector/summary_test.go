@@ -13,7 +13,7 @@ import (
 
 func TestSummaryHasLocalDateAndIDs(t *testing.T) {
 	f := newFixture(t)
-	task := newItem(domain.ItemTypeTask, "Send the report", domain.Schedule{DueDate: today})
+	task := servertest.NewItem(domain.ItemTypeTask, "Send the report", domain.Schedule{DueDate: today})
 	f.phone.Create(task)
 
 	assert.Subset(t, f.requireOutput("get_summary", nil), object{
@@ -24,13 +24,13 @@ func TestSummaryHasLocalDateAndIDs(t *testing.T) {
 
 func TestSummaryOmitsPrivateData(t *testing.T) {
 	f := newFixture(t)
-	task := newItem(domain.ItemTypeTask, "Send the report", domain.Schedule{DueDate: today})
+	task := servertest.NewItem(domain.ItemTypeTask, "Send the report", domain.Schedule{DueDate: today})
 	task.Notes = new("Private note")
 	f.phone.Create(task,
 		domain.MemoryEntry{ID: uuid.New(), Kind: domain.MemoryKindPerson, Name: "Private person", CreatedAt: servertest.StartTime},
 		domain.Transaction{ID: uuid.New(), Date: today, Description: "Private purchase", AmountMinor: -100, CreatedAt: servertest.StartTime},
 	)
-	f.server.SignIn("budi@example.com").Create(newItem(domain.ItemTypeTask, "Private task", domain.Schedule{DueDate: today}))
+	f.server.SignIn("budi@example.com").Create(servertest.NewItem(domain.ItemTypeTask, "Private task", domain.Schedule{DueDate: today}))
 
 	text, _ := f.callTool("get_summary", nil)
 
@@ -40,7 +40,9 @@ func TestSummaryOmitsPrivateData(t *testing.T) {
 
 func TestSummaryCountsEntriesOmittedFromLongList(t *testing.T) {
 	f := newFixture(t)
-	f.phone.Create(lo.Times(60, func(int) domain.Record { return newItem(domain.ItemTypeTask, "Task", domain.Schedule{DueDate: today}) })...)
+	f.phone.Create(lo.Times(60, func(int) domain.Record {
+		return servertest.NewItem(domain.ItemTypeTask, "Task", domain.Schedule{DueDate: today})
+	})...)
 
 	summary := f.requireOutput("get_summary", nil)
 

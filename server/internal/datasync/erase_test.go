@@ -4,7 +4,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -14,10 +13,7 @@ import (
 )
 
 func sendMessage(device *servertest.Device, text string) domain.Message {
-	message := domain.Message{
-		ID: uuid.New(), Role: domain.MessageRoleUser, Status: domain.MessageStatusQueued, Text: text,
-		TypedAt: servertest.StartTime, TimeZone: servertest.TimeZone, CreatedAt: servertest.StartTime,
-	}
+	message := servertest.NewMessage(text)
 	device.Create(message)
 	return message
 }
@@ -60,18 +56,6 @@ func TestCardsAndRepliesAreErasedWithTheirMessage(t *testing.T) {
 
 	actual := lo.CountValuesBy(phone.Pull(cursor).Erased, func(key domain.RecordKey) domain.Entity { return key.Entity })
 	assert.Equal(t, map[domain.Entity]int{domain.EntityMessage: 3, domain.EntityParsedItem: 1}, actual)
-}
-
-func TestAssistantMessageCanBeDeletedButNotEdited(t *testing.T) {
-	phone := servertest.Start(t).SignIn(email)
-	message := sendMessage(phone, "halo")
-	reply, _ := lo.Find(servertest.List[domain.Message](phone), func(other domain.Message) bool { return other.ID != message.ID })
-	reply.Role, reply.DeletedAt = domain.MessageRoleUser, &servertest.StartTime
-
-	response := phone.Push(phone.NewMutation(reply, "text"), phone.NewMutation(reply, "deletedAt"))
-
-	require.Len(t, response.Rejections, 1)
-	assert.Equal(t, message.ID, servertest.GetOnly[domain.Message](phone).ID)
 }
 
 func TestCopyInCardIsErasedWithItsRecord(t *testing.T) {

@@ -11,7 +11,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"beres/server/internal/domain"
-	"beres/server/internal/records"
 	"beres/server/internal/servertest"
 )
 
@@ -27,9 +26,7 @@ func TestPullReturnsOnlyChangesAfterCursor(t *testing.T) {
 func TestPagesCoverEveryRecordOnce(t *testing.T) {
 	phone := servertest.Start(t).SignIn(email)
 	tasks := lo.Times(2500, func(int) domain.Item { return servertest.NewTask("task") })
-	require.NoError(t, phone.Server.Store.Write(t.Context(), phone.UserID, func(tx *records.Tx) error {
-		return records.Save(t.Context(), tx, tasks...)
-	}))
+	servertest.Seed(phone, tasks...)
 
 	require.True(t, phone.Pull("").HasMore)
 	assert.Equal(t, tasks, servertest.List[domain.Item](phone))

@@ -7,6 +7,7 @@ import (
 
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -77,7 +78,7 @@ func TestAnotherUsersRecordIsNotChangedThroughItsID(t *testing.T) {
 
 func TestAnotherUsersRecordCannotBeReferenced(t *testing.T) {
 	server := servertest.Start(t)
-	goal := domain.Goal{ID: uuid.New(), Title: "goal", Status: domain.GoalStatusActive, CreatedAt: servertest.StartTime}
+	goal := servertest.NewGoal("goal")
 	server.SignIn(email).Create(goal)
 	otherUser, task := server.SignIn("budi@example.com"), servertest.NewTask("task")
 	task.GoalID = &goal.ID
@@ -97,4 +98,16 @@ func TestPushNotifiesDeviceOnAnotherReplica(t *testing.T) {
 	phone.Create(servertest.NewTask("task"))
 
 	assert.NoError(t, servertest.WaitForEvent(socket, domain.EventTypeChanged))
+}
+
+func TestAssistantMessageCanBeDeletedButNotEdited(t *testing.T) {
+	phone := servertest.Start(t).SignIn(email)
+	message := sendMessage(phone, "halo")
+	reply, _ := lo.Find(servertest.List[domain.Message](phone), func(other domain.Message) bool { return other.ID != message.ID })
+	reply.Role, reply.DeletedAt = domain.MessageRoleUser, &servertest.StartTime
+
+	response := phone.Push(phone.NewMutation(reply, "text"), phone.NewMutation(reply, "deletedAt"))
+
+	require.Len(t, response.Rejections, 1)
+	assert.Equal(t, message.ID, servertest.GetOnly[domain.Message](phone).ID)
 }

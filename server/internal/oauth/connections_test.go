@@ -75,10 +75,9 @@ func TestRepeatedApprovalCreatesOneActiveConnection(t *testing.T) {
 	assert.Equal(t, domain.ClientStatusActive, servertest.GetOnly[domain.ConnectedClient](phone).Status)
 }
 
-func TestDenialIsFinalAndCreatesNoConnection(t *testing.T) {
+func TestDeniedRequestCannotBeApproved(t *testing.T) {
 	_, phone, client := startServer(t)
 	request := oauthtest.LookUpRequest(phone, client.StartRequest())
-
 	oauthtest.SendDecision(phone, request, "deny").RequireSuccess()
 
 	assert.Equal(t, domain.ErrorCodeCodeExpired, oauthtest.SendDecision(phone, request, "approve").GetErrorCode())

@@ -1,11 +1,9 @@
 package proposal_test
 
 import (
-	"net/http"
 	"strings"
 	"testing"
 
-	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
@@ -13,90 +11,12 @@ import (
 
 	"beres/server/internal/domain"
 	"beres/server/internal/proposal"
-	"beres/server/internal/records"
 	"beres/server/internal/servertest"
 )
 
-var (
-	now     = servertest.StartTime.UTC()
-	jakarta = servertest.StartTime.Location()
-	monday  = civil.DateOf(servertest.StartTime)
-)
-
-// fixture is a signed-in user with one linked client.
-type fixture struct {
-	*servertest.Device
-	t        *testing.T
-	clientID uuid.UUID
-}
-
-func startFixture(t *testing.T) fixture {
-	return linkClient(t, servertest.Start(t).SignIn("sari@example.com"))
-}
-
-func linkClient(t *testing.T, phone *servertest.Device) fixture {
-	client := domain.ConnectedClient{ID: uuid.New(), Name: "Claude", Scopes: []domain.Scope{}, Status: domain.ClientStatusActive, CreatedAt: now}
-	require.NoError(t, phone.Server.Store.Write(t.Context(), phone.UserID, func(tx *records.Tx) error {
-		return records.Save(t.Context(), tx, client)
-	}))
-	return fixture{Device: phone, t: t, clientID: client.ID}
-}
-
-func (f fixture) submitDraft(draft proposal.Draft) (created domain.Proposal, err error) {
-	draft.ClientID = &f.clientID
-	err = f.Server.Store.Write(f.t.Context(), f.UserID, func(tx *records.Tx) error {
-		created, err = proposal.Create(f.t.Context(), tx, draft)
-		return err
-	})
-	return created, err
-}
-
-func (f fixture) proposeChanges(changes ...domain.RecordChange) uuid.UUID {
-	f.t.Helper()
-	created, err := f.submitDraft(newDraft(changes...))
-	require.NoError(f.t, err)
-	return created.ID
-}
-
-func sendDecision(device *servertest.Device, proposalID uuid.UUID, decision string) domain.ErrorCode {
-	return device.SendJSON(http.MethodPost, "/proposals/"+proposalID.String()+"/"+decision, nil).GetErrorCode()
-}
-
-func newDraft(changes ...domain.RecordChange) proposal.Draft {
-	return proposal.Draft{ProposerName: "Claude", Summary: "A plan for the week", Changes: changes}
-}
-
-func newCreate(record domain.Record) domain.RecordChange {
-	return lo.Must(domain.NewCreateChange(record))
-}
-
-func newTaskCreate() domain.RecordChange {
-	return newCreate(servertest.NewTask("Stretch"))
-}
-
-func newUpdate[R domain.Record](previous R, edit func(record *R)) domain.RecordChange {
-	record := previous
-	edit(&record)
-	return lo.Must(domain.NewUpdateChange(previous, record))
-}
-
-func newRename(task domain.Item) domain.RecordChange {
-	return newUpdate(task, func(item *domain.Item) { item.Title = "Proposed title" })
-}
-
-func newGoal() domain.Goal {
-	return domain.Goal{ID: uuid.New(), Title: "Run 10K", Status: domain.GoalStatusActive, CreatedAt: now}
-}
-
-func newGoalTask(goal domain.Goal) domain.Item {
-	task := servertest.NewTask("Buy shoes")
-	task.GoalID = &goal.ID
-	return task
-}
-
 func TestInvalidDraftIsRefusedOnArrival(t *testing.T) {
 	f := startFixture(t)
-	task, foreignTask, foreignGoal := servertest.NewTask("Mine"), servertest.NewTask("Theirs"), newGoal()
+	task, foreignTask, foreignGoal := servertest.NewTask("Mine"), servertest.NewTask("Theirs"), servertest.NewGoal("Run 10K")
 	f.Create(task)
 	f.Server.SignIn("budi@example.com").Create(foreignTask, foreignGoal)
 	deletion := newCreate(task)
@@ -139,16 +59,34 @@ func TestInvalidDraftIsRefusedOnArrival(t *testing.T) {
 	assert.Empty(t, servertest.List[domain.Proposal](f.Device))
 }
 
-func TestPendingProposalsAreCappedPerClient(t *testing.T) {
-	f := startFixture(t)
-	ids := lo.Times(proposal.MaxPendingCount, func(int) uuid.UUID { return f.proposeChanges(newTaskCreate()) })
+func startAtPendingLimit(t *testing.T) (f fixture, proposalIDs []uuid.UUID) {
+	f = startFixture(t)
+	return f, lo.Times(proposal.MaxPendingCount, func(int) uuid.UUID { return f.proposeChanges(newTaskCreate()) })
+}
+
+func TestDraftPastThePendingLimitIsRefused(t *testing.T) {
+	f, _ := startAtPendingLimit(t)
 
 	_, err := f.submitDraft(newDraft(newTaskCreate()))
-	assert.True(t, domain.HasErrorCode(err, domain.ErrorCodeTooManyProposals), err)
 
-	linkClient(t, f.Device).proposeChanges(newTaskCreate())
-	require.Empty(t, sendDecision(f.Device, ids[0], "reject"))
-	f.proposeChanges(newTaskCreate())
+	assert.True(t, domain.HasErrorCode(err, domain.ErrorCodeTooManyProposals), err)
+}
+
+func TestPendingLimitIsPerClient(t *testing.T) {
+	f, _ := startAtPendingLimit(t)
+
+	_, err := linkClient(t, f.Device).submitDraft(newDraft(newTaskCreate()))
+
+	assert.NoError(t, err)
+}
+
+func TestPendingLimitIgnoresARejectedProposal(t *testing.T) {
+	f, proposalIDs := startAtPendingLimit(t)
+	require.Empty(t, sendDecision(f.Device, proposalIDs[0], "reject"))
+
+	_, err := f.submitDraft(newDraft(newTaskCreate()))
+
+	assert.NoError(t, err)
 }
 
 func TestNewProposalIsAnnouncedToDevices(t *testing.T) {

@@ -14,19 +14,6 @@ import (
 	"beres/server/internal/servertest"
 )
 
-func (f fixture) approveChanges(changes ...domain.RecordChange) {
-	f.t.Helper()
-	require.Empty(f.t, sendDecision(f.Device, f.proposeChanges(changes...), "approve"))
-}
-
-func (f fixture) getStatus() domain.ProposalStatus {
-	return servertest.GetOnly[domain.Proposal](f.Device).Status
-}
-
-func (f fixture) listItems() []domain.Item {
-	return servertest.List[domain.Item](f.Device)
-}
-
 func TestAcceptance10RejectLeavesTheListsUnchanged(t *testing.T) {
 	f := startFixture(t)
 
@@ -48,7 +35,7 @@ func TestAcceptance10ApproveAddsTheTask(t *testing.T) {
 
 func TestChangeMayReferenceAnEarlierChange(t *testing.T) {
 	f := startFixture(t)
-	goal := newGoal()
+	goal := servertest.NewGoal("Run 10K")
 
 	f.approveChanges(newCreate(goal), newCreate(newGoalTask(goal)))
 
@@ -125,7 +112,7 @@ func TestApprovalKeepsAnEditToAnotherField(t *testing.T) {
 
 func TestProposalIsOutdatedOnceAReferencedRecordIsDeleted(t *testing.T) {
 	f := startFixture(t)
-	goal, task := newGoal(), servertest.NewTask("Stretch")
+	goal, task := servertest.NewGoal("Run 10K"), servertest.NewTask("Stretch")
 	f.Create(goal, task)
 	createID := f.proposeChanges(newCreate(newGoalTask(goal)))
 	updateID := f.proposeChanges(newUpdate(task, func(item *domain.Item) { item.GoalID = &goal.ID }))
@@ -172,9 +159,9 @@ func TestLateApprovalExpiresTheProposal(t *testing.T) {
 func TestAnotherUserCannotDecide(t *testing.T) {
 	f := startFixture(t)
 	proposalID := f.proposeChanges(newTaskCreate())
-	stranger := f.Server.SignIn("budi@example.com")
+	otherUser := f.Server.SignIn("budi@example.com")
 
-	assert.Equal(t, domain.ErrorCodeNotFound, sendDecision(stranger, proposalID, "approve"))
-	assert.Equal(t, domain.ErrorCodeNotFound, sendDecision(stranger, proposalID, "reject"))
+	assert.Equal(t, domain.ErrorCodeNotFound, sendDecision(otherUser, proposalID, "approve"))
+	assert.Equal(t, domain.ErrorCodeNotFound, sendDecision(otherUser, proposalID, "reject"))
 	assert.Equal(t, domain.ProposalStatusPending, f.getStatus())
 }

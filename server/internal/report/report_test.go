@@ -45,14 +45,14 @@ func TestAgendaReports(t *testing.T) {
 			"Appointments\n• Rapat · 14:00\n\nTasks\n• Vitamin · 08:00\n\n" +
 			"Bills\n• Internet · Rp300.000 · was due Tue 5 Jan\n• Listrik · Rp350.000 · due Thu 14 Jan\n\n" +
 			"Owed to you\n• Budi · Rp400.000 · tiket · was due yesterday\n\nGoals\n• Lari 10K · deadline Mon 18 Jan"},
-		{"tomorrow expands repeats", parser.Report{Kind: parser.ReportAgenda, From: getDay(12), To: getDay(12)}, "Tasks\n• Vitamin · tomorrow 08:00"},
-		{"a future range", parser.Report{Kind: parser.ReportAgenda, From: getDay(14), To: getDay(15)}, "Appointments\n• Dokter gigi · Fri 15 Jan 10:00\n\n" +
+		{"tomorrow expands repeats", parser.Report{Kind: parser.ReportAgenda, From: servertest.GetJanuaryDate(12), To: servertest.GetJanuaryDate(12)}, "Tasks\n• Vitamin · tomorrow 08:00"},
+		{"a future range", parser.Report{Kind: parser.ReportAgenda, From: servertest.GetJanuaryDate(14), To: servertest.GetJanuaryDate(15)}, "Appointments\n• Dokter gigi · Fri 15 Jan 10:00\n\n" +
 			"Tasks\n• Vitamin · Thu 14 Jan 08:00\n• Vitamin · Fri 15 Jan 08:00\n\nBills\n• Listrik · Rp350.000 · due Thu 14 Jan"},
-		{"a range with today includes what is overdue", parser.Report{Kind: parser.ReportAgenda, From: getDay(7), To: getDay(11)}, "Overdue\n• Servis AC · Fri 8 Jan\n\n" +
+		{"a range with today includes what is overdue", parser.Report{Kind: parser.ReportAgenda, From: servertest.GetJanuaryDate(7), To: servertest.GetJanuaryDate(11)}, "Overdue\n• Servis AC · Fri 8 Jan\n\n" +
 			"Appointments\n• Rapat · today 14:00\n\nTasks\n• Vitamin · today 08:00\n\n" +
 			"Bills\n• Internet · Rp300.000 · was due Tue 5 Jan\n\nOwed to you\n• Budi · Rp400.000 · tiket · was due yesterday"},
 		{"a subject with no period", parser.Report{Kind: parser.ReportAgenda, Subject: "dentist"}, "Here's what I found:\n• Dokter gigi · Fri 15 Jan 10:00"},
-		{"a subject outside the period", parser.Report{Kind: parser.ReportAgenda, Subject: "meeting", From: getDay(12), To: getDay(12)},
+		{"a subject outside the period", parser.Report{Kind: parser.ReportAgenda, Subject: "meeting", From: servertest.GetJanuaryDate(12), To: servertest.GetJanuaryDate(12)},
 			"I found nothing for “meeting”.\n\nTasks\n• Vitamin · tomorrow 08:00"},
 		{"overdue", parser.Report{Kind: parser.ReportOverdue}, "Overdue\n• Servis AC · Fri 8 Jan\n• Vitamin · today 08:00\n\n" +
 			"Bills\n• Internet · Rp300.000 · was due Tue 5 Jan\n\nOwed to you\n• Budi · Rp400.000 · tiket · was due yesterday"},
@@ -69,7 +69,7 @@ func TestMoneyReports(t *testing.T) {
 		{"a debtor by relation", parser.Report{Kind: parser.ReportReceivables, Subject: "istri"}, "You're still owed Rp50.000:\n• Sari · Rp50.000"},
 		{"an unknown debtor", parser.Report{Kind: parser.ReportReceivables, Subject: "Andi"}, "I found nothing owed by Andi."},
 		{"spending", parser.Report{Kind: parser.ReportSpending}, "You spent Rp195.000 this month:\n• Transport · Rp120.000\n• Food · Rp75.000"},
-		{"spending in a period", parser.Report{Kind: parser.ReportSpending, From: getDay(-30), To: getDay(0)}, "You spent Rp9.000 in December 2026:\n• Other · Rp9.000"},
+		{"spending in a period", parser.Report{Kind: parser.ReportSpending, From: servertest.GetJanuaryDate(-30), To: servertest.GetJanuaryDate(0)}, "You spent Rp9.000 in December 2026:\n• Other · Rp9.000"},
 		{"a category", parser.Report{Kind: parser.ReportSpending, Subject: "makan"}, "You spent Rp75.000 on Food this month."},
 		{"a part of a category", parser.Report{Kind: parser.ReportSpending, Subject: "bensin"},
 			"You spent Rp120.000 on Transport this month.\n\nEntries that mention “bensin” come to Rp100.000."},
@@ -82,7 +82,7 @@ func TestMoneyReports(t *testing.T) {
 
 func TestIndonesianReports(t *testing.T) {
 	runCases(t, signInWithRecords(t), domain.LocaleID, []reportCase{
-		{"agenda", parser.Report{Kind: parser.ReportAgenda, From: getDay(12), To: getDay(12)}, "Tugas\n• Vitamin · besok 08.00"},
+		{"agenda", parser.Report{Kind: parser.ReportAgenda, From: servertest.GetJanuaryDate(12), To: servertest.GetJanuaryDate(12)}, "Tugas\n• Vitamin · besok 08.00"},
 		{"goals", parser.Report{Kind: parser.ReportGoals}, "Targetmu:\n• Lari 10K · 1 dari 2 tugas (50%) · tenggat Senin 18 Jan"},
 		{"groceries", parser.Report{Kind: parser.ReportGroceries}, "Daftar belanjamu:\n• Susu"},
 		{"memory", parser.Report{Kind: parser.ReportMemory, Subject: "plat mobil"}, "Ini yang kuingat:\n• Mobil · plat B 1234 XYZ"},
@@ -110,23 +110,31 @@ func TestEveryReportOfAnEmptyAccountHasAMessage(t *testing.T) {
 func TestLongReportFitsInAMessageAndKeepsEverySection(t *testing.T) {
 	phone := signInWithRecords(t)
 	phone.Create(lo.Times(50, func(int) domain.Record {
-		return newItem(domain.ItemTypeTask, strings.Repeat("😀", 100), domain.Schedule{DueDate: getDay(11)})
+		return servertest.NewItem(domain.ItemTypeTask, strings.Repeat("😀", 100), domain.Schedule{DueDate: servertest.GetJanuaryDate(11)})
 	})...)
 	actual := buildReport(t, phone, domain.LocaleEn, parser.Report{Kind: parser.ReportAgenda})
 	assert.LessOrEqual(t, len(utf16.Encode([]rune(actual))), 2000)
 	assert.Regexp(t, `(?s)and \d+ more\n\nBills.*Goals`, actual)
 }
 
-func TestLoadTodayHasRecordIDsAndNoMemoryOrTransactions(t *testing.T) {
-	phone := signInWithRecords(t)
-	var today report.Today
+func loadToday(t *testing.T, phone *servertest.Device) (today report.Today) {
 	require.NoError(t, phone.Server.Store.Read(t.Context(), phone.UserID, func(tx *records.Tx) (err error) {
 		today, err = report.LoadToday(t.Context(), tx, lo.Must(tx.GetProfile(t.Context())))
 		return err
 	}))
+	return today
+}
 
+func TestTodayListsAnOccurrenceUnderItsRecordID(t *testing.T) {
+	phone := signInWithRecords(t)
 	meeting, _ := lo.Find(servertest.List[domain.Item](phone), func(item domain.Item) bool { return item.Title == "Rapat" })
+
 	expected := report.TodayItem{ID: meeting.ID.String(), Title: "Rapat", DueDate: "2027-01-11", DueAt: "2027-01-11T14:00:00+07:00", Repeat: "weekly"}
-	assert.Equal(t, []report.TodayItem{expected}, today.Appointments)
-	assert.NotRegexp(t, "XYZ|STARBUCKS", string(lo.Must(json.Marshal(today))))
+	assert.Equal(t, []report.TodayItem{expected}, loadToday(t, phone).Appointments)
+}
+
+func TestTodayHasNoMemoryEntryOrTransaction(t *testing.T) {
+	actual := lo.Must(json.Marshal(loadToday(t, signInWithRecords(t))))
+
+	assert.NotRegexp(t, "XYZ|STARBUCKS", string(actual))
 }

@@ -12,14 +12,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"beres/server/internal/domain"
+	"beres/server/internal/records"
 )
 
 const eventTimeout = 10 * time.Second
-
-// NewTask returns an open task with no date.
-func NewTask(title string) domain.Item {
-	return domain.Item{ID: uuid.New(), Type: domain.ItemTypeTask, Status: domain.ItemStatusOpen, Title: title, CreatedAt: StartTime.UTC()}
-}
 
 // NewMutation returns an update of fields made now or, with no fields, a create.
 func (d *Device) NewMutation(record domain.Record, fields ...string) domain.Mutation {
@@ -45,6 +41,15 @@ func (d *Device) Create(records ...domain.Record) {
 	d.Server.tb.Helper()
 	mutations := lo.Map(records, func(record domain.Record, _ int) domain.Mutation { return d.NewMutation(record) })
 	require.Empty(d.Server.tb, d.Push(mutations...).Rejections)
+}
+
+// Seed saves seeds on the server in one transaction, with no limit on their count or entity.
+func Seed[R domain.Record](device *Device, seeds ...R) {
+	tb := device.Server.tb
+	tb.Helper()
+	require.NoError(tb, device.Server.Store.Write(tb.Context(), device.UserID, func(tx *records.Tx) error {
+		return records.Save(tb.Context(), tx, seeds...)
+	}))
 }
 
 // Update syncs fields of record and fails the test on a rejection.
