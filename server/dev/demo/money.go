@@ -8,8 +8,6 @@ import (
 	"beres/server/internal/domain"
 )
 
-const minorUnitsPerRupiah = 100
-
 func buildMoney(days calendar) []domain.Record {
 	return slices.Concat(
 		buildSavings(days, "Umroh", 35_000_000, 330, 6_000_000, 4_500_000, 3_500_000),
@@ -27,13 +25,13 @@ func buildMoney(days calendar) []domain.Record {
 
 func buildSavings(days calendar, name string, targetRupiah int64, deadlineOffset int, depositsRupiah ...int64) []domain.Record {
 	goal := domain.SavingsGoal{
-		ID: uuid.New(), Name: name, TargetMinor: targetRupiah * minorUnitsPerRupiah, Currency: domain.CurrencyIDR,
+		ID: uuid.New(), Name: name, TargetMinor: targetRupiah * domain.MinorUnitsPerRupiah, Currency: domain.CurrencyIDR,
 		Deadline: new(days.getDate(deadlineOffset)), CreatedAt: days.now,
 	}
 	seeds := []domain.Record{goal}
 	for index, rupiah := range depositsRupiah {
 		seeds = append(seeds, domain.SavingsDeposit{
-			ID: uuid.New(), SavingsGoalID: goal.ID, AmountMinor: rupiah * minorUnitsPerRupiah,
+			ID: uuid.New(), SavingsGoalID: goal.ID, AmountMinor: rupiah * domain.MinorUnitsPerRupiah,
 			Date: days.getDate(-4 - 30*index), CreatedAt: days.now,
 		})
 	}
@@ -43,35 +41,33 @@ func buildSavings(days calendar, name string, targetRupiah int64, deadlineOffset
 func buildBill(days calendar, name string, rupiah int64, dueOffset int, isPaid bool) []domain.Record {
 	dueAt := days.getInstant(dueOffset, 0, 0)
 	bill := domain.Bill{
-		ID: uuid.New(), Name: name, AmountMinor: rupiah * minorUnitsPerRupiah, Currency: domain.CurrencyIDR,
-		DueDay: dueAt.Day(), StartMonth: dueAt.Format("2006-01"), CreatedAt: days.now,
+		ID: uuid.New(), Name: name, AmountMinor: rupiah * domain.MinorUnitsPerRupiah, Currency: domain.CurrencyIDR,
+		DueDay: dueAt.Day(), StartMonth: domain.GetMonth(days.getDate(dueOffset)), CreatedAt: days.now,
 	}
 	if !isPaid {
 		return []domain.Record{bill}
 	}
-	return []domain.Record{bill, domain.BillPayment{
-		ID: uuid.NewSHA1(bill.ID, []byte(bill.StartMonth)), BillID: bill.ID, Month: bill.StartMonth, CreatedAt: dueAt,
-	}}
+	return []domain.Record{bill, domain.NewBillPayment(bill.ID, bill.StartMonth, dueAt)}
 }
 
 func buildReceivable(days calendar, personName, purpose string, rupiah, repaidRupiah int64, dueOffset int) []domain.Record {
 	receivable := domain.Receivable{
-		ID: uuid.New(), PersonName: personName, Purpose: purpose, AmountMinor: rupiah * minorUnitsPerRupiah,
+		ID: uuid.New(), PersonName: personName, Purpose: purpose, AmountMinor: rupiah * domain.MinorUnitsPerRupiah,
 		DueDate: new(days.getDate(dueOffset)), CreatedAt: days.getInstant(-12, 12, 0),
 	}
 	if repaidRupiah == 0 {
 		return []domain.Record{receivable}
 	}
 	return []domain.Record{receivable, domain.Repayment{
-		ID: uuid.New(), ReceivableID: receivable.ID, AmountMinor: repaidRupiah * minorUnitsPerRupiah,
+		ID: uuid.New(), ReceivableID: receivable.ID, AmountMinor: repaidRupiah * domain.MinorUnitsPerRupiah,
 		Date: days.getDate(-3), CreatedAt: days.now,
 	}}
 }
 
-// buildTransactions repeats each habit over the last two months. The server assigns the categories.
+// buildTransactions repeats each pattern over the last two months. The server assigns the categories.
 func buildTransactions(days calendar) []domain.Record {
 	const dayCount = 60
-	habits := []struct {
+	patterns := []struct {
 		description  string
 		rupiah       int64
 		intervalDays int
@@ -87,10 +83,10 @@ func buildTransactions(days calendar) []domain.Record {
 		{"Gaji PT Nusantara Digital", 12_500_000, 30},
 	}
 	var seeds []domain.Record
-	for index, habit := range habits {
-		for age := index; age < dayCount; age += habit.intervalDays {
+	for index, pattern := range patterns {
+		for age := index; age < dayCount; age += pattern.intervalDays {
 			seeds = append(seeds, domain.Transaction{
-				ID: uuid.New(), Description: habit.description, AmountMinor: habit.rupiah * minorUnitsPerRupiah,
+				ID: uuid.New(), Description: pattern.description, AmountMinor: pattern.rupiah * domain.MinorUnitsPerRupiah,
 				Date: days.getDate(-age), CreatedAt: days.now,
 			})
 		}

@@ -21,30 +21,30 @@ func buildPlans(days calendar) []domain.Record {
 	shop := newGoal("Buka toko kue online", "Mulai dari pre-order tiap weekend.", 140)
 
 	task, grocery, appointment := domain.ItemTypeTask, domain.ItemTypeGrocery, domain.ItemTypeAppointment
-	at := func(dayOffset, hour, minute int) *time.Time { return new(days.getInstant(dayOffset, hour, minute)) }
+	getInstant := func(dayOffset, hour, minute int) *time.Time { return new(days.getInstant(dayOffset, hour, minute)) }
 	items := []domain.Item{
 		{Type: task, Title: "Perpanjang STNK motor", DueDate: new(days.getDate(-2))},
-		{Type: task, Title: "Kirim laporan bulanan ke Bu Ratna", DueAt: at(0, 16, 0)},
+		{Type: task, Title: "Kirim laporan bulanan ke Bu Ratna", DueAt: getInstant(0, 16, 0)},
 		{Type: task, Title: "Book flights to Jogja", DueDate: new(days.getDate(0))},
 		{Type: task, Title: "Transfer uang kas RT", DueDate: new(days.getDate(0)), CompletedAt: &days.now},
-		makeRepeating(domain.Item{Type: task, Title: "Minum vitamin", DueAt: at(0, 20, 0)}, domain.RepeatDaily),
+		makeRepeating(domain.Item{Type: task, Title: "Minum vitamin", DueAt: getInstant(0, 20, 0)}, domain.RepeatDaily),
 		{Type: task, Title: "Servis AC kamar", DueDate: new(days.getDate(4))},
 		{Type: task, Title: "Cari kado buat Mama"},
-		{Type: task, Title: "Beli sepatu lari", GoalID: &race.ID, CompletedAt: at(-9, 19, 0)},
+		{Type: task, Title: "Beli sepatu lari", GoalID: &race.ID, CompletedAt: getInstant(-9, 19, 0)},
 		{Type: task, Title: "Daftar race", GoalID: &race.ID, DueDate: new(days.getDate(3))},
 		{Type: task, Title: "Lari 5K tanpa berhenti", GoalID: &race.ID},
 		{Type: task, Title: "Long run 8K", GoalID: &race.ID},
-		{Type: task, Title: "Book the test", GoalID: &exam.ID, CompletedAt: at(-20, 9, 0)},
-		{Type: task, Title: "Finish Cambridge book 18", GoalID: &exam.ID, CompletedAt: at(-3, 21, 0)},
-		{Type: task, Title: "Mock speaking test", GoalID: &exam.ID, DueAt: at(2, 19, 30)},
+		{Type: task, Title: "Book the test", GoalID: &exam.ID, CompletedAt: getInstant(-20, 9, 0)},
+		{Type: task, Title: "Finish Cambridge book 18", GoalID: &exam.ID, CompletedAt: getInstant(-3, 21, 0)},
+		{Type: task, Title: "Mock speaking test", GoalID: &exam.ID, DueAt: getInstant(2, 19, 30)},
 		{Type: grocery, Title: "Beras 5 kg"},
 		{Type: grocery, Title: "Minyak goreng"},
 		{Type: grocery, Title: "Oat milk"},
 		{Type: grocery, Title: "Cabai rawit 1/4 kg"},
 		{Type: grocery, Title: "Sabun cuci piring", CompletedAt: &days.now},
-		makeRepeating(domain.Item{Type: appointment, Title: "Weekly sync tim produk", DueAt: at(0, 11, 0), EndAt: at(0, 12, 0)}, domain.RepeatWeekly),
-		{Type: appointment, Title: "Dinner with Rina", DueAt: at(0, 19, 0)},
-		{Type: appointment, Title: "Kontrol dokter gigi", DueAt: at(2, 10, 0)},
+		makeRepeating(domain.Item{Type: appointment, Title: "Weekly sync tim produk", DueAt: getInstant(0, 11, 0), EndAt: getInstant(0, 12, 0)}, domain.RepeatWeekly),
+		{Type: appointment, Title: "Dinner with Rina", DueAt: getInstant(0, 19, 0)},
+		{Type: appointment, Title: "Kontrol dokter gigi", DueAt: getInstant(2, 10, 0)},
 		{Type: appointment, Title: "Kondangan Dimas & Ayu", DueDate: new(days.getDate(5))},
 	}
 

@@ -78,7 +78,7 @@ func TestNoTableKeepsRowOfDeletedUser(t *testing.T) {
 	assert.NotZero(t, strings.Count(dump, otherUser.UserID.String()))
 }
 
-func TestDataOpensWithoutOldMasterKeyAfterRotation(t *testing.T) {
+func TestDataDecryptsWithoutOldMasterKeyAfterRotation(t *testing.T) {
 	phone := signInWithDemoData(t)
 	expected := servertest.List[domain.Item](phone)
 	newKey := "2:" + standin.BuildSecret("new master key")

@@ -24,8 +24,8 @@ const (
 	visibleSuffixLength = 4
 )
 
-// testLimit keeps the server from being used to check stolen keys in bulk.
-var testLimit = ratelimit.Limit{Name: "key tests", MaxCount: 10, Window: time.Hour}
+// keyTestsPerUser keeps the server from being used to check stolen keys in bulk.
+var keyTestsPerUser = ratelimit.Limit{Name: "key tests", MaxCount: 10, Window: time.Hour}
 
 var errorCodes = map[domain.FallbackReason]domain.ErrorCode{
 	domain.FallbackReasonKeyRejected:         domain.ErrorCodeKeyRejected,
@@ -52,7 +52,7 @@ func (s *Service) TestAndSave(ctx context.Context, userID uuid.UUID, request dom
 	if !request.Provider.Valid() {
 		return domain.Errorf(domain.ErrorCodeInvalidRequest, "provider must be gemini, claude or openrouter")
 	}
-	if err := s.limiter.CountRequest(ctx, testLimit, userID.String()); err != nil {
+	if err := s.limiter.CountRequest(ctx, keyTestsPerUser, userID.String()); err != nil {
 		return err
 	}
 	key := strings.TrimSpace(request.Key)

@@ -34,7 +34,7 @@ type modelCall struct {
 type finishFunc func(ctx context.Context, tx *records.Tx, message domain.Message) error
 
 func (s *Service) parseWithOwnKey(ctx context.Context, request postgres.ParseRequest) error {
-	finish, err := s.askModel(ctx, request)
+	finish, err := s.callProvider(ctx, request)
 	if err != nil {
 		return err
 	}
@@ -52,8 +52,8 @@ func (s *Service) parseWithOwnKey(ctx context.Context, request postgres.ParseReq
 	})
 }
 
-// askModel calls the user's provider and returns the step that saves the outcome.
-func (s *Service) askModel(ctx context.Context, request postgres.ParseRequest) (finishFunc, error) {
+// callProvider calls the user's provider and returns the step that saves the outcome.
+func (s *Service) callProvider(ctx context.Context, request postgres.ParseRequest) (finishFunc, error) {
 	if request.AttemptCount > maxAttemptCount {
 		return useBuiltInParser(new(domain.FallbackReasonProviderUnavailable)), nil
 	}

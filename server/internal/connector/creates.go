@@ -45,7 +45,7 @@ func buildSchedule(call toolCall, input changeInput) domain.Schedule {
 	}
 	date, startTime := input.Date, string(input.Time)
 	if date.IsZero() {
-		date, _ = domain.Series{Repeat: domain.RepeatDaily, StartTime: &startTime}.FindNextDate(call.tx.Now, call.location)
+		date = domain.FindNextDateAt(startTime, call.tx.Now, call.location)
 	}
 	schedule := domain.Schedule{DueAt: domain.ToInstant(date, startTime, call.location), Repeat: input.Repeat}
 	if input.EndTime != "" {

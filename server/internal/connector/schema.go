@@ -23,10 +23,8 @@ type (
 	actionName string
 )
 
-const minorUnitsPerRupiah = 100
-
 func (r rupiah) toMinorUnits() int64 {
-	return int64(r) * minorUnitsPerRupiah
+	return int64(r) * domain.MinorUnitsPerRupiah
 }
 
 var typeSchemas = map[reflect.Type]*jsonschema.Schema{

@@ -63,10 +63,7 @@ func (s *Service) runToolCall(ctx context.Context, scope domain.Scope, run func(
 		if call.client, err = markClientUsed(ctx, tx, grant); err != nil {
 			return err
 		}
-		if call.profile, err = tx.GetProfile(ctx); err != nil {
-			return err
-		}
-		if call.location, err = domain.LoadLocation(call.profile.TimeZone); err != nil {
+		if call.profile, call.location, err = tx.GetProfileAndLocation(ctx); err != nil {
 			return err
 		}
 		return run(call)

@@ -24,7 +24,7 @@ func NewService(store *records.Store, beforePull func(ctx context.Context, userI
 	return &Service{store: store, beforePull: beforePull}
 }
 
-// DeleteOldMutations forgets the ids of mutations older than mutationRetention.
+// DeleteOldMutations deletes the ids of mutations older than mutationRetention.
 func (s *Service) DeleteOldMutations(ctx context.Context) error {
 	return s.store.Queries.DeleteOldAppliedMutations(ctx, s.store.Now().Add(-mutationRetention))
 }

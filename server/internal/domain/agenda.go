@@ -8,8 +8,8 @@ import (
 	"github.com/samber/lo"
 )
 
-// GoalWindowDays is the number of days before its deadline from which a goal is on the agenda.
-const GoalWindowDays = 7
+// goalWindowDays is the number of days before its deadline from which a goal is on the agenda.
+const goalWindowDays = 7
 
 // AgendaRecords holds the records that an agenda is built from.
 type AgendaRecords struct {
@@ -33,7 +33,7 @@ type Agenda struct {
 	Bills []BillPeriod
 	// Receivables are due on or before Date.
 	Receivables []ReceivableBalance
-	// Goals are active, with a deadline within GoalWindowDays.
+	// Goals are active, with a deadline within goalWindowDays.
 	Goals []Goal
 }
 
@@ -45,7 +45,7 @@ func BuildAgenda(records AgendaRecords, date civil.Date, location *time.Location
 		Receivables: lo.Filter(ListOpenReceivables(records.Receivables, records.Repayments), func(balance ReceivableBalance, _ int) bool {
 			return CompareOptionalDates(balance.Receivable.DueDate, &date) <= 0
 		}),
-		Goals: ListGoalsByDeadline(records.Goals, date, date.AddDays(GoalWindowDays)),
+		Goals: ListGoalsByDeadline(records.Goals, date, date.AddDays(goalWindowDays)),
 	}
 	for _, item := range records.Items {
 		dueDate := item.GetDueDate(location)

@@ -85,8 +85,7 @@ func MoveOccurrence(item Item, date civil.Date, timeOfDay TimeOfDay, now time.Ti
 		if timeOfDay == "" {
 			return item
 		}
-		// A time with no date means its next occurrence.
-		date, _ = Series{Repeat: RepeatDaily, StartTime: &timeOfDay}.FindNextDate(now, location)
+		date = FindNextDateAt(timeOfDay, now, location)
 	}
 	occurrence.Reminder = cmp.Or(item.Reminder, newDefaultReminder(item.Type))
 	return occurrence.moveTo(date, timeOfDay, location)

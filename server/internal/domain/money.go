@@ -9,7 +9,11 @@ import (
 	"golang.org/x/text/message"
 )
 
-const rupiahScale = 2
+const (
+	// MinorUnitsPerRupiah converts whole rupiah to the unit of every stored amount.
+	MinorUnitsPerRupiah = 100
+	rupiahScale         = 2
+)
 
 func newRupiah(amountMinor int64) money.Amount {
 	return money.MustNewAmount(string(CurrencyIDR), amountMinor, rupiahScale)

@@ -1,8 +1,9 @@
 package domain
 
-import "cloud.google.com/go/civil"
-
-const minorUnitsPerRupiah = 100
+import (
+	"cloud.google.com/go/civil"
+	"github.com/samber/lo"
+)
 
 // GoalProgress counts the tasks of a goal.
 type GoalProgress struct {
@@ -41,14 +42,8 @@ func GetGoalProgress(goalID ID, items []Item) GoalProgress {
 		}
 		isSeriesOpen[seriesID] = isSeriesOpen[seriesID] || item.IsOpen()
 	}
-	progress := GoalProgress{TotalCount: len(isSeriesOpen)}
-	for _, isOpen := range isSeriesOpen {
-		if !isOpen {
-			progress.DoneCount++
-		}
-	}
-	progress.Percent = getPercent(int64(progress.DoneCount), int64(progress.TotalCount))
-	return progress
+	doneCount, totalCount := lo.Count(lo.Values(isSeriesOpen), false), len(isSeriesOpen)
+	return GoalProgress{DoneCount: doneCount, TotalCount: totalCount, Percent: getPercent(int64(doneCount), int64(totalCount))}
 }
 
 // GetSavingsProgress sums the deposits that belong to goal.
@@ -78,6 +73,6 @@ func countMonthsLeft(today, deadline civil.Date) int {
 
 // getInstallment returns the whole-rupiah installment of which count cover amountMinor.
 func getInstallment(amountMinor int64, count int) int64 {
-	divisor := int64(count) * minorUnitsPerRupiah
-	return SumAmounts(amountMinor, divisor-1) / divisor * minorUnitsPerRupiah
+	divisor := int64(count) * MinorUnitsPerRupiah
+	return SumAmounts(amountMinor, divisor-1) / divisor * MinorUnitsPerRupiah
 }

@@ -55,3 +55,9 @@ func (s Series) FindNextDate(now time.Time, location *time.Location) (civil.Date
 	}
 	return s.FindDate(today.AddDays(1))
 }
+
+// FindNextDateAt returns today if timeOfDay is after now, and otherwise tomorrow.
+func FindNextDateAt(timeOfDay TimeOfDay, now time.Time, location *time.Location) civil.Date {
+	date, _ := Series{Repeat: RepeatDaily, StartTime: &timeOfDay}.FindNextDate(now, location)
+	return date
+}

@@ -29,7 +29,7 @@ func newDataKey(userID uuid.UUID, material []byte) (*DataKey, error) {
 	return &DataKey{userID: userID, aead: aead, hashKey: material[cipherKeySize:]}, nil
 }
 
-// Encrypt binds plaintext to the user, to rowKind and to rowID, so that it opens in no other row.
+// Encrypt binds plaintext to the user, to rowKind and to rowID, so that it decrypts in no other row.
 func (k *DataKey) Encrypt(rowKind string, rowID uuid.UUID, plaintext []byte) []byte {
 	return k.aead.Seal(nil, nil, plaintext, k.buildAdditionalData(rowKind, rowID))
 }

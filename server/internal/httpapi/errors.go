@@ -48,32 +48,6 @@ func respondError(c *gin.Context, err error) {
 	c.AbortWithStatusJSON(getStatus(apiError.Code), apiError)
 }
 
-func respondJSON(c *gin.Context, body any, err error) {
-	if err != nil {
-		respondError(c, err)
-		return
-	}
-	c.JSON(http.StatusOK, body)
-}
-
-func respondNoContent(c *gin.Context, err error) {
-	if err != nil {
-		respondError(c, err)
-		return
-	}
-	c.Status(http.StatusNoContent)
-}
-
-// bindJSON decodes and validates the request body. If it returns false, it has responded.
-func bindJSON[Body any](c *gin.Context) (Body, bool) {
-	var body Body
-	err := c.ShouldBindJSON(&body)
-	if err != nil {
-		respondBindError(c, err)
-	}
-	return body, err == nil
-}
-
 func respondBindError(c *gin.Context, err error) {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		respondError(c, domain.Errorf(domain.ErrorCodeTooLarge, "request body exceeds %d bytes", sizeError.Limit))

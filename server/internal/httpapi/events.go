@@ -23,7 +23,7 @@ var upgrader = websocket.Upgrader{
 	Subprotocols:    []string{"beres"},
 	ReadBufferSize:  socketBufferBytes,
 	WriteBufferSize: socketBufferBytes,
-	// The token is explicit, not a cookie, so another origin has nothing to borrow.
+	// The token is explicit, not a cookie, so a page of another origin cannot authenticate as the user.
 	CheckOrigin: func(*http.Request) bool { return true },
 }
 

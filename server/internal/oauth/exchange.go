@@ -39,7 +39,7 @@ type TokenResponse struct {
 	Scope        string `json:"scope"`
 }
 
-// ExchangeToken trades an authorization code or a refresh token for new tokens.
+// ExchangeToken exchanges an authorization code or a refresh token for new tokens.
 func (s *Service) ExchangeToken(ctx context.Context, parameters TokenParameters) (TokenResponse, error) {
 	if failure := s.checkResource(parameters.Resource); failure != nil {
 		return TokenResponse{}, failure

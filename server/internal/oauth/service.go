@@ -7,6 +7,8 @@ import (
 	"errors"
 
 	"beres/server/internal/encryption"
+	"beres/server/internal/jobs"
+	"beres/server/internal/postgres"
 	"beres/server/internal/ratelimit"
 	"beres/server/internal/records"
 )
@@ -31,10 +33,11 @@ func NewService(store *records.Store, keyring *encryption.Keyring, limiter *rate
 func (s *Service) DeleteExpired(ctx context.Context) error {
 	queries, now := s.store.Queries, s.store.Now()
 	grants, err := queries.ListExpiredOAuthGrants(ctx, now)
-	for _, grant := range grants {
-		err = errors.Join(err, s.RevokeConnection(ctx, grant.UserID, grant.ID))
+	revokeGrant := func(grant postgres.ListExpiredOAuthGrantsRow) error {
+		return s.RevokeConnection(ctx, grant.UserID, grant.ID)
 	}
 	return errors.Join(err,
+		jobs.RunTasks(grants, revokeGrant),
 		queries.DeleteExpiredOAuthRequests(ctx, now),
 		queries.DeleteExpiredOAuthTokens(ctx, now),
 		queries.DeleteExpiredOAuthClients(ctx, now),

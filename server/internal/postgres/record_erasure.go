@@ -21,10 +21,10 @@ func NewErasureQuery(table RecordTable) ErasureQuery {
 // NewOwnedErasureQuery also selects the rows whose ownerField names an erased row of ownerTable.
 func NewOwnedErasureQuery(table RecordTable, ownerField string, ownerTable RecordTable) ErasureQuery {
 	return ErasureQuery{rowsSQL: NewErasureQuery(table).rowsSQL + ` UNION
-		SELECT part.user_id, part.id FROM ` + table.name + ` AS part
+		SELECT owned.user_id, owned.id FROM ` + table.name + ` AS owned
 		JOIN ` + ownerTable.name + ` AS owner
-			ON owner.user_id = part.user_id AND owner.id = part.` + table.PlainColumns[ownerField] + `
-		WHERE owner.content IS NULL AND part.content IS NOT NULL`}
+			ON owner.user_id = owned.user_id AND owner.id = owned.` + table.PlainColumns[ownerField] + `
+		WHERE owner.content IS NULL AND owned.content IS NOT NULL`}
 }
 
 // ListErasureUserIDs returns the users who have rows that match query.

@@ -14,26 +14,25 @@ import (
 
 // applyChange returns ErrorCodeProposalOutdated if change no longer fits the user's records.
 func applyChange(ctx context.Context, tx *records.Tx, change domain.RecordChange) error {
-	record, err := records.Decode(change.Entity, change.Record)
-	if err != nil {
-		return err
-	}
-	if change.Operation == domain.OperationCreate {
-		err = applyCreate(ctx, tx, record)
-	} else {
-		err = applyUpdate(ctx, tx, record.Key(), change)
-	}
+	err := saveChange(ctx, tx, change)
 	if domain.HasErrorCode(err, domain.ErrorCodeNotFound) || domain.HasErrorCode(err, domain.ErrorCodeUnknownReference) {
 		return domain.Errorf(domain.ErrorCodeProposalOutdated, "%v", err)
 	}
 	return err
 }
 
-func applyCreate(ctx context.Context, tx *records.Tx, record domain.Record) error {
-	if err := checkReferences(ctx, tx, listReferences(record)); err != nil {
+func saveChange(ctx context.Context, tx *records.Tx, change domain.RecordChange) error {
+	record, err := records.Decode(change.Entity, change.Record)
+	if err != nil {
 		return err
 	}
-	return saveIfMissing(ctx, tx, record)
+	if err := checkReferences(ctx, tx, change); err != nil {
+		return err
+	}
+	if change.Operation == domain.OperationCreate {
+		return saveIfMissing(ctx, tx, record)
+	}
+	return saveUpdate(ctx, tx, record.Key(), change)
 }
 
 // saveIfMissing keeps a record with a derived id, such as a bill payment, that a device created first.
@@ -44,7 +43,7 @@ func saveIfMissing(ctx context.Context, tx *records.Tx, record domain.Record) er
 	return records.Save(ctx, tx, record)
 }
 
-func applyUpdate(ctx context.Context, tx *records.Tx, key domain.RecordKey, change domain.RecordChange) error {
+func saveUpdate(ctx context.Context, tx *records.Tx, key domain.RecordKey, change domain.RecordChange) error {
 	stored, err := tx.GetJSON(ctx, key)
 	if err != nil {
 		return err
@@ -56,12 +55,8 @@ func applyUpdate(ctx context.Context, tx *records.Tx, key domain.RecordKey, chan
 	if conflicts := lo.Intersect(editedFields, records.ExpandFieldGroups(key.Entity, change.Fields)); len(conflicts) > 0 {
 		return domain.Errorf(domain.ErrorCodeProposalOutdated, "fields %q of %s %s changed after the proposal", conflicts, key.Entity, key.ID)
 	}
-	current, decodeErr := records.Decode(key.Entity, stored)
-	record, mergeErr := mergeChange(stored, change)
-	if err := errors.Join(decodeErr, mergeErr); err != nil {
-		return err
-	}
-	if err := checkReferences(ctx, tx, lo.Without(listReferences(record), listReferences(current)...)); err != nil {
+	record, err := mergeChange(stored, change)
+	if err != nil {
 		return err
 	}
 	if item, ok := record.(domain.Item); ok && item.Status == domain.ItemStatusDone && lo.Contains(change.Fields, "status") {
@@ -86,11 +81,7 @@ func mergeChange(stored json.RawMessage, change domain.RecordChange) (domain.Rec
 
 // saveCompletedItem completes item at the time of the approval, and continues its series.
 func saveCompletedItem(ctx context.Context, tx *records.Tx, item domain.Item) error {
-	profile, err := tx.GetProfile(ctx)
-	if err != nil {
-		return err
-	}
-	location, err := domain.LoadLocation(profile.TimeZone)
+	_, location, err := tx.GetProfileAndLocation(ctx)
 	if err != nil {
 		return err
 	}

@@ -2,12 +2,12 @@ package proposal
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 
 	"beres/server/internal/domain"
+	"beres/server/internal/jobs"
 	"beres/server/internal/postgres"
 	"beres/server/internal/records"
 )
@@ -66,11 +66,9 @@ func (s *Service) ExpirePending(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list users with expired proposals: %w", err)
 	}
-	var failures []error
-	for _, userID := range userIDs {
-		failures = append(failures, s.store.Write(ctx, userID, func(tx *records.Tx) error { return expireProposals(ctx, tx) }))
-	}
-	return errors.Join(failures...)
+	return jobs.RunTasks(userIDs, func(userID uuid.UUID) error {
+		return s.store.Write(ctx, userID, func(tx *records.Tx) error { return expireProposals(ctx, tx) })
+	})
 }
 
 func expireProposals(ctx context.Context, tx *records.Tx) error {

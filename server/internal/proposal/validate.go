@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"slices"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"beres/server/internal/domain"
@@ -28,22 +27,22 @@ var updatableFields = map[domain.Entity][]string{
 
 // validateChanges returns changes encoded again from their typed records.
 func validateChanges(ctx context.Context, tx *records.Tx, changes []domain.RecordChange) ([]domain.RecordChange, error) {
-	var earlierKeys []domain.RecordKey
+	var changedKeys []domain.RecordKey
 	return lo.MapErr(changes, func(change domain.RecordChange, _ int) (domain.RecordChange, error) {
 		record, err := decodeAllowedRecord(change)
 		if err != nil {
 			return change, err
 		}
 		key := record.Key()
-		if slices.Contains(earlierKeys, key) {
+		if slices.Contains(changedKeys, key) {
 			return change, domain.Errorf(domain.ErrorCodeInvalidRecord, "%s %s has more than one change", key.Entity, key.ID)
 		}
-		references := lo.Without(listReferences(record), earlierKeys...)
-		earlierKeys = append(earlierKeys, key)
-		if change.Operation == domain.OperationCreate {
-			return validateCreate(ctx, tx, record, references)
+		validate := lo.Ternary(change.Operation == domain.OperationCreate, validateCreate, validateUpdate)
+		if change, err = validate(ctx, tx, record); err != nil {
+			return change, err
 		}
-		return validateUpdate(ctx, tx, record, references)
+		changedKeys = append(changedKeys, key)
+		return change, checkReferences(ctx, tx, change, changedKeys...)
 	})
 }
 
@@ -61,7 +60,7 @@ func decodeAllowedRecord(change domain.RecordChange) (domain.Record, error) {
 	return record, records.Validate(record)
 }
 
-func validateCreate(ctx context.Context, tx *records.Tx, record domain.Record, references []domain.RecordKey) (domain.RecordChange, error) {
+func validateCreate(ctx context.Context, tx *records.Tx, record domain.Record) (domain.RecordChange, error) {
 	key := record.Key()
 	stored, err := findContent(ctx, tx, key)
 	if err != nil {
@@ -70,13 +69,10 @@ func validateCreate(ctx context.Context, tx *records.Tx, record domain.Record, r
 	if stored != nil {
 		return domain.RecordChange{}, domain.Errorf(domain.ErrorCodeInvalidRecord, "%s %s already exists", key.Entity, key.ID)
 	}
-	if err := checkReferences(ctx, tx, references); err != nil {
-		return domain.RecordChange{}, err
-	}
 	return domain.NewCreateChange(record)
 }
 
-func validateUpdate(ctx context.Context, tx *records.Tx, record domain.Record, references []domain.RecordKey) (domain.RecordChange, error) {
+func validateUpdate(ctx context.Context, tx *records.Tx, record domain.Record) (domain.RecordChange, error) {
 	key := record.Key()
 	stored, err := tx.GetJSON(ctx, key)
 	if err != nil {
@@ -96,37 +92,17 @@ func validateUpdate(ctx context.Context, tx *records.Tx, record domain.Record, r
 	if readOnlyFields := lo.Without(change.Fields, updatableFields[key.Entity]...); len(readOnlyFields) > 0 {
 		return change, domain.Errorf(domain.ErrorCodeReadOnly, "a proposal cannot update fields %q of %s", readOnlyFields, key.Entity)
 	}
-	// A reference that the update keeps may name a deleted record: a task outlives its goal.
-	return change, checkReferences(ctx, tx, lo.Without(references, listReferences(previous)...))
+	return change, nil
 }
 
-// listReferences returns the keys of the records that record references.
-func listReferences(record domain.Record) []domain.RecordKey {
-	var keys []domain.RecordKey
-	addKey := func(entity domain.Entity, id *uuid.UUID) {
-		if id != nil {
-			keys = append(keys, domain.RecordKey{Entity: entity, ID: *id})
-		}
+// checkReferences returns ErrorCodeUnknownReference if change adds a reference to a missing or deleted
+// record outside exemptKeys. A reference that an update keeps is not checked: a task outlives its goal.
+func checkReferences(ctx context.Context, tx *records.Tx, change domain.RecordChange, exemptKeys ...domain.RecordKey) error {
+	keys, err := records.ListNewReferences(change)
+	if err != nil {
+		return err
 	}
-	switch record := record.(type) {
-	case domain.Item:
-		addKey(domain.EntityGoal, record.GoalID)
-		addKey(domain.EntityMessage, record.MessageID)
-	case domain.SavingsDeposit:
-		addKey(domain.EntitySavingsGoal, &record.SavingsGoalID)
-	case domain.BillPayment:
-		addKey(domain.EntityBill, &record.BillID)
-	case domain.Receivable:
-		addKey(domain.EntityMemoryEntry, record.PersonID)
-	case domain.Repayment:
-		addKey(domain.EntityReceivable, &record.ReceivableID)
-	}
-	return keys
-}
-
-// checkReferences returns ErrorCodeUnknownReference if the record of a key is missing or deleted.
-func checkReferences(ctx context.Context, tx *records.Tx, keys []domain.RecordKey) error {
-	for _, key := range keys {
+	for _, key := range lo.Without(keys, exemptKeys...) {
 		content, err := findContent(ctx, tx, key)
 		if err != nil {
 			return err

@@ -12,6 +12,7 @@ import (
 	"github.com/samber/lo"
 
 	"beres/server/internal/domain"
+	"beres/server/internal/jobs"
 	"beres/server/internal/postgres"
 )
 
@@ -29,7 +30,7 @@ var ownerFields = map[domain.Entity]string{
 }
 
 // EraseDeletedContent erases, on the server and at each device's next sync, the records that were
-// deleted more than 30 days ago. Their rows stay, so that a late create cannot bring them back.
+// deleted more than 30 days ago. Their rows stay, so that a late create cannot restore them.
 func (s *Store) EraseDeletedContent(ctx context.Context) error {
 	deletedBefore := s.Now().Add(-deletedContentRetention)
 	var failures []error
@@ -38,12 +39,9 @@ func (s *Store) EraseDeletedContent(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("find deleted %s records: %w", entity, err)
 		}
-		for _, userID := range userIDs {
-			err := s.Write(ctx, userID, func(tx *Tx) error { return tx.eraseRecords(ctx, entity, deletedBefore) })
-			if !domain.HasErrorCode(err, domain.ErrorCodeAccountDeleted) {
-				failures = append(failures, err)
-			}
-		}
+		failures = append(failures, jobs.RunTasks(userIDs, func(userID uuid.UUID) error {
+			return s.Write(ctx, userID, func(tx *Tx) error { return tx.eraseRecords(ctx, entity, deletedBefore) })
+		}))
 	}
 	return errors.Join(failures...)
 }

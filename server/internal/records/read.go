@@ -37,6 +37,16 @@ func (tx *Tx) GetProfile(ctx context.Context) (domain.Profile, error) {
 	return Get[domain.Profile](ctx, tx, tx.UserID)
 }
 
+// GetProfileAndLocation returns the user's settings and the location of their time zone.
+func (tx *Tx) GetProfileAndLocation(ctx context.Context) (domain.Profile, *time.Location, error) {
+	profile, err := tx.GetProfile(ctx)
+	if err != nil {
+		return profile, nil, err
+	}
+	location, err := domain.LoadLocation(profile.TimeZone)
+	return profile, location, err
+}
+
 // GetJSON is Get for a caller that knows the entity only at run time.
 func (tx *Tx) GetJSON(ctx context.Context, key domain.RecordKey) (json.RawMessage, error) {
 	entry, err := tx.loadEntry(ctx, key)
@@ -79,82 +89,4 @@ func (tx *Tx) LoadJSON(ctx context.Context, keys []domain.RecordKey) ([]json.Raw
 		return nil, err
 	}
 	return lo.Map(keys, func(key domain.RecordKey, _ int) json.RawMessage { return tx.entries[key].content }), nil
-}
-
-func (tx *Tx) loadEntry(ctx context.Context, key domain.RecordKey) (*entry, error) {
-	err := tx.loadEntries(ctx, []domain.RecordKey{key})
-	return tx.entries[key], err
-}
-
-func (tx *Tx) loadEntries(ctx context.Context, keys []domain.RecordKey) error {
-	rows, err := tx.fetchRows(ctx, keys)
-	if err != nil {
-		return err
-	}
-	return tx.fillEntries(rows)
-}
-
-// fetchRows adds an entry for each of keys that has none, and returns the stored rows of those entries.
-func (tx *Tx) fetchRows(ctx context.Context, keys []domain.RecordKey) (map[*entry]postgres.VersionedRow, error) {
-	missingIDs := map[domain.Entity][]uuid.UUID{}
-	for _, key := range keys {
-		if tx.entries[key] == nil {
-			tx.entries[key] = &entry{key: key, stamps: fieldStamps{}}
-			missingIDs[key.Entity] = append(missingIDs[key.Entity], key.ID)
-		}
-	}
-	rows := map[*entry]postgres.VersionedRow{}
-	for entity, ids := range missingIDs {
-		tx.databaseTx.QueueLoadRecords(definitions[entity].table, string(entity), ids, func(row postgres.VersionedRow) {
-			rows[tx.entries[domain.RecordKey{Entity: entity, ID: row.ID}]] = row
-		})
-	}
-	if err := tx.databaseTx.Send(ctx); err != nil {
-		return nil, fmt.Errorf("load %d records of user %s: %w", len(keys), tx.UserID, err)
-	}
-	return rows, nil
-}
-
-func (tx *Tx) fillEntries(rows map[*entry]postgres.VersionedRow) error {
-	for entry, row := range rows {
-		entry.exists = true
-		if err := json.Unmarshal(row.FieldStamps, &entry.stamps); err != nil {
-			return fmt.Errorf("decode field stamps of %s %s: %w", entry.key.Entity, row.ID, err)
-		}
-		if row.Content == nil {
-			continue
-		}
-		content, err := tx.Key.Decrypt(string(entry.key.Entity), row.ID, row.Content)
-		if err != nil {
-			return err
-		}
-		entry.content, entry.hookedContent = content, content
-	}
-	return nil
-}
-
-// Decode reads content as a record of entity. Content that does not fit is ErrorCodeInvalidRecord.
-func Decode(entity domain.Entity, content json.RawMessage) (domain.Record, error) {
-	definition, ok := definitions[entity]
-	if !ok {
-		return nil, domain.Errorf(domain.ErrorCodeInvalidRecord, "entity %q is unknown", entity)
-	}
-	record, err := definition.decode(content)
-	if err != nil {
-		return nil, domain.Errorf(domain.ErrorCodeInvalidRecord, "%v", err)
-	}
-	return record, nil
-}
-
-func decodeRecord[R domain.Record](content json.RawMessage) (R, error) {
-	var record R
-	if err := json.Unmarshal(content, &record); err != nil {
-		return record, fmt.Errorf("decode %s: %w", getEntity[R](), err)
-	}
-	return record, nil
-}
-
-func getEntity[R domain.Record]() domain.Entity {
-	var record R
-	return record.Key().Entity
 }

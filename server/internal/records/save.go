@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"fmt"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"beres/server/internal/domain"
@@ -52,7 +51,7 @@ func (tx *Tx) stageRecord(ctx context.Context, entry *entry, record domain.Recor
 	if err != nil {
 		return err
 	}
-	if err := tx.checkReferences(ctx, definitions[entry.key.Entity].references, values); err != nil {
+	if err := tx.checkReferences(ctx, entry.key.Entity, values); err != nil {
 		return err
 	}
 	return tx.bufferEntry(entry, content, values)
@@ -69,27 +68,5 @@ func (tx *Tx) bufferEntry(entry *entry, content json.RawMessage, values map[stri
 	}
 	entry.exists, entry.content, entry.plainColumns = true, content, plainColumns
 	tx.savedEntries = append(tx.savedEntries, entry)
-	return nil
-}
-
-// checkReferences rejects one record where the foreign key would abort the whole transaction.
-func (tx *Tx) checkReferences(ctx context.Context, fieldReferences references, values map[string]any) error {
-	for field, entity := range fieldReferences {
-		text, ok := values[field].(string)
-		if !ok {
-			continue
-		}
-		id, err := uuid.Parse(text)
-		if err != nil {
-			return fmt.Errorf("parse %s: %w", field, err)
-		}
-		parent, err := tx.loadEntry(ctx, domain.RecordKey{Entity: entity, ID: id})
-		if err != nil {
-			return err
-		}
-		if !parent.exists {
-			return domain.Errorf(domain.ErrorCodeUnknownReference, "%s %s names no %s of this user", field, id, entity)
-		}
-	}
 	return nil
 }

@@ -38,19 +38,6 @@ type Tx struct {
 	appliedMutationIDs map[uuid.UUID]bool
 }
 
-// entry is the transaction's view of one record.
-type entry struct {
-	key domain.RecordKey
-	// exists is also true for a deleted or erased record.
-	exists bool
-	// content is nil for a missing or erased record.
-	content      json.RawMessage
-	stamps       fieldStamps
-	plainColumns json.RawMessage
-	// hookedContent is the content for which the after-save hooks last ran.
-	hookedContent json.RawMessage
-}
-
 // AfterCommit registers callback to run once the transaction has committed. It must not block.
 func (tx *Tx) AfterCommit(callback func()) {
 	tx.commitCallbacks = append(tx.commitCallbacks, callback)

@@ -33,7 +33,7 @@ type run struct {
 // runRoutine carries out routine and saves its lastRunAt and lastResult. A refusal, such as too many
 // pending proposals, becomes the result, because a retry would meet it again.
 func runRoutine(ctx context.Context, tx *records.Tx, routine domain.Routine) error {
-	profile, location, err := loadProfile(ctx, tx)
+	profile, location, err := tx.GetProfileAndLocation(ctx)
 	if err != nil {
 		return err
 	}

@@ -34,7 +34,7 @@ func updateSchedule(ctx context.Context, tx *records.Tx, routine domain.Routine,
 }
 
 func scheduleNextRun(ctx context.Context, tx *records.Tx, routine domain.Routine) error {
-	_, location, err := loadProfile(ctx, tx)
+	_, location, err := tx.GetProfileAndLocation(ctx)
 	if err != nil {
 		return err
 	}
@@ -51,8 +51,8 @@ func scheduleRun(ctx context.Context, tx *records.Tx, routine domain.Routine, da
 	})
 }
 
-// moveSchedulesToTimeZone keeps the local date and time of each next run, so that a journey neither
-// skips nor repeats one.
+// moveSchedulesToTimeZone keeps the local date and time of each next run, so that a change of
+// time zone neither skips nor repeats one.
 func moveSchedulesToTimeZone(ctx context.Context, tx *records.Tx, profile domain.Profile, previous *domain.Profile) error {
 	if previous == nil || previous.TimeZone == profile.TimeZone {
 		return nil
@@ -73,13 +73,4 @@ func moveSchedulesToTimeZone(ctx context.Context, tx *records.Tx, profile domain
 		}
 	}
 	return nil
-}
-
-func loadProfile(ctx context.Context, tx *records.Tx) (domain.Profile, *time.Location, error) {
-	profile, err := tx.GetProfile(ctx)
-	if err != nil {
-		return profile, nil, err
-	}
-	location, err := domain.LoadLocation(profile.TimeZone)
-	return profile, location, err
 }

@@ -3,9 +3,6 @@ package routine
 
 import (
 	"context"
-	"errors"
-	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -13,13 +10,9 @@ import (
 	"beres/server/internal/chat/card"
 	"beres/server/internal/domain"
 	"beres/server/internal/parser"
-	"beres/server/internal/postgres"
 	"beres/server/internal/records"
 	"beres/server/internal/routine/instruction"
 )
-
-// leaseDuration is the delay before a run that failed, or whose replica stopped, is retried.
-const leaseDuration = 5 * time.Minute
 
 // Service schedules and runs routines.
 type Service struct {
@@ -42,7 +35,7 @@ func (s *Service) CheckInstruction(ctx context.Context, userID uuid.UUID, text s
 		return response, err
 	}
 	err := s.store.Read(ctx, userID, func(tx *records.Tx) error {
-		_, location, err := loadProfile(ctx, tx)
+		_, location, err := tx.GetProfileAndLocation(ctx)
 		if err != nil {
 			return err
 		}
@@ -79,38 +72,4 @@ func (s *Service) RunNow(ctx context.Context, userID, routineID uuid.UUID) error
 		}
 		return runRoutine(ctx, tx, routine)
 	})
-}
-
-// RunAllDue runs each due routine once, however many runs it missed. Replicas share the work.
-func (s *Service) RunAllDue(ctx context.Context) error {
-	var failures error
-	for {
-		now := s.store.Now()
-		schedules, err := s.store.Queries.ClaimDueRoutines(ctx, postgres.ClaimDueRoutinesParams{Now: now, LeasedUntil: now.Add(leaseDuration)})
-		if err != nil || len(schedules) == 0 {
-			return errors.Join(failures, err)
-		}
-		for _, schedule := range schedules {
-			err := s.store.Write(ctx, schedule.UserID, func(tx *records.Tx) error { return runIfDue(ctx, tx, schedule.RoutineID) })
-			if err != nil && !domain.HasErrorCode(err, domain.ErrorCodeAccountDeleted) {
-				failures = errors.Join(failures, fmt.Errorf("run routine %s: %w", schedule.RoutineID, err))
-			}
-		}
-	}
-}
-
-// runIfDue checks again under the user's lock, because the routine may have changed since the claim.
-func runIfDue(ctx context.Context, tx *records.Tx, routineID uuid.UUID) error {
-	isDue, err := tx.Queries.IsRoutineDue(ctx, postgres.IsRoutineDueParams{UserID: tx.UserID, RoutineID: routineID, Now: tx.Now})
-	if err != nil || !isDue {
-		return err
-	}
-	routine, err := records.Get[domain.Routine](ctx, tx, routineID)
-	if err != nil {
-		return err
-	}
-	if err := runRoutine(ctx, tx, routine); err != nil {
-		return err
-	}
-	return scheduleNextRun(ctx, tx, routine)
 }

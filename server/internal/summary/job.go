@@ -2,13 +2,11 @@ package summary
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"time"
 
-	"golang.org/x/sync/errgroup"
+	"github.com/google/uuid"
 
-	"beres/server/internal/domain"
+	"beres/server/internal/jobs"
 	"beres/server/internal/postgres"
 )
 
@@ -16,34 +14,17 @@ const (
 	// workerCount leaves most of the connection pool to requests.
 	workerCount    = 4
 	claimBatchSize = 100
-	// claimTimeout is the delay before a summary that failed, or whose replica stopped, is retried.
-	claimTimeout = 2 * time.Minute
+	// leaseDuration is the delay before a summary that failed, or whose replica stopped, is retried.
+	leaseDuration = 2 * time.Minute
 )
 
 // WriteAllDue writes every summary that is due. Replicas that call it concurrently share the work.
 func (s *Service) WriteAllDue(ctx context.Context) error {
-	var workers errgroup.Group
-	workers.SetLimit(workerCount)
-	for {
+	claimBatch := func() ([]uuid.UUID, error) {
 		now := s.store.Now()
-		userIDs, err := s.store.Queries.ClaimDueSummaries(ctx, postgres.ClaimDueSummariesParams{
-			Now: now, RetryAt: now.Add(claimTimeout), BatchSize: claimBatchSize,
+		return s.store.Queries.ClaimDueSummaries(ctx, postgres.ClaimDueSummariesParams{
+			Now: now, RetryAt: now.Add(leaseDuration), BatchSize: claimBatchSize,
 		})
-		if err != nil {
-			return errors.Join(fmt.Errorf("claim due summaries: %w", err), workers.Wait())
-		}
-		if len(userIDs) == 0 {
-			return workers.Wait()
-		}
-		for _, userID := range userIDs {
-			// One user's failure does not stop the others.
-			workers.Go(func() error {
-				err := s.writeAndReschedule(ctx, userID)
-				if err != nil && !domain.HasErrorCode(err, domain.ErrorCodeAccountDeleted) {
-					return fmt.Errorf("write summary of user %s: %w", userID, err)
-				}
-				return nil
-			})
-		}
 	}
+	return jobs.ClaimAndRunTasks(workerCount, claimBatch, func(userID uuid.UUID) error { return s.writeAndReschedule(ctx, userID) })
 }

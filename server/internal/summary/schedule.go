@@ -5,8 +5,6 @@ import (
 	"fmt"
 	"time"
 
-	"cloud.google.com/go/civil"
-
 	"beres/server/internal/domain"
 	"beres/server/internal/postgres"
 	"beres/server/internal/records"
@@ -32,15 +30,9 @@ func updateSchedule(ctx context.Context, tx *records.Tx, profile domain.Profile,
 	}
 	// A summary that is pending today stays on today, even if its new time has passed.
 	if !isPendingToday {
-		date = findNextDate(profile, tx.Now, location)
+		date = domain.FindNextDateAt(profile.SummaryTime, tx.Now, location)
 	}
 	return saveSchedule(ctx, tx, domain.ToInstant(date, profile.SummaryTime, location))
-}
-
-// findNextDate returns today if the summary time is still ahead, and otherwise tomorrow.
-func findNextDate(profile domain.Profile, now time.Time, location *time.Location) civil.Date {
-	date, _ := domain.Series{Repeat: domain.RepeatDaily, StartTime: &profile.SummaryTime}.FindNextDate(now, location)
-	return date
 }
 
 func saveSchedule(ctx context.Context, tx *records.Tx, dueAt time.Time) error {

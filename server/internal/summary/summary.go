@@ -41,16 +41,12 @@ func (s *Service) WriteIfDue(ctx context.Context, userID uuid.UUID) error {
 // writeAndReschedule is idempotent. It writes only today's summary, however many days were missed.
 func (s *Service) writeAndReschedule(ctx context.Context, userID uuid.UUID) error {
 	return s.store.Write(ctx, userID, func(tx *records.Tx) error {
-		profile, err := tx.GetProfile(ctx)
-		if err != nil {
-			return err
-		}
-		location, err := domain.LoadLocation(profile.TimeZone)
+		profile, location, err := tx.GetProfileAndLocation(ctx)
 		if err != nil {
 			return err
 		}
 		today := domain.ToLocalDate(tx.Now, location)
-		nextDate := findNextDate(profile, tx.Now, location)
+		nextDate := domain.FindNextDateAt(profile.SummaryTime, tx.Now, location)
 		if nextDate.After(today) {
 			if err := createSummary(ctx, tx, profile, today); err != nil {
 				return err

@@ -24,8 +24,8 @@ func (t Translator) FormatDate(date, today civil.Date) string {
 	return appendYear(fmt.Sprintf("%d %s", date.Day, t.Translate("date.shortMonth."+date.Month.String(), nil)), date, today)
 }
 
-// FormatMonth returns the month of date, such as "January", with the year if it is not that of today.
-func (t Translator) FormatMonth(date, today civil.Date) string {
+// formatMonth returns the month of date, such as "January", with the year if it is not that of today.
+func (t Translator) formatMonth(date, today civil.Date) string {
 	return appendYear(t.Translate("date.month."+date.Month.String(), nil), date, today)
 }
 
@@ -43,7 +43,7 @@ func (t Translator) FormatPeriod(from, to, today civil.Date) string {
 	case isWholeMonth && domain.IsDateInRange(today, from, to):
 		return t.Translate("date.thisMonth", nil)
 	case isWholeMonth:
-		return t.Translate("date.inMonth", Data{"Month": t.FormatMonth(from, today)})
+		return t.Translate("date.inMonth", Data{"Month": t.formatMonth(from, today)})
 	}
 	return t.Translate("date.range", Data{"From": t.FormatDate(from, today), "To": t.FormatDate(to, today)})
 }

@@ -90,7 +90,7 @@ func (c *Client) LinkUser(phone *servertest.Device, overrides ...url.Values) Tok
 	return result
 }
 
-// ExchangeCode trades an authorization code for tokens.
+// ExchangeCode exchanges an authorization code for tokens.
 func (c *Client) ExchangeCode(code string, overrides ...url.Values) TokenResult {
 	c.tb.Helper()
 	return c.requestTokens(url.Values{
@@ -98,7 +98,7 @@ func (c *Client) ExchangeCode(code string, overrides ...url.Values) TokenResult 
 	}, overrides)
 }
 
-// RefreshTokens trades a refresh token for new tokens.
+// RefreshTokens exchanges a refresh token for new tokens.
 func (c *Client) RefreshTokens(refreshToken string, overrides ...url.Values) TokenResult {
 	c.tb.Helper()
 	return c.requestTokens(url.Values{"grant_type": {"refresh_token"}, "refresh_token": {refreshToken}}, overrides)
