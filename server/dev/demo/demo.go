@@ -11,6 +11,7 @@ import (
 	"beres/server/internal/application"
 	"beres/server/internal/domain"
 	"beres/server/internal/records"
+	"beres/server/internal/summary"
 )
 
 // Email is the address of the dev server's demo account.
@@ -33,11 +34,7 @@ func (c calendar) getInstant(dayOffset, hour, minute int) time.Time {
 
 // SeedAccount creates and fills the account of email. It leaves an account that is in use unchanged.
 func SeedAccount(ctx context.Context, app *application.Application, email string) error {
-	userID, err := app.Handlers.Auth.EnsureAccount(ctx, email, domain.LocaleEn, timeZone)
-	if err != nil {
-		return err
-	}
-	return app.Store.Write(ctx, userID, func(tx *records.Tx) error {
+	return writeAccount(ctx, app, email, func(tx *records.Tx) error {
 		profile, profileErr := tx.GetProfile(ctx)
 		location, locationErr := domain.LoadLocation(timeZone)
 		if err := errors.Join(profileErr, locationErr); err != nil || profile.OnboardedAt != nil {
@@ -51,4 +48,23 @@ func SeedAccount(ctx context.Context, app *application.Application, email string
 		}
 		return records.Save(ctx, tx, seeds...)
 	})
+}
+
+// WriteMorningSummary gives the account of email today's summary, also before its summary time.
+func WriteMorningSummary(ctx context.Context, app *application.Application, email string) error {
+	return writeAccount(ctx, app, email, func(tx *records.Tx) error {
+		profile, location, err := tx.GetProfileAndLocation(ctx)
+		if err != nil {
+			return err
+		}
+		return summary.CreateIfMissing(ctx, tx, profile, domain.ToLocalDate(tx.Now, location))
+	})
+}
+
+func writeAccount(ctx context.Context, app *application.Application, email string, run func(tx *records.Tx) error) error {
+	userID, err := app.Handlers.Auth.EnsureAccount(ctx, email, domain.LocaleEn, timeZone)
+	if err != nil {
+		return err
+	}
+	return app.Store.Write(ctx, userID, run)
 }

@@ -65,9 +65,16 @@ func runServer() error {
 
 	if *isForTests {
 		registerTestRoutes(app, clock, mailbox)
-	} else if err := demo.SeedAccount(ctx, app, demo.Email); err != nil {
+	} else if err := prepareDemoAccount(ctx, app); err != nil {
 		return fmt.Errorf("seed %s: %w", demo.Email, err)
 	}
 	fmt.Printf("Listening on %s. Sign in as %s or with any email; the code is logged here.\n", localURL, demo.Email)
 	return app.Serve(ctx, listener, buildPreviewHandler(app.Router, *previewDirectory))
+}
+
+func prepareDemoAccount(ctx context.Context, app *application.Application) error {
+	if err := demo.SeedAccount(ctx, app, demo.Email); err != nil {
+		return err
+	}
+	return demo.WriteMorningSummary(ctx, app, demo.Email)
 }

@@ -48,7 +48,7 @@ func (s *Service) writeAndReschedule(ctx context.Context, userID uuid.UUID) erro
 		today := domain.ToLocalDate(tx.Now, location)
 		nextDate := domain.FindNextDateAt(profile.SummaryTime, tx.Now, location)
 		if nextDate.After(today) {
-			if err := createSummary(ctx, tx, profile, today); err != nil {
+			if err := CreateIfMissing(ctx, tx, profile, today); err != nil {
 				return err
 			}
 		}
@@ -56,9 +56,10 @@ func (s *Service) writeAndReschedule(ctx context.Context, userID uuid.UUID) erro
 	})
 }
 
-// createSummary does nothing if date has a summary. The user's row lock makes that check atomic.
-func createSummary(ctx context.Context, tx *records.Tx, profile domain.Profile, date civil.Date) error {
-	id := uuid.NewSHA1(tx.UserID, []byte("summary "+date.String()))
+// CreateIfMissing writes the summary of today, the local date of tx.Now, unless it exists.
+// The user's row lock makes that check atomic.
+func CreateIfMissing(ctx context.Context, tx *records.Tx, profile domain.Profile, today civil.Date) error {
+	id := uuid.NewSHA1(tx.UserID, []byte("summary "+today.String()))
 	if _, err := records.Get[domain.Summary](ctx, tx, id); !domain.HasErrorCode(err, domain.ErrorCodeNotFound) {
 		return err
 	}
@@ -66,5 +67,5 @@ func createSummary(ctx context.Context, tx *records.Tx, profile domain.Profile, 
 	if err != nil {
 		return err
 	}
-	return records.Save(ctx, tx, domain.Summary{ID: id, Date: date, Source: domain.SummarySourceApp, Body: body, CreatedAt: tx.Now})
+	return records.Save(ctx, tx, domain.Summary{ID: id, Date: today, Source: domain.SummarySourceApp, Body: body, CreatedAt: tx.Now})
 }
