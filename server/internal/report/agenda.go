@@ -102,14 +102,13 @@ func (b builder) findOccurrences(items []domain.Item, from, to civil.Date) []dom
 // selectAgenda returns what is due in a period and, if that includes today, what is overdue.
 // The agenda of today alone also looks ahead to bills and goal deadlines.
 func (b builder) selectAgenda(loaded domain.AgendaRecords, from, to civil.Date) domain.Agenda {
-	todayAgenda := domain.BuildAgenda(loaded, b.today, b.location)
 	if from == b.today && to == b.today {
-		return todayAgenda
+		return domain.BuildAgenda(loaded, b.today, b.location)
 	}
 	agenda := domain.Agenda{Goals: domain.ListGoalsByDeadline(loaded.Goals, from, to)}
 	tasksFrom, debtsFrom := from, from
 	if domain.IsDateInRange(b.today, from, to) {
-		agenda.OverdueTasks = todayAgenda.OverdueTasks
+		agenda.OverdueTasks = domain.BuildAgenda(loaded, b.today, b.location).OverdueTasks
 		tasksFrom, debtsFrom = b.today, civil.Date{}
 	}
 	for _, item := range loaded.Items {

@@ -30,13 +30,19 @@ var (
 	roles    = phrase.MustParseIndex[string](rolesFile)
 )
 
+// getWordLabel is index.GetLabel for one token, which it need not tokenize again.
+func getWordLabel(index *phrase.Index[string], word string) string {
+	label, _ := index.MatchPrefix([]string{word})
+	return label
+}
+
 func isGeneric(term string) bool {
-	return roles.GetLabel(term) == roleGeneric
+	return getWordLabel(roles, term) == roleGeneric
 }
 
 // getStem removes a possessive or plural suffix from a word that is not in a lexicon.
 func getStem(word string) string {
-	if synonyms.GetLabel(word) != "" || roles.GetLabel(word) != "" {
+	if getWordLabel(synonyms, word) != "" || getWordLabel(roles, word) != "" {
 		return word
 	}
 	for _, suffix := range []string{"nya", "ku", "s"} {
@@ -51,12 +57,12 @@ func getStem(word string) string {
 func splitTerms(text string) []string {
 	unaccented := runes.Remove(runes.In(unicode.Mn)).String(norm.NFD.String(text))
 	stems := lo.Map(phrase.Tokenize(unaccented), func(word string, _ int) string { return getStem(word) })
-	var terms []string
+	terms := make([]string, 0, len(stems))
 	for len(stems) > 0 {
 		canonical, stemCount := synonyms.MatchPrefix(stems)
 		if stemCount > 0 {
 			terms = append(terms, strings.Fields(canonical)...)
-		} else if roles.GetLabel(stems[0]) != roleStop {
+		} else if getWordLabel(roles, stems[0]) != roleStop {
 			terms = append(terms, stems[0])
 		}
 		stems = stems[max(stemCount, 1):]

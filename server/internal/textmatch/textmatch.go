@@ -2,6 +2,7 @@
 package textmatch
 
 import (
+	"slices"
 	"strings"
 
 	"github.com/samber/lo"
@@ -27,9 +28,13 @@ func containsKeyTerms(terms, required []string) bool {
 }
 
 func scoreSharedTerms(queryTerms, textTerms []string) int {
-	return lo.SumBy(lo.Intersect(queryTerms, textTerms), func(term string) int {
-		return lo.Ternary(isGeneric(term), 1, specificTermWeight)
-	})
+	score := 0
+	for _, term := range queryTerms {
+		if slices.Contains(textTerms, term) {
+			score += lo.Ternary(isGeneric(term), 1, specificTermWeight)
+		}
+	}
+	return score
 }
 
 // selectHighest returns the candidates that share the highest positive score, in their order.
@@ -61,10 +66,11 @@ func FindBest[T any](query string, candidates []T, getText func(T) string) []T {
 	queryTerms := splitTerms(query)
 	return selectHighest(candidates, func(candidate T) int {
 		textTerms := splitTerms(getText(candidate))
-		if !containsKeyTerms(textTerms, queryTerms) && !containsKeyTerms(queryTerms, textTerms) {
-			return 0
+		score := scoreSharedTerms(queryTerms, textTerms)
+		if score > 0 && (containsKeyTerms(textTerms, queryTerms) || containsKeyTerms(queryTerms, textTerms)) {
+			return score
 		}
-		return scoreSharedTerms(queryTerms, textTerms)
+		return 0
 	})
 }
 
