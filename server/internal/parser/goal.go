@@ -16,9 +16,7 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 		return Item{}, false
 	}
 	isTarget := c.listType == TypeSavingsGoal || c.listType == TypeGoal || c.words.Contains(lexicon.GoalMarker, lexicon.SavingsTarget)
-	isSavings := c.listType == TypeSavingsGoal || c.words.Contains(lexicon.SavingsWord, lexicon.SavingsPurpose) ||
-		c.words.Is(amountIndex-1, lexicon.CollectVerb) || isTarget && (c.words.Is(amountIndex+1, lexicon.Purpose) || c.words.Contains(lexicon.BuyVerb))
-	if !isSavings || !isTarget && (c.isRequest || c.schedule.Repeat() != "" || c.words.Contains(lexicon.Withdrawal)) {
+	if !isSavings(c, amountIndex, isTarget) || !isTarget && (c.isRequest || c.schedule.Repeat() != "" || c.words.Contains(lexicon.Withdrawal)) {
 		return Item{}, false
 	}
 	purpose := trimPhrases(removeAmount(removeTemporalTokens(c.words)),
@@ -35,6 +33,20 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 		item.Type, item.DueDate = TypeSavingsDeposit, civil.Date{}
 	}
 	return item, true
+}
+
+// isSavings reports whether the amount at amountIndex is money to save. isTarget is true when c states a goal.
+func isSavings(c *clause, amountIndex int, isTarget bool) bool {
+	words := c.words
+	switch {
+	case c.listType == TypeSavingsGoal, words.Contains(lexicon.SavingsWord, lexicon.SavingsPurpose),
+		isTarget && (words.Is(amountIndex+1, lexicon.Purpose) || words.Contains(lexicon.BuyVerb)):
+		return true
+	case words.Is(amountIndex-1, lexicon.CollectVerb):
+		// "tabung" is a unit in "gas 2 tabung 44rb".
+		return words.At(amountIndex-2).Kind != token.Number && !words.Is(amountIndex-2, lexicon.Cardinal, lexicon.Product, lexicon.BuyVerb)
+	}
+	return words.Is(amountIndex+1, lexicon.SavingsLink) && !words.Contains(lexicon.PayVerb, lexicon.BillNoun)
 }
 
 // namesCurrentPeriod reports whether the date of c is "minggu ini" or "bulan ini", which is not a deadline.

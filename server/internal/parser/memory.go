@@ -54,6 +54,9 @@ func findSubject(words token.List) (start, end int) {
 		if isName && index == 1 && words.Is(0, lexicon.NamedNoun) {
 			return 0, 1 + measureName(words[1:min(limit, len(words)-1)]) // "toko Sinar"
 		}
+		if words.Is(index, lexicon.Relative) && words.Is(index+1, lexicon.Self) && words.At(index+2).IsTitleCase() && index+2 < min(limit, len(words)-1) {
+			continue // "cucu saya Alif" is about Alif.
+		}
 		if isName || isOwner || words.Is(index, lexicon.Relative, lexicon.Honorific) {
 			return index, index + measureName(words[index:min(limit, len(words)-1)])
 		}

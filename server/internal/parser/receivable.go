@@ -58,7 +58,8 @@ func (m *message) buildReceivable(c *clause, name, rest token.List) (Item, bool)
 	if !isPersonName(name) || name.Contains(lexicon.BillNoun) && !name.Is(0, lexicon.Honorific, lexicon.Relative) {
 		return Item{}, false
 	}
-	purpose := trimPhrases(removeAmount(rest), lexicon.LoanFiller, lexicon.RepaymentTerm, lexicon.Purpose, lexicon.Self, lexicon.TrailingFiller)
+	purpose := trimPhrases(removeAmount(rest),
+		lexicon.Conjunction, lexicon.LoanFiller, lexicon.RepaymentTerm, lexicon.Purpose, lexicon.Self, lexicon.TrailingFiller)
 	item := Item{Type: TypeReceivable, Title: purpose.String(), PersonName: trimPossessive(name.String()), AmountMinor: getAmountMinor(multiplyUnitPrice(c.words))}
 	if !c.opensWithSchedule || c.words.FindKind(token.Temporal) >= 0 {
 		m.applyDeadline(&item, c)

@@ -29,13 +29,18 @@ func (c *clause) trimWords() {
 		if length == 0 && !c.schedule.IsEmpty() && len(c.words) > 1 && !c.words.Is(0, lexicon.Verb) {
 			length = c.words.MatchSuffix(lexicon.DateLink)
 		}
-		if length == 0 || c.words.Is(len(c.words)-1, lexicon.Relative) && c.words.Is(len(c.words)-2, lexicon.Companion) { // "bareng bestie"
+		if length == 0 || endsWithCompanionName(c.words) {
 			break
 		}
 		c.isRequest = c.isRequest || c.words.Is(len(c.words)-length, lexicon.TrailingRequest)
 		c.words = trimSymbols(c.words[:len(c.words)-length])
 	}
 	c.isPlanned = c.isPlanned || c.isRequest
+}
+
+// endsWithCompanionName recognizes a person whose name is also a filler or conjunction: "bareng bestie", "coffee with dan".
+func endsWithCompanionName(words token.List) bool {
+	return words.Is(len(words)-2, lexicon.Companion) && words.Is(len(words)-1, lexicon.Relative, lexicon.Conjunction)
 }
 
 // consumePrefix returns the token count of the request, marker or filler that starts words, and records what it signals.

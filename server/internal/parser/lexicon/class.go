@@ -199,6 +199,7 @@ var (
 	ReceivedFrom       = declareClass("receivedFrom")
 	SavingsWord        = declareClass("savingsWord")
 	CollectVerb        = declareClass("collectVerb")
+	SavingsLink        = declareClass("savingsLink")
 	SavingsPurpose     = declareClass("savingsPurpose")
 	SavingsTarget      = declareClass("savingsTarget")
 	SavingsFiller      = declareClass("savingsFiller")

@@ -2,6 +2,7 @@ package temporal
 
 import (
 	"math"
+	"strings"
 	"time"
 
 	"beres/server/internal/parser/lexicon"
@@ -68,6 +69,9 @@ func (s scanner) lookupWeekday(index int) (time.Weekday, int) {
 
 // isWeekdayInContext rejects "minggu" as a week and "sun" or "sat" as ordinary words.
 func (s scanner) isWeekdayInContext(start, end int) bool {
+	if s.isAcronym(start) {
+		return false
+	}
 	if offset, length := s.Lookup(start, lexicon.RelativeWeek); length > 0 {
 		return offset.Number == 0 && !s.followsPhrase && s.Is(start+length, lexicon.HourMarker)
 	}
@@ -78,6 +82,11 @@ func (s scanner) isWeekdayInContext(start, end int) bool {
 	return s.Is(start, lexicon.Weekday) || s.hasPrefix && s.At(start-1).Normal != "the" || s.followsPhrase ||
 		s.At(end).Kind != token.Word && s.At(start-1).Normal != "the" ||
 		s.Is(end, lexicon.HourMarker, lexicon.DayPart, lexicon.DependentDayPart, lexicon.Conjunction, lexicon.Weekday, lexicon.ShortWeekday)
+}
+
+// isAcronym reports whether the word at index is consonants in upper case after a lower-case word: "data KMS" is not "kamis".
+func (s scanner) isAcronym(index int) bool {
+	return strings.Trim(s.At(index).Text, "BCDFGHJKLMNPQRSTVWXYZ") == "" && s.At(index-1).Kind == token.Word && !s.At(index-1).IsCapitalized()
 }
 
 // isSequenceWord reports whether "lalu" at index means "then" rather than "ago" for the phrase that begins at start.

@@ -1,0 +1,78 @@
+package parser_test
+
+import "testing"
+
+func TestUnitPriceIsMultiplied(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"kopi 2 x 25rb":       "expense|kopi 2|50000|Jan 11",
+		"tiket 3x50k":         "expense|tiket 3|150000|Jan 11",
+		"es teh 5rb x 4":      "expense|es teh 4|20000|Jan 11",
+		"3 porsi soto @15rb":  "expense|3 porsi soto|45000|Jan 11",
+		"2 tickets 75k each":  "expense|2 tickets|150000|Jan 11",
+		"fotokopi 20 x 1.500": "expense|fotokopi 20|30000|Jan 11",
+	})
+}
+
+func TestTotalIsNotMultiplied(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"ojek 2x 30rb":                     "expense|ojek 2x|30000|Jan 11",
+		"kopi 2 x 25rb = 50rb":             "expense|kopi 2|50000|Jan 11",
+		"cetak foto 3x4 20rb":              "expense|cetak foto 3x4|20000|Jan 11",
+		"iphone 13 @ 9jt":                  "expense|iphone 13|9000000|Jan 11",
+		"susu 250 ml @8rb":                 "expense|susu 250 ml|8000|Jan 11",
+		"cicilan hp 12 x 500rb tiap tgl 5": "bill|cicilan hp 12 x|500000|day 5",
+	})
+}
+
+func TestMIsMillionOnlyNearAnEnglishMoneyWord(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"rent 4.5m every month on the 1st": "bill|rent|4500000|day 1",
+		"lent Sue 1.2m":                    "receivable|Sue|1200000",
+		"new tires 2 mio":                  "expense|new tires|2000000|Jan 11",
+		"bought 5m cable 40k":              "expense|bought 5m cable|40000|Jan 11",
+		"beli kain 2m":                     "task|beli kain 2m",
+	})
+}
+
+func TestLoanWithoutALendingVerb(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"gave Tom a 200k loan":                    "receivable|Tom|200000",
+		"kasih Budi pinjaman 200rb":               "receivable|Budi|200000",
+		"paid 90k for Dina's ticket, she owes me": "receivable|Dina|ticket|90000",
+		"gave Tom 200k":                           "expense|gave Tom|200000|Jan 11",
+	})
+}
+
+func TestBorrowerNames(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"Nina and Leo owe me 50k each":     "receivable|Nina|50000; receivable|Leo|50000",
+		"Dika sama Rio masing2 utang 30rb": "receivable|Dika|30000; receivable|Rio|30000",
+		"ibu kos pinjam 100rb":             "receivable|ibu kos|100000",
+	})
+}
+
+func TestAmountContinuesThePreviousClause(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"mau nabung buat laptop, target 8jt":           "savingsGoal|laptop|8000000",
+		"servis laptop besok, budget 300rb":            "task|servis laptop, budget 300rb|Jan 12",
+		"KPR 3jt tiap tgl 7, cicilan mobil 2jt tgl 15": "bill|KPR|3000000|day 7; bill|cicilan mobil|2000000|day 15",
+	})
+}
+
+func TestCorrectedAmountIsNotNewSpending(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"eh makan siang kemarin harusnya 45rb": "task|makan siang kemarin harusnya 45rb",
+		"indihome naik jadi 400rb":             "task|indihome naik jadi 400rb",
+		"ralat, bensin tadi 35rb":              "task|ralat, bensin tadi 35rb",
+		"kopi tadi 25rb bukan 20rb":            "task|kopi tadi 25rb bukan 20rb",
+		"lunch should be 60k":                  "task|lunch should be 60k",
+	})
+}
+
+func TestDepositDependsOnTheWordsAroundTheAmount(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"put 250k toward the Bali trip": "savingsDeposit|Bali trip|250000",
+		"gas 2 tabung 44rb":             "expense|gas 2 tabung|44000|Jan 11",
+		"paid 250k toward the rent":     "expense|paid toward the rent|250000|Jan 11",
+	})
+}
