@@ -27,6 +27,8 @@ func TestTotalIsNotMultiplied(t *testing.T) {
 func TestMIsMillionOnlyNearAnEnglishMoneyWord(t *testing.T) {
 	assertPhrasings(t, map[string]string{
 		"rent 4.5m every month on the 1st": "bill|rent|4500000|day 1",
+		"rent Rp 4.5m every month":         "bill|rent|4500000",
+		"beli tanah Rp2M":                  "task|beli tanah Rp2M",
 		"lent Sue 1.2m":                    "receivable|Sue|1200000",
 		"new tires 2 mio":                  "expense|new tires|2000000|Jan 11",
 		"bought 5m cable 40k":              "expense|bought 5m cable|40000|Jan 11",

@@ -129,10 +129,13 @@ func findSeparator(line token.List, start int, isNumbered bool) (end, next int, 
 	return len(line), len(line), separatorNone
 }
 
+// separatorWords rejects most words with one test.
+var separatorWords = lexicon.NewClassSet(lexicon.Sequence, lexicon.Conjunction, lexicon.Companion)
+
 func matchSeparator(line token.List, index int, isNumbered bool) (strength separator, length int) {
 	current := line.At(index)
 	switch {
-	case current.Separator == '-':
+	case current.Separator == '-', current.Kind == token.Word && !line.CanStart(index, &separatorWords):
 		return separatorNone, 0
 	case current.IsSymbol(";.!?•|"):
 		return separatorSentence, 1

@@ -32,10 +32,7 @@ var firstWords = lexicon.NewClassSet(lexicon.SlangAmount, lexicon.Currency, lexi
 func Recognize(tokens token.List) token.List {
 	result := tokens[:0]
 	for index := 0; index < len(tokens); {
-		rupiah, end := readAmount(tokens, index)
-		if millions, length := readShortMillions(result, tokens[index:]); length > 0 {
-			rupiah, end = millions, index+length
-		}
+		rupiah, end := readAmount(result, tokens, index)
 		if rupiah < 1 || rupiah > maxRupiah || isOtherNumber(result, tokens[index:], end-index) {
 			result = append(result, tokens[index])
 			index++
@@ -48,7 +45,7 @@ func Recognize(tokens token.List) token.List {
 }
 
 // readAmount returns zero rupiah when no amount starts at index.
-func readAmount(tokens token.List, index int) (rupiah float64, end int) {
+func readAmount(preceding, tokens token.List, index int) (rupiah float64, end int) {
 	if tokens[index].Kind != token.Number && !tokens.CanStart(index, &firstWords) {
 		return 0, index
 	}
@@ -56,6 +53,9 @@ func readAmount(tokens token.List, index int) (rupiah float64, end int) {
 		return float64(slang.Number), index + length
 	}
 	start := index + tokens.Match(index, lexicon.Currency)
+	if suffix := tokens.At(start + 1); tokens.At(start).Kind == token.Number && suffix.Normal == "m" && suffix.Separator == 0 {
+		return readShortMillions(preceding, tokens[start:]), start + 2
+	}
 	rupiah, end = readScaledNumber(tokens, start)
 	if end == start {
 		rupiah, end = tokens.ReadDecimal(start)
@@ -92,19 +92,16 @@ func readScaledNumber(tokens token.List, index int) (total float64, end int) {
 	}
 }
 
-// readShortMillions reads the "1.5m" that starts rest. It needs an English money word nearby,
+// readShortMillions returns the rupiah of the "1.5m" that starts rest. It returns zero without an English money word nearby,
 // because "m" also means miliar, metres and minutes.
-func readShortMillions(preceding, rest token.List) (rupiah float64, length int) {
+func readShortMillions(preceding, rest token.List) float64 {
 	const million, contextLength = 1e6, 6
-	if rest[0].Kind != token.Number || rest.At(1).Normal != "m" || rest[1].Separator != 0 || preceding.MatchSuffix(lexicon.OffsetPrefix) > 0 {
-		return 0, 0
-	}
 	context := slices.Concat(preceding[max(0, len(preceding)-contextLength):], rest[:min(len(rest), contextLength)])
-	if !context.Contains(lexicon.EnglishMoneyWord) || context.Contains(lexicon.MeasuredInMetres) {
-		return 0, 0
+	if !context.Contains(lexicon.EnglishMoneyWord) || context.Contains(lexicon.MeasuredInMetres) || preceding.MatchSuffix(lexicon.OffsetPrefix) > 0 {
+		return 0
 	}
 	count, _ := rest.ReadDecimal(0)
-	return count * million, 2
+	return count * million
 }
 
 func isBareAmount(number *token.Token, value float64) bool {

@@ -15,6 +15,8 @@ type Node struct {
 	reachable ClassSet
 	// below holds the classes of the phrases that continue past this node.
 	below ClassSet
+	// terminal holds the classes of entries.
+	terminal ClassSet
 }
 
 type entry struct {
@@ -45,6 +47,11 @@ func (n *Node) CanReachAny(classes *ClassSet) bool {
 	return n != nil && n.reachable.intersects(classes)
 }
 
+// IsTerminal reports whether a phrase of class ends at n.
+func (n *Node) IsTerminal(class Class) bool {
+	return n.terminal.Has(class)
+}
+
 // GetValue returns the value of the phrase of class that ends at n.
 func (n *Node) GetValue(class Class) (Value, bool) {
 	for _, candidate := range n.entries {
@@ -68,5 +75,6 @@ func (n *Node) insertPhrase(words []string, class Class, value Value) {
 		node = node.children[word]
 		node.reachable.add(class)
 	}
+	node.terminal.add(class)
 	node.entries = append(node.entries, entry{class, value})
 }

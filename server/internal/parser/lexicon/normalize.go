@@ -3,6 +3,7 @@ package lexicon
 import (
 	"slices"
 	"strings"
+	"unicode"
 )
 
 const (
@@ -35,7 +36,7 @@ func Normalize(text string) Word {
 	if normalForm, exists := v.normalForms[text]; exists {
 		return *normalForm
 	}
-	word := strings.ReplaceAll(strings.ReplaceAll(strings.ToLower(text), "'", ""), "’", "")
+	word := strings.Map(foldLetter, text)
 	if len(text) == acronymLength && text == strings.ToUpper(text) {
 		return Word{word, Lookup(word)} // "HR" is not the chat spelling of "hari".
 	}
@@ -54,6 +55,14 @@ func Normalize(text string) Word {
 		}
 	}
 	return Word{Normal: word}
+}
+
+// foldLetter is a strings.Map function that converts to lower case and removes apostrophes.
+func foldLetter(letter rune) rune {
+	if letter == '\'' || letter == '’' {
+		return -1
+	}
+	return unicode.ToLower(letter)
 }
 
 // findStem returns the normal form of word without a possessive or plural suffix, or nil.

@@ -31,8 +31,9 @@ func Recognize(tokens token.List) (token.List, []Expression) {
 	phrases := make([]bounds, 0, usualPhraseCount)
 	var expressions []Expression
 	for index, previousEnd := 0, -1; index < len(tokens); {
-		if length := max(tokens.Match(index, lexicon.FixedPhrase), measureProperName(tokens, index)); length > 0 {
-			index += length
+		length := max(tokens.Match(index, lexicon.FixedPhrase), measureProperName(tokens, index))
+		if length > 0 || tokens[index].Kind != token.Number && !tokens.CanStart(index, &firstWordsOfAnyRule) && !tokens.Is(index, lexicon.TemporalPrefix) {
+			index += max(1, length)
 			continue
 		}
 		last := len(expressions) - 1

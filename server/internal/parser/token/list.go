@@ -25,14 +25,23 @@ func (l List) At(index int) *Token {
 
 // Lookup returns the value and token count of the longest phrase of class that starts at index.
 func (l List) Lookup(index int, class lexicon.Class) (value lexicon.Value, length int) {
+	node, length := l.findTerminal(index, class)
+	if length > 0 {
+		value, _ = node.GetValue(class)
+	}
+	return value, length
+}
+
+// findTerminal returns the last trie node and the token count of the longest phrase of class that starts at index.
+func (l List) findTerminal(index int, class lexicon.Class) (terminal *lexicon.Node, length int) {
 	node := l.At(index).node
 	for end := index + 1; node.CanReach(class); end++ {
-		if candidate, exists := node.GetValue(class); exists {
-			value, length = candidate, end-index
+		if node.IsTerminal(class) {
+			terminal, length = node, end-index
 		}
 		node = node.GetChild(l.At(end).Normal, class)
 	}
-	return value, length
+	return terminal, length
 }
 
 // Match returns the token count of the longest phrase of any of classes that starts at index.
@@ -43,7 +52,7 @@ func (l List) Match(index int, classes ...lexicon.Class) int {
 	}
 	for _, class := range classes {
 		if node.CanReach(class) {
-			_, length := l.Lookup(index, class)
+			_, length := l.findTerminal(index, class)
 			longest = max(longest, length)
 		}
 	}
