@@ -132,6 +132,14 @@ func TestCancellationCancelsAOneTimeItem(t *testing.T) {
 	assert.Equal(t, domain.ItemStatusCancelled, servertest.GetOnly[domain.Item](phone).Status)
 }
 
+func TestCancellationFindsAnItemByItsTime(t *testing.T) {
+	phone := startPhone(t)
+
+	sendAndSave(t, phone, "dentist tomorrow 3pm", "cancel my 3pm tomorrow")
+
+	assert.Equal(t, domain.ItemStatusCancelled, servertest.GetOnly[domain.Item](phone).Status)
+}
+
 func TestCancellationSkipsOneOccurrenceOfARepeatingItem(t *testing.T) {
 	phone := startPhone(t)
 

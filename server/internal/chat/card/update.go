@@ -3,6 +3,9 @@ package card
 import (
 	"fmt"
 
+	"cloud.google.com/go/civil"
+	"github.com/samber/lo"
+
 	"beres/server/internal/domain"
 	"beres/server/internal/parser"
 	"beres/server/internal/textmatch"
@@ -78,9 +81,21 @@ func (b *builder) moveItem(update parser.Update) (bool, error) {
 	}), err
 }
 
+// findItemsToCancel matches "cancel my 3pm" by due time, and any other update by title.
+func (b *builder) findItemsToCancel(update parser.Update) ([]domain.Item, error) {
+	if update.Time == nil || update.Date.IsZero() {
+		return b.findItems(update.Subject)
+	}
+	dueAt := civil.DateTime{Date: update.Date, Time: *update.Time}.In(b.location)
+	items, err := b.listOpenItems()
+	return lo.Filter(items, func(item domain.Item, _ int) bool {
+		return lo.FromPtr(item.GetCurrentOccurrence(b.now, b.location).DueAt).Equal(dueAt)
+	}), err
+}
+
 // cancelItem skips one occurrence of a repeating item, and does not end its series.
 func (b *builder) cancelItem(update parser.Update) (bool, error) {
-	items, err := b.findItems(update.Subject)
+	items, err := b.findItemsToCancel(update)
 	return addUpdateCard(b, items, func(item domain.Item) domain.Item {
 		if next := domain.NewNextOccurrence(item.GetCurrentOccurrence(b.now, b.location), b.now, b.location); next != nil {
 			next.ID, next.CreatedAt = item.ID, item.CreatedAt
