@@ -32,13 +32,13 @@ func (c Classifier) Classify(description string, amountMinor int64) domain.Categ
 	}
 	// A rule has no direction, so it must not turn a person's payments to the user into refunds,
 	// or the user's payments to an employer into income.
-	ruled := c.rulesByMerchant[GetMerchantKey(description)]
+	ruleCategory := c.rulesByMerchant[GetMerchantKey(description)]
 	switch {
-	case ruled == domain.CategoryIncome:
-		return lo.Ternary(amountMinor > 0, ruled, detected)
-	case detected == domain.CategoryIncome && ruled != domain.CategoryTransfer:
+	case ruleCategory == domain.CategoryIncome:
+		return lo.Ternary(amountMinor > 0, ruleCategory, detected)
+	case detected == domain.CategoryIncome && ruleCategory != domain.CategoryTransfer:
 		return detected
 	default:
-		return cmp.Or(ruled, detected)
+		return cmp.Or(ruleCategory, detected)
 	}
 }

@@ -3,6 +3,7 @@ package phrase
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 	"unicode"
 
@@ -101,6 +102,12 @@ func (index *Index[Label]) GetLabel(text string) Label {
 	return ""
 }
 
+// GetTokenLabel is GetLabel for one result of Tokenize, which it need not tokenize again.
+func (index *Index[Label]) GetTokenLabel(token string) Label {
+	label, _ := index.MatchPrefix([]string{token})
+	return label
+}
+
 // FindMatches returns the leftmost-longest, non-overlapping phrases in tokens.
 func (index *Index[Label]) FindMatches(tokens []string) []Match[Label] {
 	var matches []Match[Label]
@@ -116,12 +123,7 @@ func (index *Index[Label]) FindMatches(tokens []string) []Match[Label] {
 
 // HasLabel reports whether one of the matches in tokens has label.
 func (index *Index[Label]) HasLabel(tokens []string, label Label) bool {
-	for _, match := range index.FindMatches(tokens) {
-		if match.Label == label {
-			return true
-		}
-	}
-	return false
+	return slices.ContainsFunc(index.FindMatches(tokens), func(match Match[Label]) bool { return match.Label == label })
 }
 
 // FindLabel returns the label of the first match in text, or "".

@@ -129,11 +129,11 @@ func TestMerge(t *testing.T) {
 	})
 	t.Run("ignores another user's transaction", func(t *testing.T) {
 		phone := startWithLunch(t)
-		stranger := importer{phone.Server.SignIn("budi@example.com")}
-		preview := stranger.uploadFile(content)
+		otherUser := importer{phone.Server.SignIn("budi@example.com")}
+		preview := otherUser.uploadFile(content)
 		preview.MergeOffers = phone.uploadFile(content).MergeOffers
-		stranger.sendConfirmation(preview).RequireSuccess()
+		otherUser.sendConfirmation(preview).RequireSuccess()
 		assert.Nil(t, phone.listTransactions()[0].StatementID)
-		assert.Len(t, stranger.listTransactions(), 1)
+		assert.Len(t, otherUser.listTransactions(), 1)
 	})
 }

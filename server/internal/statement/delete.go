@@ -2,12 +2,13 @@ package statement
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 
 	"beres/server/internal/domain"
+	"beres/server/internal/jobs"
+	"beres/server/internal/postgres"
 	"beres/server/internal/records"
 )
 
@@ -31,20 +32,21 @@ func (s *Service) DeleteAbandonedPreviews(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list expired statement uploads: %w", err)
 	}
-	var failures []error
-	for _, upload := range uploads {
-		err := s.store.Write(ctx, upload.UserID, func(tx *records.Tx) error {
-			statement, err := records.Get[domain.Statement](ctx, tx, upload.StatementID)
-			if err != nil || statement.Status != domain.StatementStatusPreview {
-				return err
-			}
-			return deleteStatement(ctx, tx, statement)
-		})
-		if !domain.HasErrorCode(err, domain.ErrorCodeNotFound) && !domain.HasErrorCode(err, domain.ErrorCodeAccountDeleted) {
-			failures = append(failures, err)
-		}
+	return jobs.RunTasks(uploads, func(upload postgres.ListExpiredStatementUploadsRow) error {
+		return s.store.Write(ctx, upload.UserID, func(tx *records.Tx) error { return deleteIfInPreview(ctx, tx, upload.StatementID) })
+	})
+}
+
+// deleteIfInPreview skips a statement that was confirmed or deleted after it was listed.
+func deleteIfInPreview(ctx context.Context, tx *records.Tx, id uuid.UUID) error {
+	statement, err := records.Get[domain.Statement](ctx, tx, id)
+	if domain.HasErrorCode(err, domain.ErrorCodeNotFound) {
+		return nil
 	}
-	return errors.Join(failures...)
+	if err != nil || statement.Status != domain.StatementStatusPreview {
+		return err
+	}
+	return deleteStatement(ctx, tx, statement)
 }
 
 func deleteStatement(ctx context.Context, tx *records.Tx, statement domain.Statement) error {

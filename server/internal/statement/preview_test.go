@@ -150,11 +150,11 @@ func TestAnotherUsersStatementIsNotFound(t *testing.T) {
 	t.Parallel()
 	phone := startImporter(t)
 	preview := phone.uploadFile(loadSample("plain-20-rows.csv"))
-	stranger := importer{phone.Server.SignIn("budi@example.com")}
+	otherUser := importer{phone.Server.SignIn("budi@example.com")}
 
-	assert.Equal(t, domain.ErrorCodeNotFound, stranger.sendOptions(preview, domain.StatementOptions{}).GetErrorCode())
-	assert.Equal(t, domain.ErrorCodeNotFound, stranger.sendConfirmation(preview).GetErrorCode())
-	assert.Equal(t, domain.ErrorCodeNotFound, stranger.sendDeletion(preview).GetErrorCode())
+	assert.Equal(t, domain.ErrorCodeNotFound, otherUser.sendOptions(preview, domain.StatementOptions{}).GetErrorCode())
+	assert.Equal(t, domain.ErrorCodeNotFound, otherUser.sendConfirmation(preview).GetErrorCode())
+	assert.Equal(t, domain.ErrorCodeNotFound, otherUser.sendDeletion(preview).GetErrorCode())
 }
 
 func TestPreviewListsUnreadableRows(t *testing.T) {

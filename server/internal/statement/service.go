@@ -20,7 +20,7 @@ const (
 	minWorkBytes      = 2 << 20
 )
 
-var requestLimit = ratelimit.Limit{Name: "statement", MaxCount: 300, Window: time.Hour}
+var requestsPerUser = ratelimit.Limit{Name: "statement", MaxCount: 300, Window: time.Hour}
 
 // Service imports statements and categorizes transactions.
 type Service struct {
@@ -36,9 +36,9 @@ func NewService(store *records.Store, limiter *ratelimit.Limiter) *Service {
 	return &Service{store: store, limiter: limiter, capacity: semaphore.NewWeighted(workCapacityBytes)}
 }
 
-// reserveCapacity counts a request of userID and waits until the replica has room for sizeBytes.
+// reserveCapacity counts a request of userID and waits until the replica has capacity for sizeBytes.
 func (s *Service) reserveCapacity(ctx context.Context, userID uuid.UUID, sizeBytes int64) (release func(), err error) {
-	if err := s.limiter.CountRequest(ctx, requestLimit, userID.String()); err != nil {
+	if err := s.limiter.CountRequest(ctx, requestsPerUser, userID.String()); err != nil {
 		return nil, err
 	}
 	weight := lo.Clamp(sizeBytes, minWorkBytes, document.MaxFileBytes)

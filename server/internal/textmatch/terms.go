@@ -30,19 +30,13 @@ var (
 	roles    = phrase.MustParseIndex[string](rolesFile)
 )
 
-// getWordLabel is index.GetLabel for one token, which it need not tokenize again.
-func getWordLabel(index *phrase.Index[string], word string) string {
-	label, _ := index.MatchPrefix([]string{word})
-	return label
-}
-
 func isGeneric(term string) bool {
-	return getWordLabel(roles, term) == roleGeneric
+	return roles.GetTokenLabel(term) == roleGeneric
 }
 
 // getStem removes a possessive or plural suffix from a word that is not in a lexicon.
 func getStem(word string) string {
-	if getWordLabel(synonyms, word) != "" || getWordLabel(roles, word) != "" {
+	if synonyms.GetTokenLabel(word) != "" || roles.GetTokenLabel(word) != "" {
 		return word
 	}
 	for _, suffix := range []string{"nya", "ku", "s"} {
@@ -62,7 +56,7 @@ func splitTerms(text string) []string {
 		canonical, stemCount := synonyms.MatchPrefix(stems)
 		if stemCount > 0 {
 			terms = append(terms, strings.Fields(canonical)...)
-		} else if getWordLabel(roles, stems[0]) != roleStop {
+		} else if roles.GetTokenLabel(stems[0]) != roleStop {
 			terms = append(terms, stems[0])
 		}
 		stems = stems[max(stemCount, 1):]

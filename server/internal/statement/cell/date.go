@@ -13,6 +13,9 @@ import (
 	"beres/server/internal/statement/vocabulary"
 )
 
+// LeapYear completes a date where only its position in the year matters.
+const LeapYear = 2000
+
 // The years that a statement's dates can have.
 const (
 	MinYear = 1990
@@ -20,7 +23,6 @@ const (
 )
 
 const (
-	leapYear             = 2000
 	maxDateLength        = 64
 	maxMonthPrefixLength = len(" september ")
 	// The spreadsheet serial numbers of 1 January 2000 in the 1904 system and 2060 in the 1900 system.
@@ -85,7 +87,7 @@ func (d Date) Resolve(order domain.DateOrder, defaultYear int) civil.Date {
 
 // IsValidIn reports whether the date exists under order.
 func (d Date) IsValidIn(order domain.DateOrder) bool {
-	return d.Resolve(order, leapYear).IsValid()
+	return d.Resolve(order, LeapYear).IsValid()
 }
 
 // ParseDate parses a date with an optional weekday, time or second date around it.

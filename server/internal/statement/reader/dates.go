@@ -19,8 +19,6 @@ const (
 	// A period describes the rows if it contains at least this share of their dates.
 	minPeriodShare = 0.3
 	daysPerYear    = 366
-	// leapYear completes a date where only its position in the year matters.
-	leapYear = 2000
 )
 
 var (
@@ -107,7 +105,7 @@ func getPostingDates(entries []*entry) []cell.Date {
 }
 
 func resolveDates(dates []cell.Date, order domain.DateOrder) []civil.Date {
-	return lo.Map(dates, func(date cell.Date, _ int) civil.Date { return date.Resolve(order, leapYear) })
+	return lo.Map(dates, func(date cell.Date, _ int) civil.Date { return date.Resolve(order, cell.LeapYear) })
 }
 
 func isSequence(dates []civil.Date) bool {

@@ -16,7 +16,7 @@ var (
 
 // excludeExtraDescriptions leaves two columns out of a grid's description, and so out of the duplicate
 // hash: remarks added to the right of the amounts, and the holder's name beside the account number.
-// It goes by names alone, so that files with the same columns give the same descriptions.
+// It uses only the column names, so that files with the same columns give the same descriptions.
 func (h *Header) excludeExtraDescriptions() {
 	named := h.findColumns(func(index int) bool {
 		return h.Roles[index] == vocabulary.RoleDescription && vocabulary.Columns.HasLabel(phrase.Tokenize(h.Names[index]), vocabulary.RoleDescription)

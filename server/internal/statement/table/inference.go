@@ -79,9 +79,7 @@ func (h *Header) findUnknownColumns(isValue func(string) bool) []int {
 // areExclusive reports whether no sampled row has money in both columns, as with debit and credit.
 func (h *Header) areExclusive(first, second int) bool {
 	return !slices.ContainsFunc(h.Samples, func(cells []string) bool {
-		firstAmount, _ := cell.ParseAmount(getCell(cells, first))
-		secondAmount, _ := cell.ParseAmount(getCell(cells, second))
-		return firstAmount.Minor != 0 && secondAmount.Minor != 0
+		return isNonZeroAmount(getCell(cells, first)) && isNonZeroAmount(getCell(cells, second))
 	})
 }
 

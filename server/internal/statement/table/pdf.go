@@ -68,7 +68,7 @@ func splitPages(pages [][]Line, strategy layoutStrategy) []*pageBlock {
 	for pageIndex, lines := range pages {
 		start, pageHeaders := 0, findPageHeaders(lines, strategy.isHeader)
 		if pageIndex > 0 && len(pageHeaders) == 0 {
-			lines = dropLetterhead(lines, pages[0])
+			lines = dropRepeatedTopLines(lines, pages[0])
 		}
 		for _, next := range append(pageHeaders, pageHeader{start: len(lines)}) {
 			block := newPageBlock(layout, lines[start:next.start], headers)
@@ -83,8 +83,8 @@ func splitPages(pages [][]Line, strategy layoutStrategy) []*pageBlock {
 	return lo.FlatMap(blocks, func(block *pageBlock, _ int) []*pageBlock { return block.separateMargins() })
 }
 
-// dropLetterhead removes the lines at the top that repeat those of the first page.
-func dropLetterhead(lines, firstPage []Line) []Line {
+// dropRepeatedTopLines removes the lines at the top that repeat those of the first page.
+func dropRepeatedTopLines(lines, firstPage []Line) []Line {
 	count := 0
 	for count < min(len(lines), len(firstPage)) && lines[count].GetText() == firstPage[count].GetText() &&
 		!slices.ContainsFunc(getSpanTexts(lines[count].Spans), cell.IsFormattedAmount) {
@@ -156,10 +156,10 @@ func (b *pageBlock) isDatedAmount(index int) bool {
 	if !b.hasAmount(index) || !b.hasDate(index) && !cell.IsDateFragment(b.getDateText(index)) {
 		return false
 	}
-	const reach = 3
-	for start := index; start >= max(index-reach, 0) && (start == index || !b.hasAmount(start)); start-- {
+	const maxLineDistance = 3
+	for start := index; start >= max(index-maxLineDistance, 0) && (start == index || !b.hasAmount(start)); start-- {
 		text := ""
-		for end := start; end < min(index+reach, len(b.lines)); end++ {
+		for end := start; end < min(index+maxLineDistance, len(b.lines)); end++ {
 			if text = joinText(text, b.getDateText(end)); cell.IsDate(text) && b.getDateText(start) != "" {
 				return true
 			}

@@ -15,8 +15,8 @@ const (
 	// Lines closer than this overlap vertically, as the cells of one centred row do.
 	maxOverlappingGap = 0.8
 	maxHeaderLineGap  = 2.6
-	// maxHeaderReach is how many lines a header extends above or below its main line.
-	maxHeaderReach = 4
+	// maxHeaderLineDistance is how many lines a header extends above or below its main line.
+	maxHeaderLineDistance = 4
 	// A group name is off the midpoint of its two columns by at most this share of their distance.
 	maxGroupOffset     = 0.2
 	maxHeaderSpanCount = 30
@@ -40,10 +40,10 @@ func findPageHeaders(lines []Line, isAccepted func(*Header) bool) []pageHeader {
 			continue
 		}
 		start, end := index, index+1
-		for start > max(index-maxHeaderReach, lo.LastOrEmpty(headers).end) && isUpperHeaderLine(lines[start-1], lines[start]) {
+		for start > max(index-maxHeaderLineDistance, lo.LastOrEmpty(headers).end) && isUpperHeaderLine(lines[start-1], lines[start]) {
 			start--
 		}
-		for end < min(index+maxHeaderReach+1, len(lines)) && isHeaderLine(lines[end], getGap(lines[end-1], lines[end])) &&
+		for end < min(index+maxHeaderLineDistance+1, len(lines)) && isHeaderLine(lines[end], getGap(lines[end-1], lines[end])) &&
 			(getGap(lines[end-1], lines[end]) < defaultLineGap || getSection(lines[end]) == "") {
 			end++
 		}
@@ -124,15 +124,4 @@ func findGroupMembers(group Span, lines []Line, lineIndex int) []Span {
 		}
 	}
 	return nil
-}
-
-// findOverlaps returns the indexes of the spans that share some width with target.
-func findOverlaps(spans []Span, target Span) []int {
-	var indexes []int
-	for index, span := range spans {
-		if span.GetOverlap(target) > 0 {
-			indexes = append(indexes, index)
-		}
-	}
-	return indexes
 }

@@ -98,7 +98,3 @@ func attachAffixes(spans, columnNames []Span) []Span {
 func getGap(upper, lower Line) float64 {
 	return (lower.y - upper.y) / max(upper.height, lower.height)
 }
-
-func getSpanTexts(spans []Span) []string {
-	return lo.Map(spans, func(span Span, _ int) string { return span.Text })
-}

@@ -29,7 +29,7 @@ func readBlocks(blocks []*pageBlock) Content {
 		block.findRows(style)
 		next := result.continueLastRecord(block, style)
 		for _, row := range block.rows {
-			result.addLooseLines(block, next, row.start)
+			result.addLinesWithoutAmount(block, next, row.start)
 			cells, caption := block.mergeCells(row)
 			if record := result.addRecord(cells); record != nil {
 				record.Caption = caption
@@ -38,7 +38,7 @@ func readBlocks(blocks []*pageBlock) Content {
 			}
 			next = row.end
 		}
-		result.addLooseLines(block, next, len(block.lines))
+		result.addLinesWithoutAmount(block, next, len(block.lines))
 	}
 	return result.content
 }
@@ -57,8 +57,8 @@ func (b *builder) continueLastRecord(block *pageBlock, style rowStyle) int {
 	return count
 }
 
-// addLooseLines adds lines that have no amount. A dated one is a date heading or an unreadable row.
-func (b *builder) addLooseLines(block *pageBlock, start, end int) {
+// addLinesWithoutAmount reads a dated line as a date heading or an unreadable row.
+func (b *builder) addLinesWithoutAmount(block *pageBlock, start, end int) {
 	for index := start; index < end; index++ {
 		if line := block.lines[index]; !block.hasDate(index) || isHeading(line.Line) || b.addRecord(line.cells) == nil {
 			b.addNote(line.Line)

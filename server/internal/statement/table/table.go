@@ -4,7 +4,6 @@ package table
 
 import (
 	"slices"
-	"strings"
 
 	"github.com/samber/lo"
 
@@ -56,19 +55,6 @@ type Record struct {
 	IsForeign bool
 	// IsUnreliable is true if the cells do not line up with a header, or the row may be a total.
 	IsUnreliable bool
-}
-
-// Span is text with its horizontal extent: points in a PDF, column indexes in a grid.
-type Span struct {
-	Text        string
-	Left, Right float64
-	words       []document.Word
-}
-
-// Line is the spans at one height, from left to right.
-type Line struct {
-	Spans     []Span
-	y, height float64
 }
 
 // Extract finds the tables of source. mapping, if not nil, replaces the detected roles in a grid.
@@ -144,30 +130,6 @@ func (h *Header) hasCell(cells []string, isRole func(vocabulary.Role) bool, isVa
 // GetText returns the cells with role, joined from left to right.
 func (r *Record) GetText(role vocabulary.Role) string {
 	return r.Header.getText(r.Cells, role)
-}
-
-// GetText returns the spans joined by spaces.
-func (l Line) GetText() string {
-	return strings.Join(getSpanTexts(l.Spans), " ")
-}
-
-// GetOverlap returns the width that two spans share, or minus the distance between them.
-func (s Span) GetOverlap(other Span) float64 {
-	return min(s.Right, other.Right) - max(s.Left, other.Left)
-}
-
-func (s Span) getCenter() float64 {
-	return (s.Left + s.Right) / 2
-}
-
-// mergeSpans returns the span that covers first and second, with their texts in that order.
-func mergeSpans(first, second Span) Span {
-	return Span{
-		Text:  joinText(first.Text, second.Text),
-		Left:  min(first.Left, second.Left),
-		Right: max(first.Right, second.Right),
-		words: slices.Concat(first.words, second.words),
-	}
 }
 
 func joinText(first, second string) string {
