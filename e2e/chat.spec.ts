@@ -1,6 +1,7 @@
 import { sendMessage } from './support/chat';
 import { EMAIL, expect, getVisibleText, NOW, openTab, pressButton, test } from './support/fixtures';
 import { completeOnboarding, signIn } from './support/onboarding';
+import { buildItem } from './support/records';
 
 const SPEC_MESSAGE = 'beli susu, telur and call dentist tomorrow 10am';
 const DAY_MS = 86_400_000;
@@ -65,6 +66,38 @@ test('P3: a message typed offline counts "besok" from the day on which it was ty
   await page.context().setOffline(false);
 
   await expect(getPendingCards(page)).toHaveText([/^rapat\s*Appointment · Today, 09:00$/i]);
+});
+
+test('the cards of an offline message mark the Chat tab when they arrive', async ({ app }) => {
+  const page = await app.openPhone();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  await page.context().setOffline(true);
+  await sendMessage(page, 'besok jam 9 rapat');
+  await openTab(page, 'Today');
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByRole('tab', { name: 'Chat, unsaved cards' })).toBeVisible();
+});
+
+test('a reply is in the language of the phone that sent the message', async ({ app, server }) => {
+  const page = await app.openPhone({ locale: 'id-ID' });
+  const labels = { field: 'Pesan', send: 'Kirim' };
+  const replies = page.getByLabel(/^Beres, /);
+  await sendMessage(page, 'terima kasih', labels);
+  await expect(replies).toHaveCount(1);
+  const session = await server.startSession(EMAIL);
+  await server.pushRecords(session, { profile: [{ id: session.userId, locale: 'en' }] }, [
+    'locale',
+  ]);
+  await server.pushRecords(session, { item: [buildItem('task', 'Pay rent')] });
+  await openTab(page, 'Lists');
+  await expect(getRecordRow(page, /^Pay rent/)).toBeVisible();
+  await openTab(page, 'Chat');
+
+  await sendMessage(page, 'terima kasih', labels);
+
+  await expect(replies).toHaveText([/Sama-sama/, /Sama-sama/]);
 });
 
 test('S8: two devices that tap Save all on one message save each record once', async ({ app }) => {

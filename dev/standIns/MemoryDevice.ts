@@ -76,6 +76,10 @@ export class MemoryDevice implements DeviceServices {
     return () => this.foregroundListeners.delete(listener);
   }
 
+  watchScreenReader(): Unsubscribe {
+    return () => undefined;
+  }
+
   enterForeground(): void {
     for (const listener of [...this.foregroundListeners]) listener();
   }

@@ -55,6 +55,8 @@ export function createBrowserStandIns(): Partial<DeviceServices> {
     notifications,
     backgroundWork: new MemoryBackgroundWork(),
     pushGateway: createLocalPushGateway(notifications, () => crypto.randomUUID()),
+    // A browser cannot detect a screen reader, and react-native-web always reports one.
+    watchScreenReader: () => () => undefined,
   };
 }
 

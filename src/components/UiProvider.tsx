@@ -15,6 +15,7 @@ import { ToastProvider } from './overlays/Toast';
 interface UiProviderProps extends AmountMask {
   language: Language;
   timeZone: string;
+  isScreenReaderEnabled: boolean;
   children: ReactNode;
 }
 
@@ -22,6 +23,7 @@ interface UiProviderProps extends AmountMask {
 export function UiProvider({
   language,
   timeZone,
+  isScreenReaderEnabled,
   areAmountsMasked,
   onAmountsMaskedChange,
   children,
@@ -36,7 +38,9 @@ export function UiProvider({
               <AmountMaskContext value={{ areAmountsMasked, onAmountsMaskedChange }}>
                 <StatusBar style="auto" />
                 <DialogProvider>
-                  <ToastProvider>{children}</ToastProvider>
+                  <ToastProvider isScreenReaderEnabled={isScreenReaderEnabled}>
+                    {children}
+                  </ToastProvider>
                 </DialogProvider>
               </AmountMaskContext>
             </LanguageProvider>

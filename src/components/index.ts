@@ -47,5 +47,7 @@ export { FormScreen } from './screens/FormScreen';
 export { Screen } from './screens/Screen';
 export { StepScreen } from './screens/StepScreen';
 export { TabScreen } from './screens/TabScreen';
+export { useBackButton } from './screens/useBackButton';
 export { useLeaveGuard } from './screens/useLeaveGuard';
+export { useTabBarHeight } from './screens/useTabBarHeight';
 export { UiProvider } from './UiProvider';

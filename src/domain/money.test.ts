@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { formatAmountInput, formatCompactRupiah, parseAmountInput } from './money';
+import { formatAmountInput, formatCompactRupiah, maskAmounts, parseAmountInput } from './money';
 
 test('M3: 50.000 is fifty thousand rupiah', () => {
   expect(parseAmountInput('50.000')).toBe(5_000_000);
@@ -35,3 +35,27 @@ test.each([
   expect(formatCompactRupiah(amountMinor, 'en')).toBe(english);
   expect(formatCompactRupiah(amountMinor, 'id')).toBe(indonesian);
 });
+
+test.each([
+  'Rp45.000',
+  'rp. 45000',
+  'IDR 45,000',
+  'Rp1,2 jt',
+  '45rb',
+  '12jt',
+  '1,5 Juta',
+  '50ribuan',
+  '45k',
+  '2 million',
+  '45.000',
+  '47500',
+])('maskAmounts masks %j', (amount) => {
+  expect(maskAmounts(`bayar ${amount}, besok`)).toBe('bayar Rp••••••, besok');
+});
+
+test.each(['jam 10.30', '5 kg beras', '2 kali', '11 Jan 2027', 'B 1234 XYZ', '081234567000'])(
+  'maskAmounts keeps %j',
+  (text) => {
+    expect(maskAmounts(text)).toBe(text);
+  },
+);

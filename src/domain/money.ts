@@ -10,6 +10,17 @@ const COMPACT_UNITS = [
   { size: 1e3, en: 'K', id: ' rb' },
 ] as const;
 
+export const MASKED_AMOUNT = 'Rp••••••';
+
+const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
+const UNIT = String.raw` ?(?:k|rb|ribu|jt|juta|mil[iy]ar|thousand|million|billion|rupiah)(?:an)?\b`;
+/** With no currency or unit, an amount has digit groups ("45.000") or is a multiple of 500. */
+const BARE_AMOUNT = String.raw`\d{1,3}(?:[.,]\d{3})+\b|[1-9]\d*[05]00\b`;
+const AMOUNT_PATTERN = new RegExp(
+  String.raw`\b(?:(?:Rp|IDR)\.? ?${NUMBER}(?:${UNIT})?|${NUMBER}${UNIT}|${BARE_AMOUNT})`,
+  'gi',
+);
+
 function toMoney(amountMinor: number): Dinero<number, 'IDR'> {
   return dinero({ amount: amountMinor, currency: IDR });
 }
@@ -66,4 +77,9 @@ export function parseAmountInput(text: string): number | null {
   const [rupiah = '', sen = ''] = text.trim().split(/,(?=\d{1,2}$)/);
   const amountMinor = Number(rupiah.replace(/\D/g, '') + sen.padEnd(2, '0'));
   return Number.isSafeInteger(amountMinor) ? amountMinor : null;
+}
+
+/** Replaces each amount in `text`, formatted or as a user types it, with MASKED_AMOUNT. */
+export function maskAmounts(text: string): string {
+  return text.replace(AMOUNT_PATTERN, MASKED_AMOUNT);
 }

@@ -3,14 +3,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { createContext, type ReactElement } from 'react';
 
 import { Text, type TextProps } from '@/design-system';
-import { formatCompactRupiah, formatRupiah } from '@/domain/money';
+import { formatCompactRupiah, formatRupiah, maskAmounts, MASKED_AMOUNT } from '@/domain/money';
 import { useFormat, useTranslation } from '@/i18n';
 
 import { IconButton } from '../controls/IconButton';
 import { useUiContext } from '../useUiContext';
-
-const MASKED_AMOUNT = 'Rp••••••';
-const AMOUNT_PATTERN = /Rp ?\d+([.,]\d+)*/g;
 
 export interface AmountMask {
   areAmountsMasked: boolean;
@@ -25,10 +22,10 @@ export function useFormatAmount(): (amountMinor: number) => string {
   return areAmountsMasked ? () => MASKED_AMOUNT : formatRupiah;
 }
 
-/** Returns a function that hides the amounts in the server's text while amounts are masked. */
+/** Returns a function that hides the amounts in free text while amounts are masked. */
 export function useMaskAmounts(): (text: string) => string {
   const { areAmountsMasked } = useUiContext(AmountMaskContext);
-  return (text) => (areAmountsMasked ? text.replace(AMOUNT_PATTERN, MASKED_AMOUNT) : text);
+  return (text) => (areAmountsMasked ? maskAmounts(text) : text);
 }
 
 interface AmountProps extends Omit<TextProps, 'children'> {

@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { Box, Icon, Row, Text, type Tone } from '@/design-system';
 import { useTranslation } from '@/i18n';
@@ -31,10 +32,17 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const isProblem = tone === 'danger' || tone === 'warning';
+  const announcement = tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
   return (
     <Row
       role={isProblem ? 'alert' : 'status'}
-      aria-live="polite"
+      aria-live={announcement ? undefined : 'polite'}
       align="flex-start"
       gap={0}
       radius="card"

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Box, GUTTER, Icon, radii, sizes, useColors } from '@/design-system';
 
@@ -80,8 +81,7 @@ export function GroupedList<Item>({
       getItemType={(entry) => entry.type}
       drawDistance={sizes.listDrawDistance}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
+      ListFooterComponent={<ListFooter>{footer}</ListFooter>}
       ListEmptyComponent={empty}
       // With scroll anchoring, a row inserted at the top would be outside the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -89,6 +89,16 @@ export function GroupedList<Item>({
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
+  );
+}
+
+/** Adds the keyboard's height to the content, so that the last rows can scroll above it. */
+function ListFooter({ children }: { children: ReactNode }): ReactElement {
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return (
+    <Box paddingTop={children ? 16 : 0} style={{ paddingBottom: keyboardHeight }}>
+      {children}
+    </Box>
   );
 }
 
@@ -187,7 +197,6 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: sizes.floatingButtonClearance,
   },
-  footer: { paddingTop: 16 },
   toggle: { minHeight: sizes.touchTarget, justifyContent: 'center', marginTop: 8 },
   segment: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
   // FlashList ignores a one-pixel height change, so the lines add no height to a recycled row.

@@ -36,7 +36,7 @@ interface SheetProps {
 }
 
 export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       aria-label={panelProps.title}
@@ -52,6 +52,8 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement {
         <Scrim onPress={panelProps.onClose} />
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the panel's padding for the bottom safe area.
+          keyboardVerticalOffset={-bottom}
           pointerEvents="box-none"
           style={[styles.container, { paddingTop: top + GUTTER }]}
         >

@@ -1,20 +1,22 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Box, GUTTER, Icon, Row, shadows, sizes, Text, transitions } from '@/design-system';
+import { GUTTER, Icon, Row, shadows, sizes, Text, transitions } from '@/design-system';
 import { useTranslation } from '@/i18n';
 
 import { PressableScale } from '../controls/PressableScale';
 import { touchTargetStyle } from '../controls/touchTarget';
+import { useTabBarHeight } from '../screens/useTabBarHeight';
 import { useUiContext } from '../useUiContext';
 
 const TIMEOUT_MS = 3500;
 const LONG_TIMEOUT_MS = 7000;
+/** Allows for the announcement, and for moving the focus to Undo. */
+const SCREEN_READER_TIMEOUT_MS = 30_000;
 
 interface ToastOptions {
   message: string;
@@ -34,19 +36,29 @@ export function useToast(): ToastApi {
   return useUiContext(ToastContext);
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+function getTimeoutMs({ onUndo, isError }: ToastOptions, isScreenReaderEnabled: boolean): number {
+  if (isScreenReaderEnabled) return SCREEN_READER_TIMEOUT_MS;
+  return onUndo || isError ? LONG_TIMEOUT_MS : TIMEOUT_MS;
+}
+
+interface ToastProviderProps {
+  isScreenReaderEnabled: boolean;
+  children: ReactNode;
+}
+
+export function ToastProvider({
+  isScreenReaderEnabled,
+  children,
+}: ToastProviderProps): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const tabBarHeight = useSafeAreaInsets().bottom + sizes.tabBar;
+  const tabBarHeight = useTabBarHeight();
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(
-      () => setToast(null),
-      toast.onUndo || toast.isError ? LONG_TIMEOUT_MS : TIMEOUT_MS,
-    );
+    const timeout = setTimeout(() => setToast(null), getTimeoutMs(toast, isScreenReaderEnabled));
     return () => clearTimeout(timeout);
-  }, [toast]);
+  }, [toast, isScreenReaderEnabled]);
 
   return (
     <ToastContext value={{ showToast: setToast }}>
@@ -70,34 +82,28 @@ function Toast({
 }: ToastOptions & { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Animated.View
-      entering={transitions.riseIn}
-      style={{ pointerEvents: onUndo ? 'auto' : 'none' }}
-    >
-      <Row
-        role="status"
-        gap={12}
-        paddingX={16}
-        background="toast"
-        radius="card"
-        style={styles.toast}
-      >
-        <Icon
-          icon={isError ? CircleAlert : CircleCheck}
-          color={isError ? 'onHero' : 'heroAccent'}
-        />
-        <Box flex={1} paddingY={16}>
-          <Text variant="small" weight="medium" color="onHero" numberOfLines={4}>
+    <Animated.View entering={transitions.riseIn}>
+      <Row role="status" gap={0} background="toast" radius="card" style={styles.toast}>
+        <Pressable
+          accessibilityHint={t('actions.dismiss')}
+          onPress={onDismiss}
+          style={styles.message}
+        >
+          <Icon
+            icon={isError ? CircleAlert : CircleCheck}
+            color={isError ? 'onHero' : 'heroAccent'}
+          />
+          <Text variant="small" weight="medium" color="onHero" numberOfLines={4} flex={1}>
             {message}
           </Text>
-        </Box>
+        </Pressable>
         {onUndo && (
           <PressableScale
             onPress={() => {
               onDismiss();
               onUndo();
             }}
-            style={touchTargetStyle}
+            style={[touchTargetStyle, styles.undo]}
           >
             <Text variant="small" weight="bold" color="heroAccent">
               {t('actions.undo')}
@@ -112,4 +118,6 @@ function Toast({
 const styles = StyleSheet.create({
   host: { position: 'absolute', left: GUTTER, right: GUTTER },
   toast: { boxShadow: shadows.floating },
+  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 16 },
+  undo: { alignSelf: 'stretch', paddingRight: 16 },
 });

@@ -1,3 +1,2 @@
-export { useBackButton } from './hooks/useBackButton';
 export { useSignOut } from './hooks/useSignOut';
 export { SignInScreen } from './screens/SignInScreen';

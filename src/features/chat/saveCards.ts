@@ -1,5 +1,4 @@
-import type { RecordWriter } from '@/data/RecordWriter';
-import { completeItem } from '@/domain/items';
+import { buildCompletionWrites } from '@/data/itemCompletion';
 import type { ParsedItem, RecordChange } from '@/generated/api';
 import type { Account } from '@/services';
 
@@ -7,11 +6,20 @@ import { findConflict } from './findConflict';
 import { listCards } from './history';
 import { rebaseChange } from './rebaseChange';
 
-function applyChange(writer: RecordWriter, change: RecordChange, timeZone: string): void {
+type AccountData = Pick<Account, 'database' | 'writer'>;
+
+function applyChange(
+  { database, writer }: AccountData,
+  change: RecordChange,
+  timeZone: string,
+): void {
   const { entity, record, previous } = change;
   if (entity === 'item' && previous?.status === 'open' && record.completedAt) {
     const openItem = { ...record, status: previous.status, completedAt: null };
-    writer.saveRecords(entity, completeItem(openItem, record.completedAt, timeZone));
+    writer.saveRecords(
+      entity,
+      buildCompletionWrites(database, openItem, record.completedAt, timeZone),
+    );
   } else if (previous || entity === 'billPayment') {
     // A bill payment's id derives from its bill and month, so it may exist as a deleted record.
     writer.saveRecords(entity, [record]);
@@ -22,7 +30,7 @@ function applyChange(writer: RecordWriter, change: RecordChange, timeZone: strin
 
 /** Saves the pending cards of a message in order. A card with a conflict stays pending. */
 export function saveCards(
-  { database, writer }: Pick<Account, 'database' | 'writer'>,
+  { database, writer }: AccountData,
   messageId: string,
   timeZone: string,
 ): { conflictCount: number } {
@@ -35,7 +43,7 @@ export function saveCards(
     const { tables } = database.store.getState();
     if (findConflict(card.change, tables)) continue;
     const change = rebaseChange(card.change, tables);
-    applyChange(writer, change, timeZone);
+    applyChange({ database, writer }, change, timeZone);
     savedCards.push({ ...card, status: 'saved', change });
   }
   writer.saveRecords('parsedItem', savedCards);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/components/testing/pressButton';
+import { pressBackButton } from '@/testing/backButton';
 import { buildTask, NOW, startPhone, TestPhone } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
 
@@ -117,6 +118,28 @@ test('search finds a cancelled task, which can be restored', async () => {
 
   expect(screen.queryByText('Pay rent')).toBeNull();
   expect(listOpenItems(phone)).toHaveLength(2);
+});
+
+test('Android’s back button closes the search and stays on the tab', async () => {
+  await openApp('/lists');
+  await pressButton('Search');
+
+  await pressBackButton();
+
+  expect(screen.queryByLabelText('Search your lists')).toBeNull();
+  expect(screen.getByRole('tab', { name: 'Lists' })).toBeSelected();
+});
+
+test('Android’s back button closes a form before the search under it', async () => {
+  await openApp('/lists', { item: [buildTask('Pay rent')] });
+  await pressButton('Search');
+  await pressButton(/^Pay rent/);
+  await screen.findByText('Edit task');
+
+  await pressBackButton();
+
+  expect(screen.queryByText('Edit task')).toBeNull();
+  expect(screen.getByLabelText('Search your lists')).toBeOnTheScreen();
 });
 
 test('a swipe deletes an appointment, and Undo restores it', async () => {

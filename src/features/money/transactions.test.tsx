@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/components/testing/pressButton';
+import { pressBackButton } from '@/testing/backButton';
 import { startPhone } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
 
@@ -88,6 +89,15 @@ test.each([
   await fillField('Search transactions', query);
 
   expect(await screen.findByText(expectedSummary)).toBeOnTheScreen();
+});
+
+test('Android’s back button returns from the search to the month', async () => {
+  await openTransactions([COFFEE]);
+  await pressButton('Search transactions');
+
+  await pressBackButton();
+
+  expect(screen.getByRole('button', { name: 'Previous month' })).toBeOnTheScreen();
 });
 
 test.each([

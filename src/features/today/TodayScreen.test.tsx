@@ -77,14 +77,22 @@ test('the server’s summary replaces the local agenda when it arrives', async (
   expect(screen.getByText('Tasks: Call Budi, Pay rent')).toBeOnTheScreen();
 });
 
-test('a long summary is previewed as counts, and expands to its entries', async () => {
-  await openToday({
-    item: [buildRentTask('2027-01-08'), buildRentTask('2027-01-09'), buildRentTask()],
-  });
+test('a summary of five entries shows all of them without a tap', async () => {
+  const body = 'Overdue\n• Tax\n\nTasks\n• Call Budi\n• Pay rent\n• Pack\n\nBills\n• Listrik';
+  await openToday({ summary: [buildSummary({ body })] });
 
-  await fireEvent.press(screen.getByText('2 overdue, 1 task'));
+  const preview = screen.getByText('Overdue: Tax Tasks: Call Budi, Pay rent, Pack Bills: Listrik');
 
-  expect(screen.getByText('Pay rent · 16:00')).toBeOnTheScreen();
+  expect(preview).not.toHaveProp('numberOfLines', expect.any(Number));
+});
+
+test('tapping the counts of a long summary shows its entries', async () => {
+  const dates = ['2027-01-08', '2027-01-11'].flatMap((date) => [date, date, date]);
+  await openToday({ item: dates.map((date) => buildRentTask(date)) });
+
+  await fireEvent.press(screen.getByText('3 overdue, 3 tasks'));
+
+  expect(screen.getAllByText('Pay rent · 16:00')).toHaveLength(3);
 });
 
 test('yesterday’s summary is not shown as today’s', async () => {

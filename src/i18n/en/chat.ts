@@ -42,6 +42,7 @@ export const chat = {
     openSettings: 'AI settings',
   },
   cards: {
+    unsaved: 'unsaved cards',
     saveAll: 'Save all',
     saved: 'Saved',
     drop: 'Drop {{title}}',

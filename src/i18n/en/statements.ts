@@ -144,7 +144,7 @@ export const statements = {
     undo: 'Undo import',
     undoTitle: 'Undo this import?',
     undoMessage:
-      'The transactions that came from {{fileName}} will be removed. You can import the file again later.',
+      'The transactions that came from {{fileName}} will be removed, except those also in another import. You can import the file again later.',
     undone: 'Import undone',
     remove: 'Remove',
     removed: 'Removed from past imports',

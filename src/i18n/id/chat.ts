@@ -45,6 +45,7 @@ export const chat: Translation<typeof english> = {
     openSettings: 'Pengaturan AI',
   },
   cards: {
+    unsaved: 'ada kartu yang belum disimpan',
     saveAll: 'Simpan semua',
     saved: 'Tersimpan',
     drop: 'Buang {{title}}',

@@ -146,7 +146,8 @@ export const statements: Translation<typeof english> = {
     rowCount_other: '{{count}} transaksi',
     undo: 'Urungkan impor',
     undoTitle: 'Urungkan impor ini?',
-    undoMessage: 'Transaksi dari {{fileName}} akan dihapus. Filenya bisa kamu impor lagi nanti.',
+    undoMessage:
+      'Transaksi dari {{fileName}} akan dihapus, kecuali yang juga ada di impor lain. Filenya bisa kamu impor lagi nanti.',
     undone: 'Impor diurungkan',
     remove: 'Hapus',
     removed: 'Dihapus dari riwayat impor',

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getCalendars } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { expoBackgroundWork } from '../reminders/expoBackgroundWork';
 import { expoNotifications } from '../reminders/expoNotifications';
@@ -34,6 +34,11 @@ export function createExpoDeviceServices(apiUrl: string): DeviceServices {
       const subscription = AppState.addEventListener('change', (state) => {
         if (state === 'active') listener();
       });
+      return () => subscription.remove();
+    },
+    watchScreenReader(listener) {
+      void AccessibilityInfo.isScreenReaderEnabled().then(listener);
+      const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', listener);
       return () => subscription.remove();
     },
   };

@@ -61,4 +61,6 @@ export interface DeviceServices {
   pushGateway: PushGateway;
   getTimeZone(): string;
   subscribeToForeground(listener: () => void): Unsubscribe;
+  /** Calls `listener` with the current state, and then after each change. */
+  watchScreenReader(listener: (isEnabled: boolean) => void): Unsubscribe;
 }

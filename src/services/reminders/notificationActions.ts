@@ -1,6 +1,7 @@
+import { buildCompletionWrites } from '@/data/itemCompletion';
 import { createBillPayment, getBillPeriod } from '@/domain/bills';
 import { getMonth } from '@/domain/dates';
-import { completeItem, snoozeItem } from '@/domain/items';
+import { snoozeItem } from '@/domain/items';
 import { buildOccurrence, isOpen } from '@/domain/occurrences';
 
 import type { Account } from '../session/account';
@@ -46,6 +47,9 @@ export function applyAction(
   const { recurrence } = item;
   const isLaterOccurrence = recurrence && date > recurrence.occurrenceDate;
   const occurrence = isLaterOccurrence ? buildOccurrence(item, recurrence, date, timeZone) : item;
-  if (action === 'done') writer.saveRecords('item', completeItem(occurrence, now, timeZone));
-  else writer.saveRecord('item', snoozeItem(occurrence, now, timeZone));
+  const writes =
+    action === 'done'
+      ? buildCompletionWrites(database, occurrence, now, timeZone)
+      : [snoozeItem(occurrence, now, timeZone)];
+  writer.saveRecords('item', writes);
 }

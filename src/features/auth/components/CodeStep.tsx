@@ -1,11 +1,10 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 
-import { Button, FieldError, StepScreen } from '@/components';
+import { Button, FieldError, StepScreen, useBackButton } from '@/components';
 import { Column } from '@/design-system';
 import { useTranslation } from '@/i18n';
 
-import { useBackButton } from '../hooks/useBackButton';
 import { CODE_LENGTH, type SignInViewModel } from '../hooks/useSignInViewModel';
 import { CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';

@@ -5,13 +5,12 @@ import { StyleSheet, type NativeScrollEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { Banner, Divider, IconButton } from '@/components';
+import { Banner, Divider, IconButton, useTabBarHeight } from '@/components';
 import { Box, GUTTER, radii, shadows, sizes, transitions } from '@/design-system';
 import type { Message } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 
 import type { ChatHistory } from '../hooks/useChatHistory';
-import { useTabBarHeight } from '../hooks/useTabBarHeight';
 import { ChatScrollView } from './ChatScrollView';
 import { MessageRow, type MessageHandlers } from './MessageRow';
 

@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { ListRow, RowGroup, Sheet, useToast } from '@/components';
+import { ListRow, RowGroup, Sheet, useMaskAmounts, useToast } from '@/components';
 import { playHaptic, Text } from '@/design-system';
 import { useDeleteWithUndo } from '@/features/records';
 import type { Message } from '@/generated/api';
@@ -19,6 +19,7 @@ export function MessageSheet({ message, isOpen, onClose }: MessageSheetProps): R
   const { t } = useTranslation('chat');
   const { showToast } = useToast();
   const deleteWithUndo = useDeleteWithUndo();
+  const maskAmounts = useMaskAmounts();
 
   async function copyMessage(): Promise<void> {
     const isCopied = await setStringAsync(message.text);
@@ -38,7 +39,7 @@ export function MessageSheet({ message, isOpen, onClose }: MessageSheetProps): R
   return (
     <Sheet title={t('message.options')} isOpen={isOpen} onClose={onClose}>
       <Text color="textSecondary" numberOfLines={3}>
-        {message.text}
+        {maskAmounts(message.text)}
       </Text>
       <RowGroup>
         <ListRow icon={Copy} tone="neutral" title={t('message.copy')} onPress={copyMessage} />

@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { playHaptic } from '@/design-system';
 import type { Message } from '@/generated/api';
-import { getNow, useAccount, useRecord, useTimeZone } from '@/services';
+import { useFormat } from '@/i18n';
+import { getNow, useAccount, useRecord } from '@/services';
 
 interface ChatViewModel {
   /** The failed message that the composer is editing. */
@@ -13,8 +14,8 @@ interface ChatViewModel {
 }
 
 export function useChatViewModel(): ChatViewModel {
-  const { writer } = useAccount();
-  const timeZone = useTimeZone();
+  const { session, writer } = useAccount();
+  const { language, timeZone } = useFormat();
   const [editedId, setEditedId] = useState<string>();
   const [lastSentId, setLastSentId] = useState<string>();
   const editedMessage = useRecord('message', editedId);
@@ -45,6 +46,8 @@ export function useChatViewModel(): ChatViewModel {
 
   function submitText(text: string): void {
     playHaptic('selection');
+    // The server replies in the profile's locale, which another device may have changed.
+    writer.updateRecords('profile', [session.userId], { locale: language });
     if (editedMessage) retryMessage(editedMessage, text);
     else sendMessage(text);
   }

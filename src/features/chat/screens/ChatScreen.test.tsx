@@ -62,6 +62,17 @@ describe('sending', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
+  test('sending writes this device’s language to the profile', async () => {
+    const phone = await openChat();
+    const [profile] = phone.listRecords('profile');
+    await act(() => phone.receiveRecords({ profile: [{ ...profile, locale: 'id' }] }));
+
+    await typeMessage('hello');
+    await pressButton('Send');
+
+    expect(phone.listRecords('profile')).toMatchObject([{ locale: 'en' }]);
+  });
+
   test('tapping an example sends it', async () => {
     const phone = await openChat();
 
@@ -234,6 +245,41 @@ describe('cards', () => {
   });
 });
 
+describe('tab badge', () => {
+  const buildTaskMessage = (cardFields) =>
+    buildParsedMessage([buildCreate('item', buildTask('Report'))], cardFields);
+
+  async function receiveOnToday(records) {
+    const phone = await startPhone();
+    await renderApp(phone, '/today');
+    await act(() => phone.receiveRecords(records));
+  }
+
+  test('a pending card marks the Chat tab until it is opened', async () => {
+    await receiveOnToday(buildTaskMessage());
+
+    await fireEvent.press(screen.getByRole('tab', { name: 'Chat, unsaved cards' }));
+
+    expect(screen.queryByLabelText('Chat, unsaved cards')).toBeNull();
+  });
+
+  test.each([{ status: 'saved' }, { status: 'dropped' }, { createdAt: '2027-01-09T02:59:00Z' }])(
+    'a card with %j does not mark the tab',
+    async (cardFields) => {
+      await receiveOnToday(buildTaskMessage(cardFields));
+
+      expect(screen.queryByLabelText('Chat, unsaved cards')).toBeNull();
+    },
+  );
+
+  test('a card of a deleted message does not mark the tab', async () => {
+    const { message, parsedItem } = buildTaskMessage();
+    await receiveOnToday({ message: [{ ...message[0], deletedAt: NOW }], parsedItem });
+
+    expect(screen.queryByLabelText('Chat, unsaved cards')).toBeNull();
+  });
+});
+
 describe('history', () => {
   test('a list in a reply sets the details of each entry under its name', async () => {
     await openChat({
@@ -275,6 +321,15 @@ describe('history', () => {
     await pressButton('Copy text');
 
     await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith('B 1234 XYZ'));
+  });
+
+  test('masked amounts are hidden in a message and in its sheet', async () => {
+    const phone = await openChat({ message: [buildMessage('makan 45rb')] });
+    await act(() => phone.services.preferences.setState({ areAmountsMasked: true }));
+
+    await longPressMessage('makan Rp••••••');
+
+    expect(screen.getAllByText('makan Rp••••••', { includeHiddenElements: true })).toHaveLength(2);
   });
 
   test('deleting a message hides its reply until Undo', async () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 
-import { TabScreen } from '@/components';
+import { TabScreen, useTabBarHeight } from '@/components';
 import { Box } from '@/design-system';
 import { SyncStatus } from '@/features/sync';
 import { useTranslation } from '@/i18n';
@@ -9,7 +9,6 @@ import { useTranslation } from '@/i18n';
 import { Composer } from '../components/Composer';
 import { Conversation } from '../components/Conversation';
 import { useChatViewModel } from '../hooks/useChatViewModel';
-import { useTabBarHeight } from '../hooks/useTabBarHeight';
 
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,6 @@
 import { useToast } from '@/components';
-import {
-  completeItem,
-  getNextOccurrenceId,
-  reopenItem,
-  snoozeItem,
-  type ItemWrites,
-} from '@/domain/items';
+import { buildCompletionWrites } from '@/data/itemCompletion';
+import { getNextOccurrenceId, reopenItem, snoozeItem, type ItemWrites } from '@/domain/items';
 import { useDeleteWithUndo } from '@/features/records';
 import type { Item } from '@/generated/api';
 import { useFormat, useTranslation } from '@/i18n';
@@ -62,7 +57,7 @@ export function useItemActions(): ItemActions {
 
   return {
     completeItem: createAction((item) => {
-      const writes = completeItem(item, getNow(), timeZone);
+      const writes = buildCompletionWrites(database, item, getNow(), timeZone);
       const [, nextOccurrence] = writes;
       const message = nextOccurrence
         ? t('toasts.completedWithNext', { schedule: formatDue(nextOccurrence) })

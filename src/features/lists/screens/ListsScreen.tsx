@@ -8,6 +8,7 @@ import {
   SearchField,
   SegmentedControl,
   TabScreen,
+  useBackButton,
 } from '@/components';
 import { SyncStatus } from '@/features/sync';
 import { zItemType } from '@/generated/api/zod.gen';
@@ -23,6 +24,7 @@ export function ListsScreen(): ReactElement {
   const { type, selectType, searchText, setSearchText, query, items, countByType } =
     useListsViewModel();
   const isSearchOpen = searchText !== null;
+  useBackButton(isSearchOpen ? () => setSearchText(null) : undefined);
   const segments = zItemType.options.map((value) => ({
     value,
     label: t(`${value}.segment`),

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 
-import { Card, IconButton, MonthSwitcher, SearchField } from '@/components';
+import { Card, IconButton, MonthSwitcher, SearchField, useBackButton } from '@/components';
 import { Box, GUTTER, Row } from '@/design-system';
 import { useTranslation } from '@/i18n';
 
@@ -14,6 +14,7 @@ export function TransactionsSegment({ month, onMonthChange }: MonthProps): React
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
   const deferredQuery = useDeferredValue(query?.trim() ?? '');
+  useBackButton(query === null ? undefined : () => setQuery(null));
 
   if (query !== null) {
     return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useBackButton } from '@/components';
 import { ChooseAiStep } from '@/features/ai';
-import { useBackButton } from '@/features/auth';
 
 import { useOnboardingViewModel } from '../hooks/useOnboardingViewModel';
 import { NotificationsStep } from './NotificationsStep';

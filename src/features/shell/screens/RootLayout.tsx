@@ -1,7 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { Stack } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { UiProvider } from '@/components';
@@ -10,7 +10,7 @@ import { stackScreenOptions } from '@/features/navigation';
 import { resolveLanguage, useServices, useTimeZone } from '@/services';
 
 export function RootLayout(): ReactElement | null {
-  const { preferences, session } = useServices();
+  const { device, preferences, session } = useServices();
   // Renders again when the phone's language changes, which `resolveLanguage` then reads.
   useLocales();
   const language = useStore(preferences, (state) => resolveLanguage(state.language));
@@ -18,6 +18,9 @@ export function RootLayout(): ReactElement | null {
   const timeZone = useTimeZone();
   const isSessionKnown = useStore(session.store, ({ status }) => status !== 'loading');
   const isReady = useAppFonts() && isSessionKnown;
+  const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
+
+  useEffect(() => device.watchScreenReader(setIsScreenReaderEnabled), [device]);
 
   useEffect(() => {
     if (isReady) void hideAsync();
@@ -28,6 +31,7 @@ export function RootLayout(): ReactElement | null {
     <UiProvider
       language={language}
       timeZone={timeZone}
+      isScreenReaderEnabled={isScreenReaderEnabled}
       areAmountsMasked={areAmountsMasked}
       onAmountsMaskedChange={(isMasked) => preferences.setState({ areAmountsMasked: isMasked })}
     >

@@ -10,8 +10,10 @@ interface ExpandableCardProps {
   icon: LucideIcon;
   tone: Tone;
   title: string;
-  /** Shown on two lines at most while the card is collapsed. */
+  /** Shown while the card is collapsed. */
   preview: string;
+  /** Truncates `preview`. */
+  previewLineCount?: number;
   /** Replaces the preview when the card is expanded. Without it, the card does not expand. */
   details?: ReactNode;
   renderFooter?: (isExpanded: boolean) => ReactNode;
@@ -22,6 +24,7 @@ export function ExpandableCard({
   tone,
   title,
   preview,
+  previewLineCount,
   details,
   renderFooter,
 }: ExpandableCardProps): ReactElement {
@@ -35,7 +38,7 @@ export function ExpandableCard({
           {title}
         </Text>
         {!hasVisibleDetails && (
-          <Text variant="small" color="textSecondary" numberOfLines={2}>
+          <Text variant="small" color="textSecondary" numberOfLines={previewLineCount}>
             {preview}
           </Text>
         )}

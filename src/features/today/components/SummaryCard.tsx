@@ -15,8 +15,8 @@ import {
 import { OPEN_SECTION_NAMES } from '../agendaSections';
 import { ExpandableCard } from './ExpandableCard';
 
-/** A summary with more entries than fit in the preview is previewed as counts. */
-const MAX_PREVIEW_ENTRY_COUNT = 2;
+/** A summary with more entries is previewed as counts, so that the agenda stays in view. */
+const MAX_PREVIEW_ENTRY_COUNT = 5;
 
 /** The server writes each section as a paragraph: a heading, then bulleted lines. */
 function parseSections(body: string): SummarySection[] {
@@ -64,7 +64,8 @@ export function SummaryCard({ summary, agenda }: SummaryCardProps): ReactElement
           ? t('summary.written', { time: format.formatInstantTime(summary.createdAt) })
           : t('summary.live')
       }
-      preview={isLong && counts ? counts : sections.map(formatSectionLine).join('. ')}
+      preview={isLong && counts ? counts : sections.map(formatSectionLine).join('\n')}
+      previewLineCount={isLong ? 2 : undefined}
       details={sections.some(({ lines }) => lines.length > 0) && details}
     />
   );

@@ -1,14 +1,14 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
 import { BackHandler } from 'react-native';
 
-/** Calls `onBack` on Android's back button, which would close the app in a step that is no route. */
+/** Replaces the navigation of Android's back button with `onBack` while the screen is focused. */
 export function useBackButton(onBack: (() => void) | undefined): void {
-  useEffect(() => {
+  useFocusEffect(() => {
     if (!onBack) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  });
 }
