@@ -91,7 +91,7 @@ test('a reply is in the language of the phone that sent the message', async ({ a
     'locale',
   ]);
   await server.pushRecords(session, { item: [buildItem('task', 'Pay rent')] });
-  await openTab(page, 'Lists');
+  await openTab(page, 'Daftar');
   await expect(getRecordRow(page, /^Pay rent/)).toBeVisible();
   await openTab(page, 'Chat');
 
@@ -156,9 +156,8 @@ test('a card that completes a repeating task schedules its next occurrence', asy
   await expect(getRecordRow(page, /^Minum vitamin/)).toContainText('Tomorrow, 20:00');
 });
 
-test('a long history opens at the newest message, loads earlier months and follows a sent one', async ({
-  app,
-}) => {
+/** Opens a history of 100 daily messages. `texts` are newest first. */
+async function openLongHistory(app) {
   const messages = Array.from({ length: 100 }, (_, dayCount) => {
     const createdAt = new Date(Date.parse(NOW) - dayCount * DAY_MS).toISOString();
     return {
@@ -179,12 +178,29 @@ test('a long history opens at the newest message, loads earlier months and follo
   // After a restart only the newest months are loaded.
   await page.reload();
   await expect(page.getByLabel(messages[0].text).first()).toBeInViewport();
+  return { page, texts: messages.map(({ text }) => text) };
+}
 
+async function scrollUpToMessage(page, text) {
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, -5000);
-    await expect(page.getByLabel(messages[99].text).first()).toBeInViewport({ timeout: 200 });
+    await expect(page.getByLabel(text).first()).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100], timeout: 30_000 });
+}
+
+test('scrolling up a long history loads its earlier months', async ({ app }) => {
+  const { page, texts } = await openLongHistory(app);
+
+  await scrollUpToMessage(page, texts.at(-1));
+
+  await expect(page.getByRole('heading', { name: 'Sun, 4 Oct 2026' })).toBeVisible();
+});
+
+test('sending a message scrolls a long history to its end', async ({ app }) => {
+  const { page, texts } = await openLongHistory(app);
+  await scrollUpToMessage(page, texts.at(-1));
+
   await sendMessage(page, 'beli susu');
 
   await expect(page.getByRole('button', { name: 'Drop susu' })).toBeInViewport();

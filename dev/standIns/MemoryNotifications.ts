@@ -46,7 +46,7 @@ export class MemoryNotifications implements Notifications {
     this.responseHandler = handler;
   }
 
-  async configure(language: Locale): Promise<void> {
+  async applyLanguage(language: Locale): Promise<void> {
     this.language = language;
   }
 

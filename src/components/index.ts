@@ -41,6 +41,7 @@ export { DatePicker } from './pickers/DatePicker';
 export { MonthSwitcher } from './pickers/MonthSwitcher';
 export { TimePicker } from './pickers/TimePicker';
 export { TimeSheet } from './pickers/TimeSheet';
+export { useDateShortcuts } from './pickers/useDateShortcuts';
 export { closeScreen } from './screens/closeScreen';
 export { DetailScreen } from './screens/DetailScreen';
 export { FormScreen } from './screens/FormScreen';

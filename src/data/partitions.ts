@@ -1,3 +1,4 @@
+import { getMonth } from '@/domain/dates';
 import type { Entity } from '@/generated/api';
 
 import type { AnyRecord } from './records';
@@ -14,7 +15,7 @@ export function isMonthlyEntity(entity: Entity): entity is MonthlyEntity {
 /** The month of a record's `date` if it has one, and otherwise the UTC month of its creation. */
 export function getCacheMonth(record: AnyRecord): string {
   const date = 'date' in record ? record.date : new Date(record.createdAt).toISOString();
-  return date.slice(0, 'YYYY-MM'.length);
+  return getMonth(date);
 }
 
 /** Names the unit in which `record` is loaded: `item`, or `transaction/2027-01`. */

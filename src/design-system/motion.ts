@@ -3,8 +3,6 @@ import {
   Easing,
   FadeIn,
   FadeInDown,
-  FadeOut,
-  LinearTransition,
   useDerivedValue,
   withTiming,
   type DerivedValue,
@@ -14,12 +12,10 @@ export const durations = { fast: 160, normal: 240, slow: 320 } as const;
 
 const easing = Easing.out(Easing.cubic);
 
-/** Values for the `entering`, `exiting` and `layout` props of an animated view. */
+/** Values for the `entering` prop of an animated view. */
 export const transitions = {
   fadeIn: FadeIn.duration(durations.normal),
   riseIn: FadeInDown.duration(durations.normal),
-  fadeOut: FadeOut.duration(durations.fast),
-  layout: LinearTransition.duration(durations.normal),
 };
 
 /** Returns a shared value that starts at `target` and eases to each later one. */

@@ -9,9 +9,13 @@ import utc from 'dayjs/plugin/utc';
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
-const MS_PER_MINUTE = 60_000;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 1440;
+export const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
 const DATE_FORMAT = 'YYYY-MM-DD';
+
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 /** Sorts after every date. */
 export const NO_DATE_SORT_KEY = '9999-99-99';
@@ -130,4 +134,9 @@ export function countMonthsBetween(fromMonth: string, toMonth: string): number {
 /** Returns the date of `day` in `month`, clamped to the last day of a short month. */
 export function getDateInMonth(month: string, day: number): string {
   return addDays(`${month}-01`, Math.min(day, countDaysInMonth(month)) - 1);
+}
+
+/** Keeps the day of the month, clamped as in `getDateInMonth`. */
+export function addMonthsToDate(date: string, monthCount: number): string {
+  return getDateInMonth(addMonths(getMonth(date), monthCount), getDayOfMonth(date));
 }

@@ -2,12 +2,10 @@ import type { Series } from '@/generated/api';
 
 import {
   addDays,
-  addMonths,
+  addMonthsToDate,
   compareInstants,
   countDaysBetween,
   countMonthsBetween,
-  getDateInMonth,
-  getDayOfMonth,
   getMonth,
   getWeekday,
   toInstant,
@@ -26,8 +24,7 @@ function skipWeekend(date: string): string {
 /** Counts from `startDate`, so that a day clamped in a short month is restored in the next. */
 function findMonthlyDate(startDate: string, from: string, intervalMonths: number): string {
   const startMonth = getMonth(startDate);
-  const getDateAt = (index: number): string =>
-    getDateInMonth(addMonths(startMonth, index * intervalMonths), getDayOfMonth(startDate));
+  const getDateAt = (index: number): string => addMonthsToDate(startDate, index * intervalMonths);
   const index = Math.floor(countMonthsBetween(startMonth, getMonth(from)) / intervalMonths);
   const date = getDateAt(index);
   return date >= from ? date : getDateAt(index + 1);

@@ -5,6 +5,8 @@ import {
   addDays,
   countDaysBetween,
   countMinutesBetween,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
   toLocalDate,
   toLocalTime,
 } from '@/domain/dates';
@@ -12,8 +14,6 @@ import type { Repeat, Series } from '@/generated/api';
 
 import { i18n, type Language } from './i18n';
 
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 1440;
 const REFERENCE_SUNDAY = '2023-01-01';
 
 /** Dates are 'YYYY-MM-DD', months 'YYYY-MM', times 'HH:mm' and instants ISO strings. */

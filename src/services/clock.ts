@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DeviceServices, Unsubscribe } from './device/types';
+import { MS_PER_MINUTE } from '@/domain/dates';
 
-const MINUTE_MS = 60_000;
+import type { DeviceServices, Unsubscribe } from './device/types';
 
 export interface ClockState {
   now: string;
@@ -28,7 +28,7 @@ export function startClock(device: DeviceServices): Clock {
   function updateClock(): void {
     store.setState(readClock());
     clearTimeout(timer);
-    timer = setTimeout(updateClock, MINUTE_MS - (Date.now() % MINUTE_MS));
+    timer = setTimeout(updateClock, MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE));
   }
 
   updateClock();

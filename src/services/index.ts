@@ -5,7 +5,7 @@ export { getNow } from './clock';
 export type { PickedFile } from './device/types';
 export { useNow, useTimeZone, useToday } from './hooks/clock';
 export { AccountContext, ServicesContext, useAccount, useServices } from './hooks/contexts';
-export { useMonths, useUnloadedMonths } from './hooks/months';
+export { useMonths, useUnloadedMonths, type MonthsState } from './hooks/months';
 export {
   useDatabaseState,
   useDeferredRecords,

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../testing/pressButton';
+import { pressButton } from '../testing/interactions';
 import { TestUiProvider } from '../testing/TestUiProvider';
 import { Amount, AmountMaskButton } from './Amount';
 

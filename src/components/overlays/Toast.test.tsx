@@ -1,6 +1,6 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../testing/pressButton';
+import { pressButton } from '../testing/interactions';
 import { TestUiProvider } from '../testing/TestUiProvider';
 import { useToast } from './Toast';
 

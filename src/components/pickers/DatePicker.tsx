@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { CHROME_MAX_FONT_SCALE, Column, Row, sizes, Text } from '@/design-system';
-import { addDays, getMonth } from '@/domain/dates';
+import { getMonth, WEEKDAYS_FROM_MONDAY } from '@/domain/dates';
 import { useFormat, useTranslation } from '@/i18n';
 
 import { ChipGroup } from '../controls/Chip';
 import type { Option } from '../controls/types';
 import { MonthSwitcher } from './MonthSwitcher';
 import { PickerCell } from './PickerCell';
+import { useDateShortcuts } from './useDateShortcuts';
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 export interface DatePickerProps {
@@ -34,11 +34,7 @@ export function DatePicker({
   const { t } = useTranslation();
   const { today } = useFormat();
   const [month, setMonth] = useState(getMonth(value ?? today));
-  const defaultShortcuts = [
-    { label: t('dates.today'), value: today },
-    { label: t('dates.tomorrow'), value: addDays(today, 1) },
-    { label: t('dates.nextWeek'), value: addDays(today, 7) },
-  ];
+  const defaultShortcuts = useDateShortcuts();
   const options = (shortcuts ?? defaultShortcuts).filter(
     ({ value: date }) => date >= (minDate ?? date) && date <= (maxDate ?? date),
   );

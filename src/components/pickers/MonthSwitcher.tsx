@@ -15,28 +15,24 @@ interface MonthSwitcherProps {
   /** 'YYYY-MM' */
   month: string;
   onChange: (month: string) => void;
-  maxMonth?: string;
   hasYearButtons?: boolean;
 }
 
 export function MonthSwitcher({
   month,
   onChange,
-  maxMonth,
   hasYearButtons,
 }: MonthSwitcherProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormat();
 
   function renderButton(icon: LucideIcon, label: string, monthCount: number): ReactElement {
-    const target = addMonths(month, monthCount);
     return (
       <IconButton
         icon={icon}
         label={label}
         variant="plain"
-        disabled={maxMonth !== undefined && monthCount > 0 && target > maxMonth}
-        onPress={() => onChange(target)}
+        onPress={() => onChange(addMonths(month, monthCount))}
       />
     );
   }

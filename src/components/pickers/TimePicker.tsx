@@ -3,13 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { CHROME_MAX_FONT_SCALE, Column, Row, Text } from '@/design-system';
+import { MINUTES_PER_DAY } from '@/domain/dates';
 import { useFormat, useTranslation } from '@/i18n';
 
 import { IconButton } from '../controls/IconButton';
 import { SectionLabel } from '../lists/SectionLabel';
 import { NumberGrid } from './NumberGrid';
 
-const MINUTES_PER_DAY = 1440;
 const HOURS = Array.from({ length: 24 }, (_, index) => padNumber(index));
 const MINUTES = Array.from({ length: 12 }, (_, index) => padNumber(index * 5));
 

@@ -4,7 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { z } from 'zod';
 
 import { useAppForm } from '../form/useAppForm';
-import { pressButton } from '../testing/pressButton';
+import { pressButton } from '../testing/interactions';
 import { TestUiProvider } from '../testing/TestUiProvider';
 import { FormScreen } from './FormScreen';
 

@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { playHaptic, Row } from '@/design-system';
 import { useTranslation } from '@/i18n';
 
-import { Button, type ButtonVariant } from '../controls/Button';
+import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import type { Action } from '../controls/types';
 import { Banner } from '../feedback/Banner';
@@ -20,31 +20,24 @@ interface FormScreenProps {
   /** The result of `useAppForm`. Its `onSubmit` saves and must not navigate. */
   form: AnyFormApi;
   title: string;
-  submitLabel?: string;
-  submitVariant?: ButtonVariant;
   /** Adds a second submit button, whose `onPress` runs after a successful submit. */
   secondarySubmit?: Action;
   /** Runs before each submit. Resolving to false cancels the submit. */
   confirmSubmit?: () => Promise<boolean>;
   /** Navigates after a successful submit. The default closes the screen. */
   onSaved?: () => void;
-  /** Adds a delete button. Returning false keeps the screen open. */
-  onDelete?: () => boolean | void | Promise<boolean | void>;
-  /** Navigates after a delete. The default closes the screen. */
-  onDeleted?: () => void;
+  /** Adds a delete button, which also closes the screen. */
+  onDelete?: () => void;
   children: ReactNode;
 }
 
 export function FormScreen({
   form,
   title,
-  submitLabel,
-  submitVariant,
   secondarySubmit,
   confirmSubmit,
   onSaved = closeScreen,
   onDelete,
-  onDeleted = closeScreen,
   children,
 }: FormScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -78,9 +71,10 @@ export function FormScreen({
     leaveScreen(onSaved);
   }
 
-  async function deleteRecord(): Promise<void> {
+  function deleteRecord(): void {
     playHaptic('warning');
-    if ((await onDelete?.()) !== false) leaveScreen(onDeleted);
+    onDelete?.();
+    leaveScreen(closeScreen);
   }
 
   const showFailure = (): void => setStatus('failed');
@@ -98,7 +92,7 @@ export function FormScreen({
               label={t('actions.delete')}
               variant="danger"
               disabled={isClosing}
-              onPress={() => deleteRecord().catch(showFailure)}
+              onPress={deleteRecord}
             />
           )}
         </ScreenHeader>
@@ -118,8 +112,7 @@ export function FormScreen({
               />
             )}
             <Button
-              label={submitLabel ?? t('actions.save')}
-              variant={submitVariant}
+              label={t('actions.save')}
               flex={1}
               isLoading={isSubmitting}
               disabled={isClosing}

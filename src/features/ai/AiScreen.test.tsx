@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/components/testing/pressButton';
+import { pressButton } from '@/components/testing/interactions';
 import { ServerFailure, startPhone } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
 

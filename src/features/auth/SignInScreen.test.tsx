@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { BackHandler } from 'react-native';
 
-import { pressButton } from '@/components/testing/pressButton';
+import { pressButton } from '@/components/testing/interactions';
 import { EMAIL, TestPhone } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
 

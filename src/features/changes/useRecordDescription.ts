@@ -10,7 +10,7 @@ import { useParentRecord } from './useParentRecord';
 
 export const SEPARATOR = ' · ';
 
-/** A record's fields in the user's words. An empty field is null or ''. */
+/** A record's fields as display text. An empty field is null or ''. */
 export type Attributes = Partial<Record<keyof typeof chat.changes.attributes, string | null>>;
 
 export interface RecordDescription {

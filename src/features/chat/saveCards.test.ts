@@ -1,15 +1,9 @@
 import { createBillPayment } from '@/domain/bills';
-import { buildRecord, buildTask, NOW, startPhone, TestPhone, TIME_ZONE } from '@/testing/phone';
+import { buildBill, buildDeposit, buildSavingsGoal } from '@/testing/moneyRecords';
+import { buildTask, NOW, startPhone, TestPhone, TIME_ZONE } from '@/testing/phone';
 
 import { saveCards } from './saveCards';
-import {
-  buildCreate,
-  buildDeposit,
-  buildParsedMessage,
-  buildPerson,
-  buildSavingsGoal,
-  buildUpdate,
-} from './testing/builders';
+import { buildCreate, buildParsedMessage, buildPerson, buildUpdate } from './testing/builders';
 
 const DONE = { status: 'done', completedAt: NOW };
 
@@ -49,12 +43,12 @@ test('a dropped card is not saved', async () => {
 
 test('cards are saved by position, so a deposit follows the savings goal that it belongs to', async () => {
   const phone = await startPhone();
-  const goal = buildSavingsGoal('Bali');
+  const goal = buildSavingsGoal();
 
   await saveChanges(
     phone,
     buildCreate('savingsGoal', goal),
-    buildCreate('savingsDeposit', buildDeposit(goal)),
+    buildCreate('savingsDeposit', buildDeposit(goal, 50_000_00)),
   );
 
   expect(phone.listRecords('savingsDeposit')).toMatchObject([{ savingsGoalId: goal.id }]);
@@ -62,7 +56,7 @@ test('cards are saved by position, so a deposit follows the savings goal that it
 
 test('a deposit without its savings goal stays pending, and the other cards are saved', async () => {
   const phone = await startPhone();
-  const deposit = buildDeposit(buildSavingsGoal('Bali'));
+  const deposit = buildDeposit(buildSavingsGoal(), 50_000_00);
 
   await saveChanges(
     phone,
@@ -76,13 +70,7 @@ test('a deposit without its savings goal stays pending, and the other cards are 
 });
 
 test('a bill payment that was unmarked earlier is restored', async () => {
-  const bill = buildRecord({
-    name: 'Listrik',
-    amountMinor: 100,
-    currency: 'IDR',
-    dueDay: 5,
-    startMonth: '2027-01',
-  });
+  const bill = buildBill();
   const payment = createBillPayment(bill.id, '2027-01', NOW);
   const phone = await startPhone({ bill: [bill], billPayment: [{ ...payment, deletedAt: NOW }] });
 

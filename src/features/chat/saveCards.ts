@@ -2,7 +2,7 @@ import { buildCompletionWrites } from '@/data/itemCompletion';
 import type { ParsedItem, RecordChange } from '@/generated/api';
 import type { Account } from '@/services';
 
-import { findConflict } from './findConflict';
+import { findCardConflict } from './findCardConflict';
 import { listCards } from './history';
 import { rebaseChange } from './rebaseChange';
 
@@ -41,7 +41,7 @@ export function saveCards(
   for (const card of pendingCards) {
     // Read for each card, because it may depend on what an earlier card wrote.
     const { tables } = database.store.getState();
-    if (findConflict(card.change, tables)) continue;
+    if (findCardConflict(card.change, tables)) continue;
     const change = rebaseChange(card.change, tables);
     applyChange({ database, writer }, change, timeZone);
     savedCards.push({ ...card, status: 'saved', change });

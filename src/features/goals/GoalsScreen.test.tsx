@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/components/testing/pressButton';
-import { fillField, openApp, pressControl, submitField } from '@/features/lists/testing/actions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  submitField,
+} from '@/components/testing/interactions';
 import { buildRecord, buildTask, NOW } from '@/testing/phone';
+import { openApp } from '@/testing/renderApp';
 
 const goal = buildRecord({
   title: 'Run 10K',

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/components/testing/pressButton';
+import { fillField, pressButton, pressControl } from '@/components/testing/interactions';
 import { buildRecord, buildTask } from '@/testing/phone';
+import { openApp } from '@/testing/renderApp';
 
-import { fillField, listOpenItems, openApp, pressControl } from './testing/actions';
+import { listOpenItems } from './testing/listOpenItems';
 
 const WEEKLY_SCHEDULE = { date: '2027-01-11', time: '16:00', repeat: 'weekly' };
 

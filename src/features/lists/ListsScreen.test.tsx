@@ -1,11 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/components/testing/pressButton';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  submitField,
+} from '@/components/testing/interactions';
 import { pressBackButton } from '@/testing/backButton';
 import { buildTask, NOW, startPhone, TestPhone } from '@/testing/phone';
-import { renderApp } from '@/testing/renderApp';
+import { openApp, renderApp } from '@/testing/renderApp';
 
-import { fillField, listOpenItems, openApp, pressControl, submitField } from './testing/actions';
+import { listOpenItems } from './testing/listOpenItems';
 
 const DONE_FIELDS = { status: 'done', completedAt: NOW };
 const DAILY_SCHEDULE = { date: '2027-01-11', time: '08:00', repeat: 'daily' };

@@ -1,12 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/components/testing/pressButton';
+import { fillField, pressButton, pressControl } from '@/components/testing/interactions';
 import { createBillPayment } from '@/domain/bills';
+import { buildBill, buildDeposit, buildReceivable, buildSavingsGoal } from '@/testing/moneyRecords';
 import { buildRecord, NOW, startPhone, TestPhone } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
-
-import { fillField, pressControl } from './testing/interactions';
-import { buildBill, buildDeposit, buildReceivable, buildSavingsGoal } from './testing/moneyRecords';
 
 async function openOffline(url, records = {}) {
   const phone = await startPhone(records);

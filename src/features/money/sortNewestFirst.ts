@@ -1,10 +1,9 @@
-import { compareDates, compareInstants } from '@/domain/dates';
+import { compareNewestFirst } from '@/domain/comparators';
+import { compareDates } from '@/domain/dates';
 
 /** Returns a copy of `records`, sorted by date and then by creation time, both descending. */
 export function sortNewestFirst<R extends { date: string; createdAt: string }>(
   records: readonly R[],
 ): R[] {
-  return [...records].sort(
-    (a, b) => compareDates(b.date, a.date) || compareInstants(b.createdAt, a.createdAt),
-  );
+  return [...records].sort((a, b) => compareDates(b.date, a.date) || compareNewestFirst(a, b));
 }

@@ -2,13 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/components/testing/pressButton';
+import { fillField, pressButton, pressControl } from '@/components/testing/interactions';
 import { pressBackButton } from '@/testing/backButton';
+import { buildTransaction } from '@/testing/moneyRecords';
 import { startPhone } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
-
-import { fillField, pressControl } from './testing/interactions';
-import { buildTransaction } from './testing/moneyRecords';
 
 const COFFEE = buildTransaction('Kopi Kenangan', -28_000_00, 'food');
 const RIDE = buildTransaction('Gojek', -19_000_00, 'transport');
@@ -142,15 +140,21 @@ test('a correction from now on creates a rule for the merchant', async () => {
   ]);
 });
 
-test('a correction that includes the past changes only that merchant, until Undo', async () => {
+test('a correction that includes the past changes only that merchant', async () => {
   const phone = await openTransactions([COFFEE, RIDE, OLD_COFFEE]);
 
   await correctCoffeeCategory('Past ones too');
   await screen.findByText('This merchant now goes under Entertainment');
   expect(getCategory(phone, OLD_COFFEE)).toBe('entertainment');
   expect(getCategory(phone, RIDE)).toBe('transport');
+});
+
+test('Undo reverts a correction that includes the past', async () => {
+  const phone = await openTransactions([COFFEE, OLD_COFFEE]);
+  await correctCoffeeCategory('Past ones too');
 
   await pressButton('Undo');
+
   expect(getCategory(phone, OLD_COFFEE)).toBe('food');
   expect(phone.listRecords('categoryRule')).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/components/testing/pressButton';
+import { pressButton } from '@/components/testing/interactions';
 import { startPhone, TestPhone } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
 

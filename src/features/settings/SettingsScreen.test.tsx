@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@/components/testing/pressButton';
+import { pressButton } from '@/components/testing/interactions';
 import { buildTask, NOW, startPhone } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
-import { pressButton } from '@/components/testing/pressButton';
+import { pressButton } from '@/components/testing/interactions';
 import { buildRecord, ServerFailure, startPhone } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
 

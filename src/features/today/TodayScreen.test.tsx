@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/components/testing/pressButton';
+import { pressButton } from '@/components/testing/interactions';
 import { buildRecord, buildTask, startPhone } from '@/testing/phone';
-import { renderApp } from '@/testing/renderApp';
+import { openApp, renderApp } from '@/testing/renderApp';
 
 const buildRentTask = (date = '2027-01-11') =>
   buildTask('Pay rent', { schedule: { date, time: '16:00' } });
@@ -19,8 +19,7 @@ function buildSummary(fields) {
 }
 
 async function openToday(records = {}) {
-  const phone = await startPhone(records);
-  await renderApp(phone, '/today');
+  const phone = await openApp('/today', records);
   await screen.findByText('11 January');
   return phone;
 }

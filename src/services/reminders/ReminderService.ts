@@ -42,7 +42,7 @@ interface ReminderState {
 
 type Dependencies = Pick<Services, 'device' | 'clock' | 'preferences' | 'session' | 'loadAccount'>;
 
-/** Keeps the system's notifications in step with the account, and handles responses to them. */
+/** Keeps the system's notifications in sync with the account, and handles responses to them. */
 export class ReminderService {
   readonly store = createStore<ReminderState>(() => ({ permission: null, tappedTarget: null }));
 
@@ -50,7 +50,7 @@ export class ReminderService {
   private readonly scheduler: NotificationScheduler;
   private readonly reconciliations = new TaskQueue();
   private readonly actionRuns = new Map<string, Promise<void>>();
-  private configuredLanguage: Locale | undefined;
+  private appliedLanguage: Locale | undefined;
   private debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly services: Dependencies) {
@@ -149,8 +149,8 @@ export class ReminderService {
   private async scheduleNotifications({ database, session }: Account): Promise<void> {
     const { device, preferences } = this.services;
     const language = resolveLanguage(preferences.getState().language);
-    if (language !== this.configuredLanguage) await this.notifications.configure(language);
-    this.configuredLanguage = language;
+    if (language !== this.appliedLanguage) await this.notifications.applyLanguage(language);
+    this.appliedLanguage = language;
 
     const profile = database.getRecord('profile', session.userId);
     if (!profile) return;

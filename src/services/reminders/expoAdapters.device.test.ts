@@ -86,7 +86,7 @@ test('the push gateway presents at once, and only for the registered user', asyn
 });
 
 test('channels are created in the given language, on Android only', async () => {
-  await expoNotifications.configure('id');
+  await expoNotifications.applyLanguage('id');
 
   const { calls } = requireNativeModule('ExpoNotificationChannelManager')
     .setNotificationChannelAsync.mock;
@@ -102,7 +102,7 @@ test('channels are created in the given language, on Android only', async () => 
 });
 
 test('Done and Snooze open the app on iOS only', async () => {
-  await expoNotifications.configure('en');
+  await expoNotifications.applyLanguage('en');
 
   const { calls } = requireNativeModule('ExpoNotificationCategoriesModule')
     .setNotificationCategoryAsync.mock;

@@ -73,7 +73,7 @@ function setResponseHandler(handler: ResponseHandler): void {
   if (launchResponse) void forwardResponse(launchResponse);
 }
 
-async function configure(language: Locale): Promise<void> {
+async function applyLanguage(language: Locale): Promise<void> {
   const t = i18n.getFixedT(language, 'reminders');
   // On iOS, a button of a terminated app reaches JavaScript only if it opens the app.
   const options = { opensAppToForeground: Platform.OS === 'ios' };
@@ -125,7 +125,7 @@ async function submitNotification(notification: LocalNotification, fireAt?: stri
 
 export const expoNotifications: Notifications = {
   setResponseHandler,
-  configure,
+  applyLanguage,
   getPermission,
   async requestPermission() {
     await Expo.requestPermissionsAsync();

@@ -1,6 +1,6 @@
 import type { AgendaRecords } from '@/domain/agenda';
 import { listUnpaidBillPeriods } from '@/domain/bills';
-import { addDays, addMinutes, compareInstants, toInstant } from '@/domain/dates';
+import { addDays, addMinutes, compareInstants, MINUTES_PER_DAY, toInstant } from '@/domain/dates';
 import { isOpen, listOccurrences, getDueDate } from '@/domain/occurrences';
 import { listOpenReceivables } from '@/domain/receivables';
 import type { Item } from '@/generated/api';
@@ -11,9 +11,8 @@ import type { NotificationTarget } from './types';
 const MORNING_REMINDER_TIME = '09:00';
 
 const BILL_LEAD_DAYS = 3;
-const MINUTES_PER_DAY = 1440;
 
-/** A reminder before it is worded, which is done only for those that get scheduled. */
+/** A reminder without its text, which is formatted only for those that get scheduled. */
 export interface Reminder {
   target: Extract<NotificationTarget, { recordId: string }>;
   fireAt: string;

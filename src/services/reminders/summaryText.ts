@@ -10,7 +10,7 @@ export interface SummarySection {
   lines: string[];
 }
 
-/** Words `agenda` for the summary's notification, and for Today until the server's text arrives. */
+/** Formats `agenda` for the summary notification, and for Today until the server's text arrives. */
 export function describeAgenda(agenda: Agenda, format: Formatter): SummarySection[] {
   const t = i18n.getFixedT(format.language, 'reminders', 'summary');
 

@@ -49,7 +49,7 @@ export interface Notifications {
   /** Called once, while the bundle loads. A response may reach `handler` more than once. */
   setResponseHandler(handler: ResponseHandler): void;
   /** Creates or renames the channels and the action buttons. */
-  configure(language: Locale): Promise<void>;
+  applyLanguage(language: Locale): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<void>;
   requestExactAlarms(): Promise<void>;
@@ -73,7 +73,7 @@ export interface BackgroundWork {
   subscribeToBackground(listener: () => void): Unsubscribe;
 }
 
-/** Delivers news of a server event to a user's device. */
+/** Delivers a notification of a server event to a user's device. */
 export interface PushGateway {
   register(token: string): Promise<void>;
   send(userId: string, title: string, body: string): Promise<void>;

@@ -1,7 +1,7 @@
 import type { Network, Unsubscribe } from '../device/types';
 import { RetryTimer } from './RetryTimer';
 
-/** Keeps a WebSocket open and calls `onSyncNeeded` whenever the server may have news. */
+/** Keeps a WebSocket open and calls `onSyncNeeded` whenever the server may have changes. */
 export class EventSocket {
   private readonly retryTimer = new RetryTimer();
   private closeSocket: Unsubscribe | undefined;

@@ -1,7 +1,7 @@
 const FIRST_DELAY_MS = 1000;
 const MAX_DELAY_MS = 30_000;
 
-/** Exponential backoff with jitter, so that devices do not all return at once after an outage. */
+/** Exponential backoff with jitter, so that devices do not all retry at once after an outage. */
 export class RetryTimer {
   private failureCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;

@@ -11,7 +11,7 @@ import { pullChanges } from './pull';
 import { pushMutations } from './push';
 import { RetryTimer } from './RetryTimer';
 
-// Events are only hints, so an open app also asks now and then.
+// Event delivery is not guaranteed, so an open app also polls.
 const POLL_INTERVAL_MS = 120_000;
 
 export interface SyncState {
@@ -46,20 +46,20 @@ export class SyncEngine {
   start(device: DeviceServices, token: string): Unsubscribe {
     const requestSync = (): void => void this.synchronize();
     const socket = new EventSocket(device.network, token, requestSync);
-    const reconnect = (): void => {
+    const reconnectAndSync = (): void => {
       socket.connect();
       requestSync();
     };
     const pollTimer = setInterval(requestSync, POLL_INTERVAL_MS);
     const subscriptions = [
-      device.subscribeToForeground(reconnect),
-      device.network.subscribeToConnectivity(reconnect),
+      device.subscribeToForeground(reconnectAndSync),
+      device.network.subscribeToConnectivity(reconnectAndSync),
       this.database.store.subscribe((state, previous) => {
         if (state.pendingMutations.length > previous.pendingMutations.length) requestSync();
       }),
     ];
     this.isStarted = true;
-    reconnect();
+    reconnectAndSync();
 
     return () => {
       this.isStarted = false;

@@ -44,12 +44,12 @@ export async function pullChanges(
     );
   } catch (error) {
     if (getFailureCode(error) !== 'cursor_expired' || !database.cursor) throw error;
-    await pullEverything(api, database, writer, database.cursor);
+    await pullAllRecords(api, database, writer, database.cursor);
   }
 }
 
 /** Replaces the cache. It keeps `expiredCursor` until the end, so an interrupted run starts over. */
-async function pullEverything(
+async function pullAllRecords(
   api: Api,
   database: LocalDatabase,
   writer: RecordWriter,
@@ -67,7 +67,7 @@ async function pullEverything(
     await database.loadMonths(entity);
     const cachedRecords: AnyRecord[] = [...database.store.getState().tables[entity].values()];
     const lostRecords = cachedRecords.filter(({ id }) => !serverIds.has(id));
-    uploadAgain(writer, entity, lostRecords);
+    uploadLostRecords(writer, entity, lostRecords);
     for (const { id } of lostRecords) lostKeys.push({ entity, id });
   }
   // An edit that was rejected for naming a lost record can follow that record's upload.
@@ -75,7 +75,7 @@ async function pullEverything(
   await database.applyPage({ records: {}, erased: lostKeys, cursor }, expiredCursor);
 }
 
-function uploadAgain(writer: RecordWriter, entity: Entity, records: AnyRecord[]): void {
+function uploadLostRecords(writer: RecordWriter, entity: Entity, records: AnyRecord[]): void {
   if (SERVER_ENTITIES.includes(entity)) return;
   const isFromAssistant = (record: AnyRecord): boolean =>
     'role' in record && record.role === 'assistant';

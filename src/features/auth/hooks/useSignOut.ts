@@ -7,11 +7,11 @@ export function useSignOut(): () => void {
   const { t } = useTranslation('auth');
   const { session } = useServices();
   const account = useAccount();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
 
   async function confirmAndSignOut(): Promise<void> {
     const count = account.database.store.getState().pendingMutations.length;
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: t('signOutTitle'),
       message: count > 0 ? t('signOutUnsynced', { count }) : t('signOutMessage'),
       confirmLabel: t('signOut'),

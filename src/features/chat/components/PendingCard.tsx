@@ -10,7 +10,7 @@ import type { ParsedItem, RecordChange } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 import { useAccount, useDatabaseState } from '@/services';
 
-import { findConflict } from '../findConflict';
+import { findCardConflict } from '../findCardConflict';
 import { useCardWarnings } from '../hooks/useCardWarnings';
 import { rebaseChange } from '../rebaseChange';
 import { CardChoices } from './CardChoices';
@@ -27,7 +27,7 @@ export function PendingCard({ card, pendingChanges }: PendingCardProps): ReactEl
   const { writer } = useAccount();
   const tables = useDatabaseState((state) => state.tables);
   const change = rebaseChange(card.change, tables);
-  const conflict = findConflict(card.change, tables, pendingChanges);
+  const conflict = findCardConflict(card.change, tables, pendingChanges);
   const warnings = useCardWarnings(change, card.warnings);
   const { title } = useRecordDescription(change, pendingChanges);
   // A bill payment has no editable field, so its card opens the bill.

@@ -1,8 +1,8 @@
-import { addMinutes, compareInstants, getMonth } from '@/domain/dates';
+import { addMinutes, compareInstants, getMonth, MINUTES_PER_DAY } from '@/domain/dates';
 import { useDatabaseState, useMonths, useNow, useRecords } from '@/services';
 
 /** A card that stays pending for longer was probably left unsaved on purpose. */
-const MAX_CARD_AGE_MINUTES = 48 * 60;
+const MAX_CARD_AGE_MINUTES = 2 * MINUTES_PER_DAY;
 
 /** Reports whether a recent card of a message that is not deleted is neither saved nor dropped. */
 export function useHasPendingCards(): boolean {

@@ -44,11 +44,3 @@ export function buildParsedMessage(changes, cardFields = {}) {
 export function buildPerson(name, facts) {
   return buildRecord({ kind: 'person', name, facts });
 }
-
-export function buildSavingsGoal(name) {
-  return buildRecord({ name, targetMinor: 1_000_000_00, currency: 'IDR', deadline: null });
-}
-
-export function buildDeposit(savingsGoal) {
-  return buildRecord({ savingsGoalId: savingsGoal.id, date: '2027-01-11', amountMinor: 50_000_00 });
-}

@@ -1,3 +1,4 @@
+import { compareNewestFirst } from '@/domain/comparators';
 import type { ConnectedClient } from '@/generated/api';
 import { useRecords, useServices } from '@/services';
 
@@ -11,6 +12,6 @@ export function useConnectionsViewModel(): ConnectionsViewModel {
   const { apiUrl } = useServices().device.network;
   const clients = useRecords('connectedClient')
     .filter((client) => client.status === 'active')
-    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+    .sort(compareNewestFirst);
   return { address: `${apiUrl}/mcp`, clients };
 }

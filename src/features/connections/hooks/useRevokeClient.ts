@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useConfirm, useToast } from '@/components';
-import { playHaptic } from '@/design-system';
 import { useDescribeFailure } from '@/features/sync';
 import type { ConnectedClient } from '@/generated/api';
 import { useTranslation } from '@/i18n';
@@ -16,14 +15,13 @@ interface Revocation {
 export function useRevokeClient({ id, name }: ConnectedClient): Revocation {
   const { t } = useTranslation('connections');
   const describeFailure = useDescribeFailure();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const { showToast } = useToast();
   const { api, sync } = useAccount();
   const [isRevoking, setIsRevoking] = useState(false);
 
   async function revokeClient(): Promise<void> {
-    playHaptic('warning');
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: t('revoke.title', { name }),
       message: t('revoke.message'),
       confirmLabel: t('revoke.action'),

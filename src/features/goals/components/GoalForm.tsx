@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FormScreen, useAppForm } from '@/components';
-import { addMonths, getDateInMonth, getDayOfMonth, getMonth } from '@/domain/dates';
+import { addMonthsToDate } from '@/domain/dates';
 import { titleAndNotesSchema } from '@/features/lists';
 import type { RecordFormProps } from '@/features/records';
 import type { Goal } from '@/generated/api';
@@ -15,7 +15,6 @@ const goalFormSchema = titleAndNotesSchema.extend({ deadline: zGoal.shape.deadli
 
 interface GoalFormProps extends RecordFormProps<Goal> {
   onSaved?: () => void;
-  onDeleted?: () => void;
 }
 
 export function GoalForm({ record, isNew, onSubmit, ...screenProps }: GoalFormProps): ReactElement {
@@ -28,7 +27,7 @@ export function GoalForm({ record, isNew, onSubmit, ...screenProps }: GoalFormPr
   });
   const shortcuts = SHORTCUT_MONTH_COUNTS.map((count) => ({
     label: t('form.months', { count }),
-    value: getDateInMonth(addMonths(getMonth(today), count), getDayOfMonth(today)),
+    value: addMonthsToDate(today, count),
   }));
 
   return (

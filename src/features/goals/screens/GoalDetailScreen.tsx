@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
@@ -6,10 +6,9 @@ import type { ReactElement } from 'react';
 import { DetailScreen, EmptyState, GroupedList, IconButton, RECORD_APPEARANCE } from '@/components';
 import { Column } from '@/design-system';
 import { QuickAddField, TaskRow } from '@/features/lists';
-import { MissingRecordScreen } from '@/features/records';
+import { RecordDetail } from '@/features/records';
 import type { Goal } from '@/generated/api';
 import { useTranslation } from '@/i18n';
-import { useRecord } from '@/services';
 
 import { GoalStatusRows } from '../components/GoalStatusRows';
 import { GoalSummary } from '../components/GoalSummary';
@@ -20,12 +19,10 @@ import { useGoalProgress } from '../hooks/useGoalProgress';
 const TASK_STATUSES = ['open', 'done'] as const;
 
 export function GoalDetailScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const goal = useRecord('goal', id);
-  return goal ? <GoalDetail goal={goal} /> : <MissingRecordScreen />;
+  return <RecordDetail entity="goal" View={GoalView} />;
 }
 
-function GoalDetail({ goal }: { goal: Goal }): ReactElement {
+function GoalView({ record: goal }: { record: Goal }): ReactElement {
   const { t } = useTranslation(['goals', 'common']);
   const progress = useGoalProgress(goal.id);
   const { setStatus, linkTasks, unlinkTask } = useGoalActions(goal);

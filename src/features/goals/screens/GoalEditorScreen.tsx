@@ -32,14 +32,10 @@ export function GoalEditorScreen(): ReactElement {
   );
 }
 
-/** A new goal opens, to take its first task. A deleted goal's detail screen closes with the form. */
+/** Saving a new goal opens its detail screen, where its first task is added. */
 function StoredGoalForm(props: RecordFormProps<Goal>): ReactElement {
   const detailHref = getRecordHref({ entity: 'goal', record: props.record });
   return (
-    <GoalForm
-      {...props}
-      onSaved={props.isNew ? () => router.replace(detailHref) : undefined}
-      onDeleted={() => router.dismissTo('/goals')}
-    />
+    <GoalForm {...props} onSaved={props.isNew ? () => router.replace(detailHref) : undefined} />
   );
 }

@@ -8,21 +8,13 @@ import {
   RECORD_APPEARANCE,
   TabScreen,
 } from '@/components';
-import { compareDates, compareInstants, NO_DATE_SORT_KEY } from '@/domain/dates';
+import { compareDeadlines } from '@/domain/comparators';
 import { SyncStatus } from '@/features/sync';
-import type { Goal } from '@/generated/api';
 import { zGoalStatus } from '@/generated/api/zod.gen';
 import { useTranslation } from '@/i18n';
 import { useRecords } from '@/services';
 
 import { GoalCard } from '../components/GoalCard';
-
-function compareDeadlines(first: Goal, second: Goal): number {
-  return (
-    compareDates(first.deadline ?? NO_DATE_SORT_KEY, second.deadline ?? NO_DATE_SORT_KEY) ||
-    compareInstants(first.createdAt, second.createdAt)
-  );
-}
 
 function openNewGoalForm(): void {
   router.navigate('/edit/goal');

@@ -4,11 +4,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 
 import { withForm } from '@/components';
+import { MINUTES_PER_DAY } from '@/domain/dates';
 import { useFormat, useTranslation } from '@/i18n';
 
 import type { ItemFormValues } from '../itemFormValues';
 
-const MINUTES_PER_DAY = 1440;
 const SAME_DAY_LEAD_MINUTES = [0, 5, 15, 30, 60, 120];
 const WHOLE_DAY_LEAD_MINUTES = [1, 2, 7].map((dayCount) => dayCount * MINUTES_PER_DAY);
 

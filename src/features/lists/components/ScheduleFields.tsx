@@ -3,9 +3,8 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Chip, withForm } from '@/components';
+import { Chip, useDateShortcuts, withForm } from '@/components';
 import { Box, Column, Row } from '@/design-system';
-import { addDays } from '@/domain/dates';
 import { resolveDate } from '@/domain/schedule';
 import { zRepeat } from '@/generated/api/zod.gen';
 import { useFormat, useTranslation } from '@/i18n';
@@ -16,17 +15,12 @@ import type { ItemFormValues } from '../itemFormValues';
 /** The two time fields share a line when each gets this width. */
 const MIN_TIME_FIELD_WIDTH = 170;
 
-const DATE_SHORTCUTS = [
-  { key: 'today', dayCount: 0 },
-  { key: 'tomorrow', dayCount: 1 },
-  { key: 'nextWeek', dayCount: 7 },
-] as const;
-
 export const ScheduleFields = withForm({
   defaultValues: {} as ItemFormValues,
   render: function ScheduleFields({ form }): ReactElement {
     const { t } = useTranslation(['lists', 'common']);
-    const { formatRepeat, timeZone, today } = useFormat();
+    const { formatRepeat, timeZone } = useFormat();
+    const dateShortcuts = useDateShortcuts();
     const { fontScale } = useWindowDimensions();
     const { type, date, time, endTime } = useSelector(form.store, (state) => state.values);
     const timeFieldStyle = {
@@ -63,12 +57,8 @@ export const ScheduleFields = withForm({
           </form.AppField>
           {date === null && (
             <Row wrap style={{ rowGap: 0 }}>
-              {DATE_SHORTCUTS.map(({ key, dayCount }) => (
-                <Chip
-                  key={key}
-                  label={t(`common:dates.${key}`)}
-                  onPress={() => form.setFieldValue('date', addDays(today, dayCount))}
-                />
+              {dateShortcuts.map(({ label, value }) => (
+                <Chip key={value} label={label} onPress={() => form.setFieldValue('date', value)} />
               ))}
             </Row>
           )}

@@ -7,7 +7,7 @@ import {
   RECORD_APPEARANCE,
   useFormatAmount,
 } from '@/components';
-import { compareInstants } from '@/domain/dates';
+import { compareNewestFirst } from '@/domain/comparators';
 import { sumAmounts } from '@/domain/money';
 import {
   getReceivableBalance,
@@ -36,7 +36,7 @@ export function ReceivablesSegment(): ReactElement {
   const settledBalances = receivables
     .map((receivable) => getReceivableBalance(receivable, repayments))
     .filter(({ balanceMinor }) => balanceMinor === 0)
-    .sort((a, b) => compareInstants(b.receivable.createdAt, a.receivable.createdAt));
+    .sort((a, b) => compareNewestFirst(a.receivable, b.receivable));
 
   function describeTotal(): string {
     if (people.length === 0) return t('receivables.allSettled');

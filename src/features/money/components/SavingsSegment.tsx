@@ -7,7 +7,7 @@ import {
   RECORD_APPEARANCE,
   useFormatAmount,
 } from '@/components';
-import { compareDates, compareInstants, NO_DATE_SORT_KEY } from '@/domain/dates';
+import { compareDeadlines } from '@/domain/comparators';
 import { subtractAmounts, sumAmounts } from '@/domain/money';
 import { getPercent, getSavingsProgress } from '@/domain/progress';
 import { useTranslation } from '@/i18n';
@@ -22,11 +22,7 @@ export function SavingsSegment(): ReactElement {
   const goals = useRecords('savingsGoal');
   const deposits = useRecords('savingsDeposit');
   const cards = [...goals]
-    .sort(
-      (a, b) =>
-        compareDates(a.deadline ?? NO_DATE_SORT_KEY, b.deadline ?? NO_DATE_SORT_KEY) ||
-        compareInstants(a.createdAt, b.createdAt),
-    )
+    .sort(compareDeadlines)
     .map((goal) => ({ goal, progress: getSavingsProgress(goal, deposits, today) }));
   const targetMinor = sumAmounts(goals.map((goal) => goal.targetMinor));
   // One goal's surplus does not count towards another's target.

@@ -6,15 +6,13 @@ import { summarizeSpending } from '@/domain/spending';
 import { getRecordHref } from '@/features/records';
 import type { Transaction } from '@/generated/api';
 import { useFormat } from '@/i18n';
-import type { useMonths } from '@/services';
+import type { MonthsState } from '@/services';
 
 import { groupByDate } from '../transactionQueries';
 import { SectionTotal } from './SectionTotal';
 import { TransactionRow } from './TransactionRow';
 
 const REFERENCE_NUMBER_PATTERN = /\d{5}/;
-
-type MonthsState = ReturnType<typeof useMonths>;
 
 interface TransactionListProps {
   transactions: readonly Transaction[];
@@ -26,7 +24,7 @@ interface TransactionListProps {
   resetKey?: string;
 }
 
-/** A bank's description can bury the merchant under reference numbers. The form still shows it. */
+/** Returns `merchant` if an imported `description` contains a reference number. */
 function getTitle({ statementId, merchant, description }: Transaction): string {
   if (!statementId || !merchant || !REFERENCE_NUMBER_PATTERN.test(description)) return description;
   return merchant.replace(/(^| )\S/g, (initial) => initial.toUpperCase());

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FormScreen, useAppForm } from '@/components';
-import { addMonths, getDateInMonth, getDayOfMonth, getMonth } from '@/domain/dates';
+import { addMonthsToDate } from '@/domain/dates';
 import type { RecordFormProps } from '@/features/records';
 import type { SavingsGoal } from '@/generated/api';
 import { zSavingsGoal } from '@/generated/api/zod.gen';
@@ -35,7 +35,7 @@ export function SavingsGoalForm({
   });
   const shortcuts = DEADLINE_SHORTCUT_MONTHS.map((count) => ({
     label: t('savings.inMonths', { count }),
-    value: getDateInMonth(addMonths(getMonth(today), count), getDayOfMonth(today)),
+    value: addMonthsToDate(today, count),
   }));
 
   return (

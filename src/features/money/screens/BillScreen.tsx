@@ -9,6 +9,7 @@ import {
   type BillPeriod,
 } from '@/domain/bills';
 import { addMonths, getMonth, toLocalDate } from '@/domain/dates';
+import { RecordDetail } from '@/features/records';
 import type { Bill } from '@/generated/api';
 import { useFormat, useTranslation } from '@/i18n';
 import { useRecord, useRecords } from '@/services';
@@ -16,7 +17,6 @@ import { useRecord, useRecords } from '@/services';
 import { BILL_STATUS_TONES } from '../components/BillRow';
 import { MoneyDetailScreen } from '../components/MoneyDetailScreen';
 import { PaidCheckbox } from '../components/PaidCheckbox';
-import { RecordDetail } from '../components/RecordDetail';
 import { useBillActions } from '../hooks/useBillActions';
 import { useDescribeDue } from '../hooks/useDescribeDue';
 

@@ -17,14 +17,13 @@ import {
 import { Column } from '@/design-system';
 import { getPercent } from '@/domain/progress';
 import { getReceivableBalance, type ReceivableBalance } from '@/domain/receivables';
-import { getRecordHref } from '@/features/records';
+import { getRecordHref, RecordDetail } from '@/features/records';
 import type { Receivable } from '@/generated/api';
 import { useFormat, useTranslation } from '@/i18n';
 import { useRecord, useRecords } from '@/services';
 
 import { EmptyHistory } from '../components/EmptyHistory';
 import { MoneyDetailScreen } from '../components/MoneyDetailScreen';
-import { RecordDetail } from '../components/RecordDetail';
 import { useDescribeDue } from '../hooks/useDescribeDue';
 import { useSettledToggle } from '../hooks/useSettledToggle';
 import { sortNewestFirst } from '../sortNewestFirst';

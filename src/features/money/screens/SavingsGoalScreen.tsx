@@ -14,13 +14,13 @@ import {
 } from '@/components';
 import { Column, Row } from '@/design-system';
 import { getSavingsProgress } from '@/domain/progress';
+import { RecordDetail } from '@/features/records';
 import type { SavingsDeposit, SavingsGoal } from '@/generated/api';
 import { useFormat, useTranslation } from '@/i18n';
 import { useRecords } from '@/services';
 
 import { EmptyHistory } from '../components/EmptyHistory';
 import { MoneyDetailScreen } from '../components/MoneyDetailScreen';
-import { RecordDetail } from '../components/RecordDetail';
 import { sortNewestFirst } from '../sortNewestFirst';
 
 export function SavingsGoalScreen(): ReactElement {

@@ -8,7 +8,7 @@ import type { Proposal } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 import { useDatabaseState } from '@/services';
 
-import { findConflict } from '../findConflict';
+import { findProposalConflict } from '../findProposalConflict';
 import { useProposalDecision } from '../hooks/useProposalDecision';
 import { ProposalDetails } from './ProposalDetails';
 import { ProposalHeader } from './ProposalHeader';
@@ -19,7 +19,9 @@ export function PendingProposalCard({ proposal }: { proposal: Proposal }): React
   const describeFailure = useDescribeFailure();
   const { pendingDecision, failure, sendDecision } = useProposalDecision(proposal.id);
   const conflicts = useDatabaseState(
-    useShallow(({ tables }) => proposal.changes.map((change) => findConflict(change, tables))),
+    useShallow(({ tables }) =>
+      proposal.changes.map((change) => findProposalConflict(change, tables)),
+    ),
   );
   const hasConflict = conflicts.some(Boolean);
 

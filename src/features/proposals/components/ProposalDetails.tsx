@@ -7,7 +7,7 @@ import { ChangePreview } from '@/features/changes';
 import type { Proposal } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 
-import type { Conflict } from '../findConflict';
+import type { Conflict } from '../findProposalConflict';
 
 interface ProposalDetailsProps {
   proposal: Proposal;

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Avatar, Badge, IconTile, RECORD_APPEARANCE } from '@/components';
 import { Column, Row, Text } from '@/design-system';
-import { countMinutesBetween } from '@/domain/dates';
+import { countMinutesBetween, MINUTES_PER_HOUR } from '@/domain/dates';
 import type { Proposal } from '@/generated/api';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/services';
 
-const MINUTES_PER_HOUR = 60;
 const NEAR_EXPIRY_MINUTES = 6 * MINUTES_PER_HOUR;
 const TONE_BY_STATUS = { approved: 'accent', rejected: 'danger', expired: 'neutral' } as const;
 

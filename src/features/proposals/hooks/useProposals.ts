@@ -1,4 +1,4 @@
-import { compareInstants } from '@/domain/dates';
+import { compareNewestFirst } from '@/domain/comparators';
 import { isProposalPending } from '@/domain/proposals';
 import type { Proposal } from '@/generated/api';
 import { useNow, useRecords } from '@/services';
@@ -14,7 +14,7 @@ export function useProposals(): Proposal[] {
   const now = useNow();
   return useRecords('proposal')
     .map((proposal) => applyExpiry(proposal, now))
-    .sort((first, second) => compareInstants(second.createdAt, first.createdAt));
+    .sort(compareNewestFirst);
 }
 
 export function usePendingProposals(): Proposal[] {

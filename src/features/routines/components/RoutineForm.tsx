@@ -3,6 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 
 import { FormScreen, useAppForm } from '@/components';
+import { WEEKDAYS_FROM_MONDAY } from '@/domain/dates';
 import type { RecordFormProps } from '@/features/records';
 import type { Routine } from '@/generated/api';
 import { zRepeat } from '@/generated/api/zod.gen';
@@ -15,7 +16,6 @@ import { buildSchedule, getScheduleValues, routineFormSchema } from '../routineF
 import { InstructionExamples } from './InstructionExamples';
 
 const REPEATS = zRepeat.exclude(['none']).options;
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export function RoutineForm({
   record,

@@ -8,7 +8,7 @@ import {
   GroupedList,
   RECORD_APPEARANCE,
 } from '@/components';
-import { compareInstants } from '@/domain/dates';
+import { compareNewestFirst } from '@/domain/comparators';
 import { SyncStatus } from '@/features/sync';
 import { useTranslation } from '@/i18n';
 import { useRecords } from '@/services';
@@ -21,9 +21,7 @@ function openNewRoutineForm(): void {
 
 export function RoutinesScreen(): ReactElement {
   const { t } = useTranslation('routines');
-  const routines = [...useRecords('routine')].sort((first, second) =>
-    compareInstants(second.createdAt, first.createdAt),
-  );
+  const routines = [...useRecords('routine')].sort(compareNewestFirst);
   return (
     <DetailScreen title={t('title')} actions={<SyncStatus />} isScrollable={false}>
       <GroupedList

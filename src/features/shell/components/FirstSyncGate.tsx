@@ -10,7 +10,7 @@ import { useAccount, useIsOffline, useRecord } from '@/services';
 
 import { FullScreenError } from './FullScreenError';
 
-/** Holds `children` back until the profile has arrived on a newly signed-in device. */
+/** Renders `children` only after the first sync has delivered the profile. */
 export function FirstSyncGate({ children }: { children: ReactNode }): ReactNode {
   const { session } = useAccount();
   return useRecord('profile', session.userId) ? children : <FirstSyncProgress />;

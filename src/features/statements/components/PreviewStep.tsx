@@ -9,7 +9,8 @@ import { useFormat, useTranslation } from '@/i18n';
 import { MergeOffers } from './MergeOffers';
 import { PreviewFrame, type PreviewProps } from './PreviewFrame';
 import { PreviewSettings } from './PreviewSettings';
-import { PreviewSummary, ReconciliationBanner } from './PreviewSummary';
+import { PreviewSummary } from './PreviewSummary';
+import { ReconciliationBanner } from './ReconciliationBanner';
 import { SkippedRows } from './SkippedRows';
 
 export function PreviewStep({ viewModel }: PreviewProps): ReactElement {

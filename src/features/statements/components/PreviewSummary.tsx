@@ -1,7 +1,6 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
-import { Banner, HeroCard, useFormatAmount } from '@/components';
+import { HeroCard } from '@/components';
 import { Column, Row, Text } from '@/design-system';
 import { HeroAmount } from '@/features/money';
 import type { StatementPreview } from '@/generated/api';
@@ -32,25 +31,4 @@ export function PreviewSummary({ preview }: { preview: StatementPreview }): Reac
       </Row>
     </HeroCard>
   );
-}
-
-export function ReconciliationBanner({ preview }: { preview: StatementPreview }): ReactElement {
-  const { t } = useTranslation('statements');
-  const formatAmount = useFormatAmount();
-  switch (preview.reconciliation) {
-    case 'matched':
-      return <Banner tone="accent" icon={CircleCheck} message={t('reconciliation.matched')} />;
-    case 'unavailable':
-      return <Banner tone="neutral" message={t('reconciliation.unavailable')} />;
-    case 'mismatched': {
-      const amount = formatAmount(Math.abs(preview.differenceMinor));
-      return (
-        <Banner
-          tone="warning"
-          title={t('reconciliation.mismatchedTitle')}
-          message={t('reconciliation.mismatched', { amount })}
-        />
-      );
-    }
-  }
 }

@@ -3,7 +3,7 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import { useState, type ReactElement } from 'react';
 
 import { DetailScreen, EmptyState, GroupedList, useConfirm } from '@/components';
-import { compareInstants } from '@/domain/dates';
+import { compareNewestFirst } from '@/domain/comparators';
 import type { Statement } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 import { useRecords } from '@/services';
@@ -16,9 +16,7 @@ export function ImportHistoryScreen(): ReactElement {
   const confirmAction = useConfirm();
   const deleteStatement = useDeleteStatement();
   const [deletingId, setDeletingId] = useState<string>();
-  const statements = [...useRecords('statement')].sort((a, b) =>
-    compareInstants(b.createdAt, a.createdAt),
-  );
+  const statements = [...useRecords('statement')].sort(compareNewestFirst);
 
   async function requestDeletion(statement: Statement): Promise<void> {
     const isConfirmed =

@@ -20,14 +20,14 @@ export function SyncSheet({ isOpen, onClose }: SyncSheetProps): ReactElement {
   const status = useSyncStatus();
   const retry = useRequest(() => Promise.all([sync.synchronize(), database.waitUntilStored()]));
 
-  function dismiss(): void {
+  function dismissRejections(): void {
     void database.dismissRejections();
     onClose();
   }
 
   const footer =
     status === 'rejected' || status === 'synced' ? (
-      <Button label={t('common:actions.done')} onPress={dismiss} />
+      <Button label={t('common:actions.done')} onPress={dismissRejections} />
     ) : (
       <Button label={t('common:actions.retry')} isLoading={retry.isPending} onPress={retry.send} />
     );

@@ -9,7 +9,7 @@ import { useTranslation } from '@/i18n';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { SyncSheet } from './SyncSheet';
 
-/** A quiet badge for a tab's header. It shows nothing while sync works. */
+/** A header badge for a sync problem. It is hidden while the status is `synced`. */
 export function SyncStatus(): ReactElement {
   const { t } = useTranslation('sync');
   const status = useSyncStatus();

@@ -1,7 +1,7 @@
 import { useTranslation } from '@/i18n';
 import type { FailureCode } from '@/services';
 
-/** Words for the failures that any request can have. A feature handles its own codes first. */
+/** Describes the failures that any request can have. A feature handles its own codes first. */
 export function useDescribeFailure(): (code: FailureCode) => string {
   const { t } = useTranslation('sync');
   return (code) => {

@@ -4,13 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { ListRow } from '@/components';
 import { Box, Row, Text } from '@/design-system';
-import { compareInstants } from '@/domain/dates';
+import { compareInstants, MS_PER_MINUTE } from '@/domain/dates';
 import { getRecordHref } from '@/features/records';
 import type { Item } from '@/generated/api';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNow } from '@/services';
 
-const MS_PER_MINUTE = 60_000;
 /** An appointment that starts within this time shows a countdown. */
 const COUNTDOWN_MINUTES = 120;
 

@@ -8,7 +8,7 @@ import { rebaseChange } from './rebaseChange';
 export type Conflict = 'recordDeleted' | 'parentMissing' | 'itemClosed' | 'memoryFull';
 
 /** Returns why `change` cannot be saved. One of `pendingChanges` may still create its parent. */
-export function findConflict(
+export function findCardConflict(
   change: RecordChange,
   tables: Tables,
   pendingChanges: readonly RecordChange[] = [],

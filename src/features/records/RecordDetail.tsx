@@ -3,9 +3,10 @@ import { useEffect, useState, type ComponentType, type ReactElement } from 'reac
 
 import { closeScreen, Screen } from '@/components';
 import type { RecordOf } from '@/data/records';
-import { MissingRecordScreen } from '@/features/records';
 import type { Entity } from '@/generated/api';
 import { useRecord } from '@/services';
+
+import { MissingRecordScreen } from './MissingRecordScreen';
 
 interface RecordDetailProps<E extends Entity> {
   entity: E;

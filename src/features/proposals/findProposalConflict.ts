@@ -6,7 +6,7 @@ import type { RecordChange } from '@/generated/api';
 export type Conflict = 'edited' | 'deleted' | 'parentDeleted';
 
 /** Predicts why the server would refuse `change` with `proposal_outdated`. */
-export function findConflict(
+export function findProposalConflict(
   change: RecordChange,
   tables: DatabaseState['tables'],
 ): Conflict | null {

@@ -1,5 +1,0 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}

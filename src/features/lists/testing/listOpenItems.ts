@@ -1,0 +1,3 @@
+export function listOpenItems(phone) {
+  return phone.listRecords('item').filter((item) => item.status === 'open');
+}

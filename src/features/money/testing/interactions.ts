@@ -1,9 +1,0 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-export async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-export async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
