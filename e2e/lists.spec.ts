@@ -83,3 +83,15 @@ test('a segment opens at its top after another one was scrolled', async ({ app }
 
   await expect(getVisibleText(page, 'No date')).toBeInViewport();
 });
+
+test('a calendar day is a full touch target on a 320-point screen', async ({ app }) => {
+  const page = await app.openPhone({
+    path: '/edit/item?date=2027-01-11',
+    viewport: { width: 320, height: 640 },
+  });
+
+  await pressButton(page, 'Date, Today');
+
+  const day = page.getByRole('radio', { name: 'Monday, 11 January' });
+  expect(await day.boundingBox()).toMatchObject({ x: 6, width: 44 });
+});

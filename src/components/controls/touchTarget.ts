@@ -9,3 +9,8 @@ export const touchTargetStyle: ViewStyle = {
   alignItems: 'center',
   justifyContent: 'center',
 };
+
+/** Lets a grid extend into the gutters if its columns would be narrower than the touch size. */
+export function getTouchGridStyle(columnCount: number): ViewStyle {
+  return { alignSelf: 'center', width: '100%', minWidth: columnCount * sizes.touchTarget };
+}

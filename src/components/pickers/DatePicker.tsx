@@ -7,6 +7,7 @@ import { getMonth, WEEKDAYS_FROM_MONDAY } from '@/domain/dates';
 import { useFormat, useTranslation } from '@/i18n';
 
 import { ChipGroup } from '../controls/Chip';
+import { getTouchGridStyle } from '../controls/touchTarget';
 import type { Option } from '../controls/types';
 import { MonthSwitcher } from './MonthSwitcher';
 import { PickerCell } from './PickerCell';
@@ -54,7 +55,7 @@ export function DatePicker({
         customHeader={WeekdayHeader}
         dayComponent={CalendarDay}
         theme={CALENDAR_THEME}
-        style={styles.calendar}
+        style={[styles.calendar, getTouchGridStyle(WEEKDAYS_FROM_MONDAY.length)]}
       />
     </Column>
   );

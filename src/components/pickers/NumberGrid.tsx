@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Box, Row } from '@/design-system';
 
+import { getTouchGridStyle } from '../controls/touchTarget';
 import { PickerCell } from './PickerCell';
 
 interface NumberGridProps {
@@ -21,7 +22,7 @@ export function NumberGrid({
   onChange,
 }: NumberGridProps): ReactElement {
   return (
-    <Row role="radiogroup" aria-label={label} gap={0} wrap>
+    <Row role="radiogroup" aria-label={label} gap={0} wrap style={getTouchGridStyle(columnCount)}>
       {numbers.map((number) => (
         // Rounding down keeps floating-point error from wrapping the last column.
         <Box key={number} style={{ width: `${Math.floor(10_000 / columnCount) / 100}%` }}>
