@@ -1,5 +1,5 @@
 import { sendMessage } from '../support/chat';
-import { EMAIL, expect, NOW, pressButton } from '../support/fixtures';
+import { EMAIL, expect, NOW, openTab, pressButton } from '../support/fixtures';
 import { test } from './fixtures';
 
 const CARD_MESSAGES = {
@@ -109,4 +109,13 @@ test('chat: message states', async ({ app, t, captureScreen }) => {
 
   await pressButton(page, t('chat:message.failed'));
   await captureScreen(page, 'chat-retry');
+});
+
+test('chat: masked amounts', async ({ app, t, captureScreen }) => {
+  const page = await app.openPhone({ path: '/money' });
+  await pressButton(page, t('amounts.hide'));
+  await openTab(page, t('tabs.chat'));
+  await sendAndWait(page, t, 'makan siang 45rb, Budi pinjam 12jt');
+  await page.getByText(/Budi pinjam/).click({ delay: 800 });
+  await captureScreen(page, 'chat-masked');
 });

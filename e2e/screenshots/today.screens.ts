@@ -1,4 +1,4 @@
-import { EMAIL, expect, getVisibleText, NOW } from '../support/fixtures';
+import { EMAIL, expect, getVisibleText, NOW, openTab, pressButton } from '../support/fixtures';
 import { setNotificationPermission } from '../support/notifications';
 import { buildItem } from '../support/records';
 import { test } from './fixtures';
@@ -65,4 +65,12 @@ test('a finished day', async ({ app, captureScreen }) => {
   const page = await app.openPhone({ path: '/today', records: { item } });
   await page.getByRole('checkbox', { name: 'Bayar kos' }).click();
   await captureScreen(page, 'today-done');
+});
+
+test('unsaved cards', async ({ app, t, captureScreen }) => {
+  const page = await app.openPhone();
+  await pressButton(page, t('chat:empty.examples.grocery'));
+  await openTab(page, t('tabs.today'));
+  await expect(page.getByRole('tab', { name: t('chat:cards.unsaved') })).toBeVisible();
+  await captureScreen(page, 'today-unsaved-cards');
 });
