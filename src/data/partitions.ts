@@ -13,7 +13,7 @@ export function isMonthlyEntity(entity: Entity): entity is MonthlyEntity {
 }
 
 /** The month of a record's `date` if it has one, and otherwise the UTC month of its creation. */
-export function getCacheMonth(record: AnyRecord): string {
+function getCacheMonth(record: AnyRecord): string {
   const date = 'date' in record ? record.date : new Date(record.createdAt).toISOString();
   return getMonth(date);
 }

@@ -2,7 +2,7 @@ import type { Category, Transaction } from '@/generated/api';
 
 import { subtractAmounts, sumAmounts } from './money';
 
-export interface CategorySpending {
+interface CategorySpending {
   category: Category;
   spentMinor: number;
 }

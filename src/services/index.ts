@@ -16,4 +16,4 @@ export {
 } from './hooks/records';
 export { resolveLanguage } from './preferences';
 export type { Account } from './session/account';
-export { startServices, type Services } from './startServices';
+export { startServices } from './startServices';

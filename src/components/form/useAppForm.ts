@@ -10,7 +10,7 @@ import { TextField, MultilineField } from './TextField';
 import { TimeField } from './TimeField';
 import { ToggleField } from './ToggleField';
 
-export const { useAppForm, withForm, withFieldGroup } = createFormHook({
+export const { useAppForm, withForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {

@@ -5,6 +5,8 @@ import { Text } from '@/design-system';
 
 import { GroupedList } from './GroupedList';
 
+jest.useFakeTimers();
+
 test.each([
   [{ isVisible: true, height: 300 }, 300],
   [{ isVisible: false, height: 300 }, 0],

@@ -1,14 +1,11 @@
+import { buildDeposit, buildSavingsGoal } from '@/testing/moneyRecords';
+
 import { listChoices } from './choices';
-import {
-  buildCreate,
-  buildDeposit,
-  buildParsedMessage,
-  buildSavingsGoal,
-} from './testing/builders';
+import { buildCreate, buildParsedMessage } from './testing/builders';
 
 test('an edited amount carries over to the other choices', () => {
-  const goals = [buildSavingsGoal('Bali'), buildSavingsGoal('Laptop')];
-  const deposit = buildDeposit(goals[0]);
+  const goals = [buildSavingsGoal({ name: 'Bali' }), buildSavingsGoal({ name: 'Laptop' })];
+  const deposit = buildDeposit(goals[0], 50_000_00);
   const choices = goals.map(({ id }) =>
     buildCreate('savingsDeposit', { ...deposit, savingsGoalId: id }),
   );

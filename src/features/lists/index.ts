@@ -2,7 +2,6 @@ export { ItemForm } from './components/ItemForm';
 export { QuickAddField } from './components/QuickAddField';
 export { TaskRow } from './components/TaskRow';
 export { useDescribeSchedule } from './hooks/useDescribeSchedule';
-export { useItemActions } from './hooks/useItemActions';
 export { titleAndNotesSchema } from './itemFormValues';
 export { ItemEditorScreen } from './screens/ItemEditorScreen';
 export { ListsScreen } from './screens/ListsScreen';

@@ -14,7 +14,7 @@ interface SkeletonProps {
   height?: number;
 }
 
-export function Skeleton({ width = '100%', height = 14 }: SkeletonProps): ReactElement {
+function Skeleton({ width = '100%', height = 14 }: SkeletonProps): ReactElement {
   const colors = useColors();
   const opacity = useSharedValue(1);
   useEffect(() => {
