@@ -48,7 +48,7 @@ export function CheckInCard({ checkIn }: { checkIn: Summary }): ReactElement {
       tone="violet"
       title={t('checkIn.title', { clientName: clientName ?? '' })}
       preview={body}
-      previewLineCount={2}
+
       details={<Text variant="small">{body}</Text>}
       renderFooter={renderIdea}
     />

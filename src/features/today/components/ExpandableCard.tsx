@@ -10,10 +10,10 @@ interface ExpandableCardProps {
   icon: LucideIcon;
   tone: Tone;
   title: string;
-  /** Shown while the card is collapsed. */
+  /** Shown on two lines at most while the card is collapsed. */
   preview: string;
-  /** Truncates `preview`. */
-  previewLineCount?: number;
+  /** Applies until the user toggles the card. */
+  isExpandedByDefault?: boolean;
   /** Replaces the preview when the card is expanded. Without it, the card does not expand. */
   details?: ReactNode;
   renderFooter?: (isExpanded: boolean) => ReactNode;
@@ -24,11 +24,12 @@ export function ExpandableCard({
   tone,
   title,
   preview,
-  previewLineCount,
+  isExpandedByDefault = false,
   details,
   renderFooter,
 }: ExpandableCardProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean>();
+  const isExpanded = isExpandedByUser ?? isExpandedByDefault;
   const hasVisibleDetails = isExpanded && Boolean(details);
   const heading = (
     <Row gap={12} paddingX={16} paddingY={12}>
@@ -38,7 +39,7 @@ export function ExpandableCard({
           {title}
         </Text>
         {!hasVisibleDetails && (
-          <Text variant="small" color="textSecondary" numberOfLines={previewLineCount}>
+          <Text variant="small" color="textSecondary" numberOfLines={2}>
             {preview}
           </Text>
         )}
@@ -51,7 +52,7 @@ export function ExpandableCard({
   return (
     <Card padding={0} gap={0} style={{ overflow: 'hidden' }}>
       {details ? (
-        <PressableScale aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+        <PressableScale aria-expanded={isExpanded} onPress={() => setIsExpandedByUser(!isExpanded)}>
           {heading}
         </PressableScale>
       ) : (

@@ -15,8 +15,8 @@ import {
 import { OPEN_SECTION_NAMES } from '../agendaSections';
 import { ExpandableCard } from './ExpandableCard';
 
-/** A summary with more entries is previewed as counts, so that the agenda stays in view. */
-const MAX_PREVIEW_ENTRY_COUNT = 5;
+/** A summary with more entries starts collapsed, so that the agenda stays in view. */
+const MAX_EXPANDED_ENTRY_COUNT = 5;
 
 /** The server writes each section as a paragraph: a heading, then bulleted lines. */
 function parseSections(body: string): SummarySection[] {
@@ -39,7 +39,8 @@ export function SummaryCard({ summary, agenda }: SummaryCardProps): ReactElement
   const sections = summary
     ? parseSections(maskAmounts(summary.body))
     : describeAgenda(agenda, format);
-  const isLong = sections.flatMap(({ lines }) => lines).length > MAX_PREVIEW_ENTRY_COUNT;
+  const entryCount = sections.flatMap(({ lines }) => lines).length;
+  const fitsInPreview = entryCount <= 1;
   const counts = OPEN_SECTION_NAMES.filter((name) => agenda[name].length > 0)
     .map((name) => t(`counts.${name}`, { count: agenda[name].length }))
     .join(', ');
@@ -64,8 +65,8 @@ export function SummaryCard({ summary, agenda }: SummaryCardProps): ReactElement
           ? t('summary.written', { time: format.formatInstantTime(summary.createdAt) })
           : t('summary.live')
       }
-      preview={isLong && counts ? counts : sections.map(formatSectionLine).join('\n')}
-      previewLineCount={isLong ? 2 : undefined}
+      preview={!fitsInPreview && counts ? counts : sections.map(formatSectionLine).join('. ')}
+      isExpandedByDefault={!fitsInPreview && entryCount <= MAX_EXPANDED_ENTRY_COUNT}
       details={sections.some(({ lines }) => lines.length > 0) && details}
     />
   );
