@@ -48,5 +48,6 @@ export { StepScreen } from './screens/StepScreen';
 export { TabScreen } from './screens/TabScreen';
 export { useBackButton } from './screens/useBackButton';
 export { useLeaveGuard } from './screens/useLeaveGuard';
+export { useRouteParamState } from './screens/useRouteParamState';
 export { useTabBarHeight } from './screens/useTabBarHeight';
 export { UiProvider } from './UiProvider';

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   fillField,
@@ -201,4 +202,14 @@ test('"Clear checked" deletes only checked groceries, and Undo restores them', a
 
   await pressButton('Undo');
   expect(await screen.findByRole('checkbox', { name: 'Milk' })).toBeChecked();
+});
+
+test('a repeated link selects its segment again', async () => {
+  await openApp('/lists?type=grocery');
+  await pressControl('tab', 'Tasks');
+  expect(screen.getByRole('tab', { name: 'Tasks' })).toBeSelected();
+
+  await act(() => router.navigate('/lists?type=grocery'));
+
+  expect(screen.getByRole('tab', { name: 'Groceries' })).toBeSelected();
 });

@@ -1,6 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { useRouteParamState } from '@/components';
 import type { Item, ItemType } from '@/generated/api';
 import { zItemType } from '@/generated/api/zod.gen';
 import { useFormat } from '@/i18n';
@@ -30,19 +30,18 @@ function countItemsByType(items: readonly Item[]): Record<ItemType, number> {
 
 export function useListsViewModel(): ListsViewModel {
   const { timeZone, today } = useFormat();
-  const { type: typeParam } = useLocalSearchParams();
+  const [type, selectType] = useRouteParamState('type', zItemType, 'task');
   const listedItems = useListedItems();
   const [searchText, setSearchText] = useState<string | null>(null);
 
   // The React Compiler memoizes these only if no hook is called between them.
-  const type = zItemType.catch('task').parse(typeParam);
   const query = searchText?.trim() ?? '';
   const matches = searchItems(listedItems, query);
   const countedItems = query ? matches : matches.filter((item) => isPending(item, today, timeZone));
 
   return {
     type,
-    selectType: (newType) => router.setParams({ type: newType }),
+    selectType,
     searchText,
     setSearchText,
     query,

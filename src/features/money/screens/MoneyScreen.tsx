@@ -1,8 +1,14 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { AmountMaskButton, FloatingAddButton, SegmentedControl, TabScreen } from '@/components';
+import {
+  AmountMaskButton,
+  FloatingAddButton,
+  SegmentedControl,
+  TabScreen,
+  useRouteParamState,
+} from '@/components';
 import { getMonth } from '@/domain/dates';
 import { SyncStatus } from '@/features/sync';
 import { zCalendarMonth } from '@/generated/api/zod.gen';
@@ -18,10 +24,9 @@ const segmentSchema = z.enum(['savings', 'bills', 'receivables', 'transactions']
 
 export function MoneyScreen(): ReactElement {
   const { t } = useTranslation(['money', 'common']);
-  const params = useLocalSearchParams();
   const today = useToday();
-  const segment = segmentSchema.safeParse(params.segment).data ?? 'savings';
-  const month = zCalendarMonth.safeParse(params.month).data ?? getMonth(today);
+  const [segment, setSegment] = useRouteParamState('segment', segmentSchema, 'savings');
+  const [month, setMonth] = useRouteParamState('month', zCalendarMonth, getMonth(today));
   const addHrefs = {
     savings: '/edit/savings-goal',
     bills: '/edit/bill',
@@ -41,19 +46,14 @@ export function MoneyScreen(): ReactElement {
             label: t(`segments.${value}`),
           }))}
           value={segment}
-          onChange={(value) => router.setParams({ segment: value })}
+          onChange={setSegment}
         />
       }
     >
       {segment === 'savings' && <SavingsSegment />}
       {segment === 'bills' && <BillsSegment />}
       {segment === 'receivables' && <ReceivablesSegment />}
-      {segment === 'transactions' && (
-        <TransactionsSegment
-          month={month}
-          onMonthChange={(value) => router.setParams({ month: value })}
-        />
-      )}
+      {segment === 'transactions' && <TransactionsSegment month={month} onMonthChange={setMonth} />}
       <FloatingAddButton
         label={t(`${segment}.add`)}
         onPress={() => router.push(addHrefs[segment])}
