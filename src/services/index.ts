@@ -14,6 +14,7 @@ export {
   useRecord,
   useRecords,
 } from './hooks/records';
+export { useValueAfterPaint } from './hooks/useValueAfterPaint';
 export { resolveLanguage } from './preferences';
 export type { Account } from './session/account';
 export { startServices } from './startServices';

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import {
@@ -55,8 +55,7 @@ test('a completed task shows its check mark before it leaves its section', async
   await pressControl('checkbox', 'Pay rent');
   expect(screen.getByRole('checkbox', { name: 'Pay rent' })).toBeChecked();
 
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-  expect(screen.queryByText('Pay rent')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Pay rent')).toBeNull());
 });
 
 test('R1: a monthly task on the 31st returns to the 31st after a short month', async () => {

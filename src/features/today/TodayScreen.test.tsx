@@ -37,7 +37,7 @@ test('ticking the last task fills the ring and shows that the day is done', asyn
 
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Pay rent' }));
 
-  expect(screen.getByText('1 of 1 task done')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 1 task done')).toBeOnTheScreen();
   expect(screen.getByText('All sorted')).toBeOnTheScreen();
 });
 

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import type { DatabaseState } from '@/data/LocalDatabase';
@@ -6,6 +5,7 @@ import { listLiveRecords, type RecordOf } from '@/data/records';
 import type { Entity, Profile } from '@/generated/api';
 
 import { useAccount } from './contexts';
+import { useValueAfterPaint } from './useValueAfterPaint';
 
 export function useDatabaseState<Value>(selector: (state: DatabaseState) => Value): Value {
   return useStore(useAccount().database.store, selector);
@@ -18,7 +18,7 @@ export function useRecords<E extends Entity>(entity: E): readonly RecordOf<E>[] 
 
 /** Like `useRecords`, for a view that is slow to derive: it follows an edit after the next paint. */
 export function useDeferredRecords<E extends Entity>(entity: E): readonly RecordOf<E>[] {
-  return useDeferredValue(useRecords(entity));
+  return useValueAfterPaint(useRecords(entity));
 }
 
 /** The record with `id`, or undefined if it is missing or deleted. */

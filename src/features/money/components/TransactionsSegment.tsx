@@ -1,10 +1,11 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Card, IconButton, MonthSwitcher, SearchField, useBackButton } from '@/components';
 import { Box, GUTTER, Row } from '@/design-system';
 import { useTranslation } from '@/i18n';
+import { useValueAfterPaint } from '@/services';
 
 import { MonthTransactions, type MonthProps } from './MonthTransactions';
 import { TransactionSearch } from './TransactionSearch';
@@ -13,7 +14,7 @@ export function TransactionsSegment({ month, onMonthChange }: MonthProps): React
   const { t } = useTranslation('money');
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
-  const deferredQuery = useDeferredValue(query?.trim() ?? '');
+  const deferredQuery = useValueAfterPaint(query?.trim() ?? '');
   useBackButton(query === null ? undefined : () => setQuery(null));
 
   if (query !== null) {
