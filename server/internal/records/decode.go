@@ -1,8 +1,10 @@
 package records
 
 import (
-	"encoding/json"
 	"fmt"
+
+	// Decoding dominates a read of many records, and this is about twice as fast as encoding/json.
+	"github.com/segmentio/encoding/json"
 
 	"beres/server/internal/domain"
 )

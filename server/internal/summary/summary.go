@@ -4,6 +4,7 @@ package summary
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
@@ -40,7 +41,7 @@ func (s *Service) WriteIfDue(ctx context.Context, userID uuid.UUID) error {
 
 // writeAndReschedule is idempotent. It writes only today's summary, however many days were missed.
 func (s *Service) writeAndReschedule(ctx context.Context, userID uuid.UUID) error {
-	return s.store.Write(ctx, userID, func(tx *records.Tx) error {
+	return s.store.WriteWithPrefetch(ctx, userID, buildPrefetch(userID, s.store.Now()), func(tx *records.Tx) error {
 		profile, location, err := tx.GetProfileAndLocation(ctx)
 		if err != nil {
 			return err
@@ -56,10 +57,24 @@ func (s *Service) writeAndReschedule(ctx context.Context, userID uuid.UUID) erro
 	})
 }
 
+// buildPrefetch names the summaries of three dates, because the user's time zone is not known yet.
+func buildPrefetch(userID uuid.UUID, now time.Time) records.Prefetch {
+	keys := []domain.RecordKey{{Entity: domain.EntityProfile, ID: userID}}
+	for dayOffset := -1; dayOffset <= 1; dayOffset++ {
+		id := getSummaryID(userID, civil.DateOf(now.UTC()).AddDays(dayOffset))
+		keys = append(keys, domain.RecordKey{Entity: domain.EntitySummary, ID: id})
+	}
+	return records.Prefetch{Keys: keys}
+}
+
+func getSummaryID(userID uuid.UUID, date civil.Date) uuid.UUID {
+	return uuid.NewSHA1(userID, []byte("summary "+date.String()))
+}
+
 // CreateIfMissing writes the summary of today, the local date of tx.Now, unless it exists.
 // The user's row lock makes that check atomic.
 func CreateIfMissing(ctx context.Context, tx *records.Tx, profile domain.Profile, today civil.Date) error {
-	id := uuid.NewSHA1(tx.UserID, []byte("summary "+today.String()))
+	id := getSummaryID(tx.UserID, today)
 	if _, err := records.Get[domain.Summary](ctx, tx, id); !domain.HasErrorCode(err, domain.ErrorCodeNotFound) {
 		return err
 	}
