@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/components/testing/interactions';
 import { startPhone, TestPhone } from '@/testing/phone';
@@ -67,4 +67,15 @@ test('a device with inexact alarms is also asked for exact ones', async () => {
     status: 'granted',
     areAlarmsExact: true,
   });
+});
+
+test('a permission lost later shows a banner and does not reopen onboarding', async () => {
+  const phone = await startPhone();
+  await renderApp(phone, '/today');
+  await findChatTab();
+
+  phone.device.notifications.updatePermission({ areAlarmsExact: false });
+  await act(() => phone.device.enterForeground());
+
+  expect(await screen.findByText('Reminders may be late')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { usePermissionProblem } from '@/features/reminders';
@@ -17,13 +18,24 @@ interface OnboardingViewModel extends StepProps {
 }
 
 export function useOnboardingViewModel(): OnboardingViewModel {
-  const { preferences } = useServices();
+  const { preferences, reminders } = useServices();
   const { writer } = useAccount();
   const { id: userId, onboardedAt } = useProfile();
   const problem = usePermissionProblem();
   const stepIndex = useStore(preferences, ({ onboarding }) =>
     onboarding?.userId === userId ? onboarding.completedStepCount : 0,
   );
+
+  // The permission belongs to the device, so each further device asks for it once.
+  const isFurtherDevice = onboardedAt !== null && stepIndex < STEP_NAMES.length;
+  const canAsk = problem === 'requestable' || problem === 'inexact';
+  const isPermissionKnown = useStore(reminders.store, ({ permission }) => Boolean(permission));
+
+  // With nothing to ask, onboarding ends now, or a later change would replace the open screen.
+  useEffect(() => {
+    if (!isFurtherDevice || !isPermissionKnown || canAsk) return;
+    preferences.setState({ onboarding: { userId, completedStepCount: STEP_NAMES.length } });
+  }, [isFurtherDevice, isPermissionKnown, canAsk, preferences, userId]);
 
   function goToStep(completedStepCount: number): void {
     if (completedStepCount === STEP_NAMES.length && !onboardedAt) {
@@ -33,11 +45,8 @@ export function useOnboardingViewModel(): OnboardingViewModel {
   }
 
   if (onboardedAt) {
-    // The permission belongs to the device, so each further device asks for it once.
-    const shouldAsk =
-      stepIndex < STEP_NAMES.length && (problem === 'requestable' || problem === 'inexact');
     return {
-      stepName: shouldAsk ? 'notifications' : undefined,
+      stepName: isFurtherDevice && canAsk ? 'notifications' : undefined,
       progress: { step: 1, stepCount: 1 },
       onBack: undefined,
       onDone: () => goToStep(STEP_NAMES.length),
