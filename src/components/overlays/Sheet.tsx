@@ -48,7 +48,11 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement {
       onRequestClose={panelProps.onClose}
     >
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView>
+      <GestureHandlerRootView
+        // The content stays mounted while it fades out, when it must no longer be usable.
+        aria-hidden={!isOpen}
+        pointerEvents={isOpen ? 'auto' : 'none'}
+      >
         <Scrim onPress={panelProps.onClose} />
         <KeyboardAvoidingView
           behavior="padding"
