@@ -5,6 +5,8 @@ import (
 	"encoding/json"
 	"fmt"
 	"slices"
+
+	fastjson "github.com/segmentio/encoding/json"
 )
 
 // RecordChange is a create or an update that waits for the user: a chat card or a proposal's action.
@@ -46,7 +48,7 @@ type Fields map[string]json.RawMessage
 // ParseFields splits a JSON record into its fields.
 func ParseFields(content json.RawMessage) (Fields, error) {
 	var fields Fields
-	if err := json.Unmarshal(content, &fields); err != nil {
+	if err := fastjson.Unmarshal(content, &fields); err != nil {
 		return nil, fmt.Errorf("decode record fields: %w", err)
 	}
 	return fields, nil

@@ -2,13 +2,13 @@ package records
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"maps"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/segmentio/encoding/json"
 
 	"beres/server/internal/domain"
 )

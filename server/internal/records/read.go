@@ -2,12 +2,13 @@ package records
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+
+	"github.com/segmentio/encoding/json"
 
 	"beres/server/internal/domain"
 	"beres/server/internal/postgres"

@@ -2,10 +2,11 @@ package records
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
 	"github.com/samber/lo"
+
+	"github.com/segmentio/encoding/json"
 
 	"beres/server/internal/domain"
 )

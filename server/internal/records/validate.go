@@ -10,6 +10,7 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/samber/lo"
+	fastjson "github.com/segmentio/encoding/json"
 
 	"beres/server/api"
 	"beres/server/internal/domain"
@@ -55,6 +56,7 @@ func Validate(record domain.Record) error {
 }
 
 // encodeValidRecord returns record as JSON and as generic values, or ErrorCodeInvalidRecord.
+// Stored content is compared byte by byte, so encoding/json stays its only encoder.
 func encodeValidRecord(record domain.Record) (json.RawMessage, map[string]any, error) {
 	entity := record.Key().Entity
 	schemas, err := loadSchemas()
@@ -66,7 +68,7 @@ func encodeValidRecord(record domain.Record) (json.RawMessage, map[string]any, e
 		return nil, nil, newInvalidRecordError(entity, err)
 	}
 	var values map[string]any
-	if err := json.Unmarshal(content, &values); err != nil {
+	if err := fastjson.Unmarshal(content, &values); err != nil {
 		return nil, nil, newInvalidRecordError(entity, err)
 	}
 	if err := schemas[entity].VisitJSON(values, formatValidators); err != nil {
