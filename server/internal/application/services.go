@@ -32,7 +32,7 @@ func (a *Application) buildServices(settings config.Config, dependencies Depende
 		PingDatabase: a.Pool.Ping,
 		Auth:         sessions,
 		Account:      account.NewService(store, sessions.EndSessionsForDeletion, oauth.DeleteUserGrants),
-		Sync:         datasync.NewService(store, summaries.WriteIfDue),
+		Sync:         datasync.NewService(store, sessions, summaries.WriteIfDue),
 		Events:       events.NewHub(a.Pool),
 		AiKeys:       aikey.NewService(store, limiter, model),
 		Routines:     routine.NewService(store),

@@ -20,6 +20,8 @@ const (
 	sessionRenewalInterval = 24 * time.Hour
 )
 
+var errSessionEnded = errors.New("session has ended")
+
 // Session is one signed-in device.
 type Session struct {
 	ID     uuid.UUID `json:"sid"`
@@ -48,15 +50,16 @@ func (s *Service) StartSession(ctx context.Context, userID uuid.UUID) (domain.Se
 	return domain.Session{Token: token, UserID: userID}, err
 }
 
-// Authenticate returns the active session that token names.
-func (s *Service) Authenticate(ctx context.Context, token string) (Session, error) {
+// ParseToken returns the session that token names, which may have ended. The caller must go on
+// to CheckSession or WriteInSession.
+func (s *Service) ParseToken(token string) (Session, error) {
 	var claims sessionClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.sessionKey, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
 	if err != nil {
 		return Session{}, domain.Errorf(domain.ErrorCodeUnauthorized, "session token is missing or invalid")
 	}
-	return claims.Session, s.CheckSession(ctx, claims.Session)
+	return claims.Session, nil
 }
 
 // CheckSession renews session if it is active. Otherwise it returns ErrorCodeUnauthorized, or
@@ -70,7 +73,30 @@ func (s *Service) CheckSession(ctx context.Context, session Session) error {
 	if err != nil {
 		return fmt.Errorf("load session %s: %w", session.ID, err)
 	}
-	renewedExpiry := now.Add(sessionIdleTimeout)
+	return s.renewSessionIfDue(ctx, session, expiresAt)
+}
+
+// WriteInSession is CheckSession and Store.WriteEdits in one transaction, which saves a round trip.
+func (s *Service) WriteInSession(ctx context.Context, session Session, edits []records.Edit, run func(tx *records.Tx) error) error {
+	var expiresAt time.Time
+	err := s.store.WriteEdits(ctx, session.UserID, records.Prefetch{SessionID: session.ID, Edits: edits}, func(tx *records.Tx) error {
+		if expiresAt = tx.SessionExpiresAt; !expiresAt.After(tx.Now) {
+			return errSessionEnded
+		}
+		return run(tx)
+	})
+	// The store also reports a user who is merely missing as deleted, and that device must keep its data.
+	if errors.Is(err, errSessionEnded) || domain.HasErrorCode(err, domain.ErrorCodeAccountDeleted) {
+		return s.explainEndedSession(ctx, session)
+	}
+	if err != nil {
+		return err
+	}
+	return s.renewSessionIfDue(ctx, session, expiresAt)
+}
+
+func (s *Service) renewSessionIfDue(ctx context.Context, session Session, expiresAt time.Time) error {
+	renewedExpiry := s.store.Now().Add(sessionIdleTimeout)
 	if renewedExpiry.Sub(expiresAt) < sessionRenewalInterval {
 		return nil
 	}

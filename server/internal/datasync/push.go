@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,44 +16,46 @@ import (
 	"beres/server/internal/records"
 )
 
-// Push applies the request's mutations in order. An invalid mutation is rejected alone.
+// Push applies the request's mutations in order, unless session has ended. An invalid mutation is rejected alone.
 func (s *Service) Push(ctx context.Context, session auth.Session, request domain.PushRequest) (domain.PushResponse, error) {
 	now := s.store.Now()
-	response := domain.PushResponse{Rejections: []domain.Rejection{}}
 	var edits []records.Edit
-	var prefetch records.Prefetch
+	malformed := rejectionList{}
 	for _, mutation := range request.Mutations {
 		// Only the edit's age is taken from the device, whose clock may be wrong.
 		age := max(request.SentAt.Sub(mutation.ChangedAt), 0)
 		edit, err := buildEdit(mutation, records.Stamp{ChangedAt: now.Add(-age), SessionID: session.ID}, now)
 		if err == nil {
 			edits = append(edits, edit)
-			prefetch.Keys = append(prefetch.Keys, edit.Key)
-			prefetch.MutationIDs = append(prefetch.MutationIDs, edit.MutationID)
-		} else if err := rejectMutation(&response, mutation.ID, err); err != nil {
-			return response, err
+		} else if err := malformed.add(mutation.ID, err); err != nil {
+			return domain.PushResponse{}, err
 		}
 	}
-	err := s.store.WriteWithPrefetch(ctx, session.UserID, prefetch, func(tx *records.Tx) error {
+	keys := lo.Map(edits, func(edit records.Edit, _ int) domain.RecordKey { return edit.Key })
+	var response domain.PushResponse
+	err := s.sessions.WriteInSession(ctx, session, edits, func(tx *records.Tx) error {
+		rejections := slices.Clone(malformed)
 		for _, edit := range edits {
-			if err := rejectMutation(&response, edit.MutationID, applyEdit(ctx, tx, edit)); err != nil {
+			if err := rejections.add(edit.MutationID, applyEdit(ctx, tx, edit)); err != nil {
 				return err
 			}
 		}
 		// The after-save hooks add records, such as a message's cards, up to the commit.
-		tx.AfterCommit(func() { response.Records = tx.CollectRecords(prefetch.Keys) })
+		tx.AfterCommit(func() { response = domain.PushResponse{Records: tx.CollectRecords(keys), Rejections: rejections} })
 		return nil
 	})
 	return response, err
 }
 
-// rejectMutation adds an APIError to the rejections of response, and returns any other error.
-func rejectMutation(response *domain.PushResponse, mutationID uuid.UUID, err error) error {
+type rejectionList []domain.Rejection
+
+// add appends an APIError as the rejection of mutationID, and returns any other error.
+func (l *rejectionList) add(mutationID uuid.UUID, err error) error {
 	rejection, ok := errors.AsType[*domain.APIError](err)
 	if !ok {
 		return err
 	}
-	response.Rejections = append(response.Rejections, domain.Rejection{MutationID: mutationID, Error: *rejection})
+	*l = append(*l, domain.Rejection{MutationID: mutationID, Error: *rejection})
 	return nil
 }
 

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"beres/server/internal/auth"
 	"beres/server/internal/records"
 )
 
@@ -16,12 +17,13 @@ const mutationRetention = 120 * 24 * time.Hour
 // Service pushes and pulls records.
 type Service struct {
 	store      *records.Store
+	sessions   *auth.Service
 	beforePull func(ctx context.Context, userID uuid.UUID) error
 }
 
 // NewService returns a Service that calls beforePull first in each pull, to write what has become due.
-func NewService(store *records.Store, beforePull func(ctx context.Context, userID uuid.UUID) error) *Service {
-	return &Service{store: store, beforePull: beforePull}
+func NewService(store *records.Store, sessions *auth.Service, beforePull func(ctx context.Context, userID uuid.UUID) error) *Service {
+	return &Service{store: store, sessions: sessions, beforePull: beforePull}
 }
 
 // DeleteOldMutations deletes the ids of mutations older than mutationRetention.

@@ -22,7 +22,11 @@ func (h *Handlers) requireSession(c *gin.Context) {
 	if slices.Contains(publicRoutes, c.FullPath()) {
 		return
 	}
-	session, err := h.Auth.Authenticate(c.Request.Context(), getToken(c.Request))
+	session, err := h.Auth.ParseToken(getToken(c.Request))
+	// A push, the most frequent write, checks its session in its own transaction.
+	if isPush := c.Request.Method == http.MethodPost && c.FullPath() == "/sync"; err == nil && !isPush {
+		err = h.Auth.CheckSession(c.Request.Context(), session)
+	}
 	if err != nil {
 		respondError(c, err)
 		return

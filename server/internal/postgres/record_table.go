@@ -34,13 +34,13 @@ func NewRecordTable(name string, plainFields []string) RecordTable {
 		}),
 		name: name,
 		// LIMIT forces one primary key lookup for each id, whatever the statistics say of the average user.
-		loadSQL: `SELECT input.id, stored.* FROM unnest($3::uuid[]) AS input (id), LATERAL (
+		loadSQL: `SELECT input.user_id, input.id, stored.* FROM unnest($1::uuid[], $2::uuid[]) AS input (user_id, id), LATERAL (
 			SELECT content, field_stamps FROM ` + name + ` AS record JOIN record_versions USING (user_id)
-			WHERE user_id = $1 AND entity = $2 AND record.id = input.id AND record_id = input.id LIMIT 1) AS stored`,
+			WHERE user_id = input.user_id AND entity = $3 AND record.id = input.id AND record_id = input.id LIMIT 1) AS stored`,
 		upsertSQL: `INSERT INTO ` + name + ` (user_id, id, content, ` + joinColumns("") + `)
-			SELECT $1, input.id, input.content, ` + joinColumns("plain.") + `
-			FROM unnest($2::uuid[], $3::bytea[], $4::json[]) AS input (id, content, columns),
-				json_populate_record(NULL::` + name + `, input.columns) AS plain
+			SELECT user_id, id, content, ` + joinColumns("(plain).") + ` FROM (
+				SELECT unnest($1::uuid[]) AS user_id, unnest($2::uuid[]) AS id, unnest($3::bytea[]) AS content,
+					json_populate_record(NULL::` + name + `, unnest($4::json[])) AS plain) AS input
 			ON CONFLICT (user_id, id) DO UPDATE
 			SET (content, ` + joinColumns("") + `) = (excluded.content, ` + joinColumns("excluded.") + `)`,
 	}

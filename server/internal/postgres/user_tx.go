@@ -9,46 +9,59 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-const selectUserSQL = `SELECT wrapped_key, master_key_version, revision, last_mutation_id, last_mutation_at
-	FROM users WHERE id = $1 AND deleted_at IS NULL`
+const selectUsersSQL = `SELECT id, wrapped_key, master_key_version, revision, last_mutation_id, last_mutation_at
+	FROM users WHERE id = ANY($1) AND deleted_at IS NULL`
 
 // TxMode is how a UserTx begins.
 type TxMode struct {
 	beginSQL string
-	userSQL  string
+	usersSQL string
 }
 
-// ReadSnapshot sees one snapshot and takes no lock. LockUser holds the user's row lock.
 var (
-	ReadSnapshot = TxMode{beginSQL: "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY", userSQL: selectUserSQL}
-	LockUser     = TxMode{beginSQL: "BEGIN ISOLATION LEVEL READ COMMITTED", userSQL: selectUserSQL + " FOR NO KEY UPDATE"}
+	// ReadSnapshot sees one snapshot and takes no lock.
+	ReadSnapshot = TxMode{beginSQL: "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY", usersSQL: selectUsersSQL}
+	// LockUser waits for the row lock of one user.
+	LockUser = TxMode{beginSQL: "BEGIN ISOLATION LEVEL READ COMMITTED", usersSQL: selectUsersSQL + " FOR NO KEY UPDATE"}
+	// TryLockUsers omits the users whose row another transaction has locked, so it cannot wait or deadlock.
+	TryLockUsers = TxMode{beginSQL: LockUser.beginSQL, usersSQL: LockUser.usersSQL + " SKIP LOCKED"}
 )
 
-// UserTx is a transaction on one user's rows. Its Queue methods, BEGIN and COMMIT included, are
-// sent together, because a round trip costs more than most of these statements.
+// UserTx is a transaction on the rows of one or more users. Its Queue methods, BEGIN and COMMIT
+// included, are sent together, because a round trip costs more than most of these statements.
 type UserTx struct {
 	// Queries runs at once, so it may be used only after the first Send.
 	Queries *Queries
-	// User is filled by the first Send, which fails with pgx.ErrNoRows for a deleted user.
-	User User
+	// Users is filled by the first Send. It omits deleted users.
+	Users map[uuid.UUID]User
 
 	connection *pgxpool.Conn
 	batch      *pgx.Batch
 }
 
 // BeginUserTx queues the start of a transaction. The caller must call Close.
-func BeginUserTx(ctx context.Context, pool *pgxpool.Pool, userID uuid.UUID, mode TxMode) (*UserTx, error) {
+func BeginUserTx(ctx context.Context, pool *pgxpool.Pool, userIDs []uuid.UUID, mode TxMode) (*UserTx, error) {
 	connection, err := pool.Acquire(ctx)
 	if err != nil {
 		return nil, err
 	}
-	tx := &UserTx{Queries: New(connection), User: User{ID: userID}, connection: connection, batch: &pgx.Batch{}}
+	tx := &UserTx{Queries: New(connection), Users: map[uuid.UUID]User{}, connection: connection, batch: &pgx.Batch{}}
 	tx.batch.Queue(mode.beginSQL)
-	tx.batch.Queue(mode.userSQL, userID).QueryRow(func(row pgx.Row) error {
-		user := &tx.User
-		return row.Scan(&user.WrappedKey, &user.MasterKeyVersion, &user.Revision, &user.LastMutationID, &user.LastMutationAt)
-	})
+	var user User
+	columns := []any{&user.ID, &user.WrappedKey, &user.MasterKeyVersion, &user.Revision, &user.LastMutationID, &user.LastMutationAt}
+	tx.queueQuery(mode.usersSQL, []any{userIDs}, columns, func() { tx.Users[user.ID] = user })
 	return tx, nil
+}
+
+// queueQuery scans each row of the result into columns and then calls onRow.
+func (tx *UserTx) queueQuery(sql string, arguments, columns []any, onRow func()) {
+	tx.batch.Queue(sql, arguments...).Query(func(rows pgx.Rows) error {
+		_, err := pgx.ForEachRow(rows, columns, func() error {
+			onRow()
+			return nil
+		})
+		return err
+	})
 }
 
 // Send executes the queued statements in one round trip.

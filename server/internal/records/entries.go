@@ -2,10 +2,9 @@ package records
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
-	"github.com/google/uuid"
+	"github.com/segmentio/encoding/json"
 
 	"beres/server/internal/domain"
 	"beres/server/internal/postgres"
@@ -30,44 +29,36 @@ func (tx *Tx) loadEntry(ctx context.Context, key domain.RecordKey) (*entry, erro
 }
 
 func (tx *Tx) loadEntries(ctx context.Context, keys []domain.RecordKey) error {
-	rows, err := tx.fetchRows(ctx, keys)
-	if err != nil {
+	tx.addEntries(keys)
+	if err := tx.group.fetchRows(ctx); err != nil {
 		return err
 	}
-	return tx.fillEntries(rows)
+	return tx.fillEntries()
 }
 
-// fetchRows adds an entry for each of keys that has none, and returns the stored rows of those entries.
-func (tx *Tx) fetchRows(ctx context.Context, keys []domain.RecordKey) (map[*entry]postgres.VersionedRow, error) {
-	missingIDs := map[domain.Entity][]uuid.UUID{}
+// addEntries adds an entry for each of keys that has none, for the group's next fetchRows.
+func (tx *Tx) addEntries(keys []domain.RecordKey) {
 	for _, key := range keys {
 		if tx.entries[key] == nil {
 			tx.entries[key] = &entry{key: key, stamps: fieldStamps{}}
-			missingIDs[key.Entity] = append(missingIDs[key.Entity], key.ID)
+			tx.group.unfetchedKeys[key.Entity] = append(tx.group.unfetchedKeys[key.Entity], postgres.RowKey{UserID: tx.UserID, ID: key.ID})
 		}
 	}
-	rows := map[*entry]postgres.VersionedRow{}
-	for entity, ids := range missingIDs {
-		tx.databaseTx.QueueLoadRecords(definitions[entity].table, string(entity), ids, func(row postgres.VersionedRow) {
-			rows[tx.entries[domain.RecordKey{Entity: entity, ID: row.ID}]] = row
-		})
-	}
-	if err := tx.databaseTx.Send(ctx); err != nil {
-		return nil, fmt.Errorf("load %d records of user %s: %w", len(keys), tx.UserID, err)
-	}
-	return rows, nil
 }
 
-func (tx *Tx) fillEntries(rows map[*entry]postgres.VersionedRow) error {
-	for entry, row := range rows {
+// fillEntries moves fetchedRows into their entries.
+func (tx *Tx) fillEntries() error {
+	defer clear(tx.fetchedRows)
+	for key, row := range tx.fetchedRows {
+		entry := tx.entries[key]
 		entry.exists = true
 		if err := json.Unmarshal(row.FieldStamps, &entry.stamps); err != nil {
-			return fmt.Errorf("decode field stamps of %s %s: %w", entry.key.Entity, row.ID, err)
+			return fmt.Errorf("decode field stamps of %s %s: %w", key.Entity, key.ID, err)
 		}
 		if row.Content == nil {
 			continue
 		}
-		content, err := tx.Key.Decrypt(string(entry.key.Entity), row.ID, row.Content)
+		content, err := tx.Key.Decrypt(string(key.Entity), key.ID, row.Content)
 		if err != nil {
 			return err
 		}

@@ -2,11 +2,11 @@ package records
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/segmentio/encoding/json"
 
 	"beres/server/internal/domain"
 )
@@ -22,6 +22,18 @@ func ListNewReferences(change domain.RecordChange) ([]domain.RecordKey, error) {
 	}
 	keysByField, err := parseReferences(change.Entity, values)
 	return lo.Values(keysByField), err
+}
+
+// listKeys returns the key of the edited record and the keys that it references.
+func (e Edit) listKeys() []domain.RecordKey {
+	keys := []domain.RecordKey{e.Key}
+	for field, referencedEntity := range definitions[e.Key.Entity].references {
+		var id *uuid.UUID
+		if json.Unmarshal(e.Values[field], &id) == nil && id != nil {
+			keys = append(keys, domain.RecordKey{Entity: referencedEntity, ID: *id})
+		}
+	}
+	return keys
 }
 
 // parseReferences returns the key in each reference field that is set in values.

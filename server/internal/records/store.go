@@ -5,7 +5,7 @@ package records
 import (
 	"context"
 	"encoding/binary"
-	"fmt"
+	"runtime"
 	"sync"
 	"time"
 
@@ -32,6 +32,10 @@ type Store struct {
 	afterSaveHooks  map[domain.Entity][]afterSaveHook
 	// writeMutexes is indexed by the first two bytes of a user id.
 	writeMutexes [1 << 16]sync.Mutex
+	// groupSlots is a semaphore for the group commits in progress. waitingWrites is unbuffered:
+	// its blocked senders are the members of the next group.
+	groupSlots    chan struct{}
+	waitingWrites chan waitingWrite
 }
 
 // NewStore returns a Store with no hooks.
@@ -44,19 +48,23 @@ func NewStore(pool *pgxpool.Pool, keyring *encryption.Keyring, publisher *events
 		publisher:       publisher,
 		beforeSaveHooks: map[domain.Entity][]beforeSaveHook{},
 		afterSaveHooks:  map[domain.Entity][]afterSaveHook{},
+		groupSlots:      make(chan struct{}, min(runtime.GOMAXPROCS(0), int(pool.Config().MaxConns))),
+		waitingWrites:   make(chan waitingWrite),
 	}
 }
 
 // Prefetch names what a write will read, so that it is loaded in the round trip that takes the lock.
 type Prefetch struct {
 	Keys []domain.RecordKey
-	// MutationIDs must include the MutationID of each Edit that the write merges.
-	MutationIDs []uuid.UUID
+	// SessionID is the session whose expiry Tx.SessionExpiresAt reports.
+	SessionID uuid.UUID
+	// Edits must include each Edit that the write merges.
+	Edits []Edit
 }
 
 // Read calls run with a read-only snapshot of the records of userID.
 func (s *Store) Read(ctx context.Context, userID uuid.UUID, run func(tx *Tx) error) error {
-	return s.runTx(ctx, userID, postgres.ReadSnapshot, Prefetch{}, run)
+	return s.runAlone(ctx, postgres.ReadSnapshot, txRequest{userID: userID, run: run})
 }
 
 // Write calls run under the row lock of userID and commits unless it fails. The lock serializes
@@ -67,36 +75,22 @@ func (s *Store) Write(ctx context.Context, userID uuid.UUID, run func(tx *Tx) er
 
 // WriteWithPrefetch is Write for a caller that knows beforehand what it will read.
 func (s *Store) WriteWithPrefetch(ctx context.Context, userID uuid.UUID, prefetch Prefetch, run func(tx *Tx) error) error {
-	// Waiting here, without a connection, keeps one user's concurrent writes from exhausting the pool.
-	mutex := &s.writeMutexes[binary.BigEndian.Uint16(userID[:])]
-	mutex.Lock()
-	defer mutex.Unlock()
-
-	return s.runTx(ctx, userID, postgres.LockUser, prefetch, func(tx *Tx) error {
-		if err := run(tx); err != nil {
-			return err
-		}
-		return tx.commit(ctx)
-	})
+	defer s.lockWriteMutex(userID).Unlock()
+	return s.runAlone(ctx, postgres.LockUser, txRequest{userID: userID, prefetch: prefetch, run: run})
 }
 
-func (s *Store) runTx(ctx context.Context, userID uuid.UUID, mode postgres.TxMode, prefetch Prefetch, run func(tx *Tx) error) error {
-	databaseTx, err := postgres.BeginUserTx(ctx, s.pool, userID, mode)
-	if err != nil {
-		return fmt.Errorf("acquire connection: %w", err)
-	}
-	defer databaseTx.Close(ctx)
+// lockWriteMutex waits without a connection, which keeps one user's concurrent writes from
+// exhausting the pool. It also keeps two writes of one user out of the same group.
+func (s *Store) lockWriteMutex(userID uuid.UUID) *sync.Mutex {
+	mutex := &s.writeMutexes[binary.BigEndian.Uint16(userID[:])]
+	mutex.Lock()
+	return mutex
+}
 
-	tx := &Tx{
-		UserID:             userID,
-		Queries:            databaseTx.Queries,
-		store:              s,
-		databaseTx:         databaseTx,
-		entries:            map[domain.RecordKey]*entry{},
-		appliedMutationIDs: map[uuid.UUID]bool{},
+func (s *Store) runAlone(ctx context.Context, mode postgres.TxMode, request txRequest) error {
+	completedUserIDs, err := s.runGroup(ctx, mode, []txRequest{request})
+	if err == nil && len(completedUserIDs) == 0 {
+		return domain.Errorf(domain.ErrorCodeAccountDeleted, "user %s is deleted", request.userID)
 	}
-	if err := tx.begin(ctx, prefetch); err != nil {
-		return err
-	}
-	return run(tx)
+	return err
 }
