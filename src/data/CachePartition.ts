@@ -2,7 +2,7 @@ import type { AnyRecord } from './records';
 
 // An entry stays below Android's 2 MB limit even if each of its records grows to its maximum size.
 const MAX_ENTRY_RECORD_COUNT = 50;
-const MAX_ENTRY_LENGTH = 32_000;
+const MAX_ENTRY_LENGTH = 16_000;
 
 interface Entry {
   records: Map<string, AnyRecord>;

@@ -5,7 +5,7 @@ import type { Entity, ErrorCode, PullResponse, PushResponse } from '@/generated/
 
 import type { MutationQueue } from './MutationQueue';
 import { applyMutation, type QueuedMutation } from './mutations';
-import { parsePartitionName } from './partitions';
+import { isMonthlyEntity, type MonthlyEntity } from './partitions';
 import type { RecordCache } from './RecordCache';
 import {
   createEmptyTables,
@@ -20,8 +20,8 @@ import { TaskQueue } from './TaskQueue';
 export interface DatabaseState {
   /** The cached records with the pending mutations applied. */
   tables: Tables;
-  /** The cached months that are not in `tables` yet, such as `transaction/2027-01`. */
-  unloadedPartitions: readonly string[];
+  /** The cached months that are not in `tables` yet, newest first. */
+  unloadedMonths: Readonly<Record<MonthlyEntity, readonly string[]>>;
   pendingMutations: readonly QueuedMutation[];
   rejectedMutations: readonly QueuedMutation[];
   hasWriteFailed: boolean;
@@ -35,7 +35,7 @@ function reuseIfEqual<Value>(previous: Value, next: Value): Value {
 export class LocalDatabase {
   readonly store = createStore<DatabaseState>(() => ({
     tables: createEmptyTables(),
-    unloadedPartitions: [],
+    unloadedMonths: { message: [], parsedItem: [], transaction: [], summary: [] },
     pendingMutations: [],
     rejectedMutations: [],
     hasWriteFailed: false,
@@ -66,11 +66,7 @@ export class LocalDatabase {
   /** Loads the cached `months` of `entity`, or all of them. */
   loadMonths(entity: Entity, months?: readonly string[]): Promise<void> {
     return this.cacheTasks.add(async () => {
-      const names = this.cache.listPartitionNames().filter((name) => {
-        const partition = parsePartitionName(name);
-        return partition.entity === entity && (months?.includes(partition.month ?? '') ?? true);
-      });
-      await this.cache.loadPartitions(names);
+      await this.cache.loadMonths(entity, months);
       this.publishState([]);
     });
   }
@@ -156,12 +152,15 @@ export class LocalDatabase {
       entity,
       this.buildTable(entity, pendingMutations),
     ]);
+    const unloadedMonths = [...entities]
+      .filter(isMonthlyEntity)
+      .map((entity) => [
+        entity,
+        reuseIfEqual(state.unloadedMonths[entity], this.cache.listUnloadedMonths(entity)),
+      ]);
     this.store.setState({
       tables: reuseIfEqual(state.tables, { ...state.tables, ...Object.fromEntries(tables) }),
-      unloadedPartitions: reuseIfEqual(
-        state.unloadedPartitions,
-        this.cache.listPartitionNames().filter((name) => !this.cache.isPartitionLoaded(name)),
-      ),
+      unloadedMonths: { ...state.unloadedMonths, ...Object.fromEntries(unloadedMonths) },
       pendingMutations: reuseIfEqual(state.pendingMutations, pendingMutations),
       rejectedMutations: reuseIfEqual(state.rejectedMutations, this.queue.listRejected()),
     });

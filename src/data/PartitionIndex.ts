@@ -7,8 +7,8 @@ function getShardKey(id: string): string {
 }
 
 /**
- * Remembers the partition of each monthly record. When a transaction's date changes, this finds its
- * old copy without loading every month.
+ * Remembers the partition of each transaction. When its date changes, this finds its old copy
+ * without loading every month. The other monthly records never change month.
  */
 export class PartitionIndex {
   private readonly shards = new Map<string, Shard>();

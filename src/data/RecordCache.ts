@@ -3,7 +3,12 @@ import type { Entity, RecordKey, RecordSet } from '@/generated/api';
 import { CachePartition, getEntryKey, parseEntryKey } from './CachePartition';
 import type { EncryptedStorage } from './EncryptedStorage';
 import { PartitionIndex } from './PartitionIndex';
-import { getPartitionName, isMonthlyEntity, parsePartitionName } from './partitions';
+import {
+  formatPartitionName,
+  getPartitionName,
+  isMonthlyEntity,
+  parsePartitionName,
+} from './partitions';
 import { ENTITIES, type AnyRecord } from './records';
 
 const CURSOR_KEY = 'cursor';
@@ -51,12 +56,23 @@ export class RecordCache {
     return table;
   }
 
-  listPartitionNames(): string[] {
-    return [...new Set([...this.storedEntryCounts.keys(), ...this.partitions.keys()])];
+  /** The stored months of `entity` that its table lacks, newest first. */
+  listUnloadedMonths(entity: Entity): string[] {
+    return [...this.storedEntryCounts.keys()]
+      .filter((name) => !this.partitions.has(name))
+      .map(parsePartitionName)
+      .flatMap((partition) => (partition.entity === entity ? (partition.month ?? []) : []))
+      .sort()
+      .reverse();
   }
 
-  isPartitionLoaded(name: string): boolean {
-    return this.partitions.has(name);
+  /** Loads `months` of `entity`, or all of them. */
+  loadMonths(entity: Entity, months?: readonly string[]): Promise<void> {
+    return this.loadPartitions(
+      this.listUnloadedMonths(entity)
+        .filter((month) => months?.includes(month) ?? true)
+        .map((month) => formatPartitionName(entity, month)),
+    );
   }
 
   /** Returns the entities whose table has changed since the previous call. */
@@ -64,26 +80,6 @@ export class RecordCache {
     const entities = [...this.changedEntities];
     this.changedEntities.clear();
     return entities;
-  }
-
-  async loadPartitions(names: readonly string[]): Promise<void> {
-    const missingNames = [...new Set(names)].filter((name) => !this.partitions.has(name));
-    const keys = missingNames.flatMap((name) => this.listStoredKeys(name));
-    const stored = await this.storage.readEntries<AnyRecord[]>(keys);
-    if (stored.size < keys.length) {
-      // Stored first: a later write may replace the corrupt entry and so hide the loss.
-      await this.storage.writeEntries([[CURSOR_KEY, INVALID_CURSOR]]);
-      this.cursor = this.writtenCursor = INVALID_CURSOR;
-    }
-    for (const name of missingNames) {
-      const entries = this.listStoredKeys(name).map((key) => stored.get(key));
-      const { entity } = parsePartitionName(name);
-      const table = this.getTable(entity);
-      for (const record of entries.flatMap((records) => records ?? []))
-        table.set(record.id, record);
-      this.partitions.set(name, new CachePartition(name, entries));
-      this.changedEntities.add(entity);
-    }
   }
 
   /** Updates the cache in memory. `writeChanges` stores the result. */
@@ -95,11 +91,18 @@ export class RecordCache {
       ...removedKeys,
     ];
     await this.index.loadShards(
-      changes.filter(({ entity }) => isMonthlyEntity(entity)).map(({ id }) => id),
+      changes.filter(({ entity }) => entity === 'transaction').map(({ id }) => id),
     );
+    // A key names no month, so any month may hold a removed record that is not indexed.
+    const missingKeys = removedKeys.filter(
+      (key) => key.entity !== 'transaction' && !this.findPartitionName(key),
+    );
+    for (const entity of new Set(missingKeys.map((key) => key.entity))) {
+      await this.loadMonths(entity);
+    }
     const moves = changes.map((change) => ({
       change,
-      from: isMonthlyEntity(change.entity) ? this.index.getPartitionName(change.id) : change.entity,
+      from: this.findPartitionName(change),
       to: change.record && getPartitionName(change.entity, change.record),
     }));
     await this.loadPartitions(
@@ -124,13 +127,39 @@ export class RecordCache {
     this.writtenCursor = this.cursor;
   }
 
+  private async loadPartitions(names: readonly string[]): Promise<void> {
+    const missingNames = [...new Set(names)].filter((name) => !this.partitions.has(name));
+    const keys = missingNames.flatMap((name) => this.listStoredKeys(name));
+    const stored = await this.storage.readEntries<AnyRecord[]>(keys);
+    if (stored.size < keys.length) {
+      // Stored first: a later write may replace the corrupt entry and so hide the loss.
+      await this.storage.writeEntries([[CURSOR_KEY, INVALID_CURSOR]]);
+      this.cursor = this.writtenCursor = INVALID_CURSOR;
+    }
+    for (const name of missingNames) {
+      const entries = this.listStoredKeys(name).map((key) => stored.get(key));
+      const { entity } = parsePartitionName(name);
+      const table = this.getTable(entity);
+      for (const record of entries.flatMap((records) => records ?? []))
+        table.set(record.id, record);
+      this.partitions.set(name, new CachePartition(name, entries));
+      this.changedEntities.add(entity);
+    }
+  }
+
+  private findPartitionName({ entity, id }: RecordKey): string | undefined {
+    if (entity === 'transaction') return this.index.getPartitionName(id);
+    const record = this.getTable(entity).get(id);
+    return record && getPartitionName(entity, record);
+  }
+
   private listStoredKeys(name: string): string[] {
     const length = this.storedEntryCounts.get(name) ?? 0;
     return Array.from({ length }, (_, entryIndex) => getEntryKey(name, entryIndex));
   }
 
   private setRecord(entity: Entity, record: AnyRecord, partitionName: string): void {
-    if (isMonthlyEntity(entity)) this.index.setPartitionName(record.id, partitionName);
+    if (entity === 'transaction') this.index.setPartitionName(record.id, partitionName);
     const table = this.getTable(entity);
     const cached = table.get(record.id);
     // A pull delivers again the records that a push has just returned.

@@ -1,4 +1,4 @@
-import { buildRecord, buildTask, EMAIL, startPhone } from '@/testing/phone';
+import { buildRecord, buildTask, EMAIL, startPhone, TIME_ZONE } from '@/testing/phone';
 
 function buildTasks(length) {
   return Array.from({ length }, (_, index) => buildTask(`task ${index}`));
@@ -7,6 +7,11 @@ function buildTasks(length) {
 function buildTransaction(date) {
   const fields = { description: 'kopi', amountMinor: -100, category: null, merchant: null };
   return buildRecord({ ...fields, date, statementId: null });
+}
+
+function buildMessage(createdAt) {
+  const fields = { role: 'user', text: 'halo', status: 'parsed', typedAt: createdAt, createdAt };
+  return buildRecord({ ...fields, timeZone: TIME_ZONE, replyToId: null, fallbackReason: null });
 }
 
 async function relaunchOffline(phone) {
@@ -67,6 +72,54 @@ test('a transaction moved out of an unloaded month leaves no copy there', async 
   await phone.account.database.loadMonths('transaction', ['2026-12']);
 
   expect(phone.listRecords('transaction')).toEqual([]);
+});
+
+test('a new message writes nothing for the messages of other months', async () => {
+  const oldMessages = Array.from({ length: 2000 }, () => buildMessage('2026-12-05T00:00:00Z'));
+  const phone = await startPhone({ message: oldMessages });
+  const multiSet = jest.spyOn(phone.device.storage, 'multiSet');
+
+  await phone.receiveRecords({ message: [buildMessage('2027-01-05T00:00:00Z')] });
+
+  expect(multiSet.mock.calls.flat(3).join('').length).toBeLessThan(800);
+});
+
+test('an erased message leaves no copy in an unloaded month', async () => {
+  const message = buildMessage('2026-12-05T00:00:00Z');
+  const phone = await (await startPhone({ message: [message] })).launch();
+  const { database } = phone.account;
+  const erased = [{ entity: 'message', id: message.id }];
+
+  await database.applyPage({ records: {}, erased, cursor: database.cursor }, database.cursor);
+  await relaunchOffline(phone);
+  await phone.account.database.loadMonths('message');
+
+  expect(phone.listRecords('message')).toEqual([]);
+});
+
+test('a cache stored by version 1.0.0 opens whole', async () => {
+  const phone = await startPhone();
+  const { cryptography, secrets, storage } = phone.device;
+  const cipher = await cryptography.createCipher(await secrets.get('storageKey'));
+  const tasks = buildTasks(50).map((task) => ({ ...task, notes: 'x'.repeat(200) }));
+  const message = buildMessage('2026-12-05T00:00:00Z');
+  const entries = {
+    'item#0': tasks,
+    'message/2026-12#0': [message],
+    [`index/${message.id.slice(0, 2)}`]: { [message.id]: 'message/2026-12' },
+  };
+  for (const [key, value] of Object.entries(entries)) {
+    const ciphertext = await cipher.encrypt(JSON.stringify(value));
+    storage.entries.set(`v1/${phone.userId}/cache/${key}`, ciphertext);
+  }
+
+  await relaunchOffline(phone);
+  await phone.account.database.loadMonths('message');
+
+  expect([...phone.listRecords('item'), ...phone.listRecords('message')]).toEqual([
+    ...tasks,
+    message,
+  ]);
 });
 
 test('a failed read at start-up changes nothing, and a retry loads everything', async () => {

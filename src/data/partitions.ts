@@ -20,7 +20,11 @@ function getCacheMonth(record: AnyRecord): string {
 
 /** Names the unit in which `record` is loaded: `item`, or `transaction/2027-01`. */
 export function getPartitionName(entity: Entity, record: AnyRecord): string {
-  return isMonthlyEntity(entity) ? `${entity}/${getCacheMonth(record)}` : entity;
+  return isMonthlyEntity(entity) ? formatPartitionName(entity, getCacheMonth(record)) : entity;
+}
+
+export function formatPartitionName(entity: Entity, month: string): string {
+  return `${entity}/${month}`;
 }
 
 export function parsePartitionName(name: string): { entity: Entity; month: string | undefined } {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { parsePartitionName, type MonthlyEntity } from '@/data/partitions';
+import type { MonthlyEntity } from '@/data/partitions';
 
 import { useAccount } from './contexts';
 import { useDatabaseState } from './records';
@@ -11,12 +11,8 @@ export interface MonthsState {
 }
 
 /** The cached months of `entity` that `useRecords` does not hold yet, newest first. */
-export function useUnloadedMonths(entity: MonthlyEntity): string[] {
-  return useDatabaseState((state) => state.unloadedPartitions)
-    .map(parsePartitionName)
-    .flatMap((partition) => (partition.entity === entity ? (partition.month ?? []) : []))
-    .sort()
-    .reverse();
+export function useUnloadedMonths(entity: MonthlyEntity): readonly string[] {
+  return useDatabaseState((state) => state.unloadedMonths[entity]);
 }
 
 /** Loads `months` of `entity` from the cache, or every month if `months` is 'all'. */
