@@ -19,18 +19,29 @@ const SERVER_ENTITIES: readonly Entity[] = [
 // A page changes every shard of the partition index, so a long pull stores several at once.
 const PAGES_PER_WRITE = 10;
 
+async function fetchPage(api: Api, since: string | undefined): Promise<PullResponse> {
+  return (await api.pullChanges({ query: { since } })).data;
+}
+
 /** Passes each page after `cursor` to `onPage`, and returns the last cursor. */
 async function readPages(
   api: Api,
   cursor: string | undefined,
   onPage: (page: PullResponse, since: string | undefined, shouldStore: boolean) => Promise<void>,
 ): Promise<string> {
-  for (let since = cursor, pageCount = 1; ; pageCount++) {
-    const { data: page } = await api.pullChanges({ query: { since } });
-    await onPage(page, since, !page.hasMore || pageCount % PAGES_PER_WRITE === 0);
-    if (!page.hasMore) return page.cursor;
+  let since = cursor;
+  let page = await fetchPage(api, since);
+  for (let pageCount = 1; page.hasMore; pageCount++) {
+    // The next page downloads while this one is applied.
+    const [nextPage] = await Promise.all([
+      fetchPage(api, page.cursor),
+      onPage(page, since, pageCount % PAGES_PER_WRITE === 0),
+    ]);
     since = page.cursor;
+    page = nextPage;
   }
+  await onPage(page, since, true);
+  return page.cursor;
 }
 
 export async function pullChanges(
