@@ -19,14 +19,17 @@ test.each([
     timeStyle: 'short',
   });
   fc.assert(
-    fc.property(fc.integer({ min: -3000, max: 3000 }), (minuteCount) => {
-      const instant = addMinutes(center, minuteCount);
-      const date = toLocalDate(instant, timeZone);
-      const time = toLocalTime(instant, timeZone);
-      const expected = formatter.format(new Date(instant));
-      expect(`${date} ${time}`).toBe(expected);
-      expect(formatter.format(new Date(toInstant(date, time, timeZone)))).toBe(expected);
-    }),
+    fc.property(
+      fc.oneof(fc.integer({ min: -3000, max: 3000 }), fc.integer({ min: -15_000, max: 15_000 })),
+      (minuteCount) => {
+        const instant = addMinutes(center, minuteCount);
+        const date = toLocalDate(instant, timeZone);
+        const time = toLocalTime(instant, timeZone);
+        const expected = formatter.format(new Date(instant));
+        expect(`${date} ${time}`).toBe(expected);
+        expect(formatter.format(new Date(toInstant(date, time, timeZone)))).toBe(expected);
+      },
+    ),
     { seed: 1 },
   );
 });

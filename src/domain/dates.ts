@@ -13,6 +13,7 @@ export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 export const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
+const DAYS_PER_WEEK = 7;
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
@@ -34,9 +35,17 @@ function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value 
 
 // Lists convert thousands of instants at once and Intl is slow on Hermes, so both the UTC offset
 // and the date string are cached by day since the epoch.
-const getDayOffsetLookup = memoize((timeZone: string) =>
-  memoize((dayIndex: number) => dayjs.tz(dayIndex * MS_PER_DAY, timeZone).utcOffset()),
-);
+const getDayOffsetLookup = memoize((timeZone: string) => {
+  const readOffset = memoize((dayIndex: number) =>
+    dayjs.tz(dayIndex * MS_PER_DAY, timeZone).utcOffset(),
+  );
+  // No zone changes its offset twice in a week, so most days need no Intl call of their own.
+  return (dayIndex: number): number => {
+    const weekStart = Math.floor(dayIndex / DAYS_PER_WEEK) * DAYS_PER_WEEK;
+    const offset = readOffset(weekStart);
+    return offset === readOffset(weekStart + DAYS_PER_WEEK) ? offset : readOffset(dayIndex);
+  };
+});
 const formatDayIndex = memoize((dayIndex: number) =>
   dayjs.utc(dayIndex * MS_PER_DAY).format(DATE_FORMAT),
 );
