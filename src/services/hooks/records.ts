@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { DatabaseState } from '@/data/LocalDatabase';
@@ -5,7 +6,7 @@ import { listLiveRecords, type RecordOf } from '@/data/records';
 import type { Entity, Profile } from '@/generated/api';
 
 import { useAccount } from './contexts';
-import { useValueAfterPaint } from './useValueAfterPaint';
+import { runAfterPaint, type Cancel } from './runAfterPaint';
 
 export function useDatabaseState<Value>(selector: (state: DatabaseState) => Value): Value {
   return useStore(useAccount().database.store, selector);
@@ -18,7 +19,26 @@ export function useRecords<E extends Entity>(entity: E): readonly RecordOf<E>[] 
 
 /** Like `useRecords`, for a view that is slow to derive: it follows an edit after the next paint. */
 export function useDeferredRecords<E extends Entity>(entity: E): readonly RecordOf<E>[] {
-  return useValueAfterPaint(useRecords(entity));
+  const { store } = useAccount().database;
+  const [table, setTable] = useState(() => store.getState().tables[entity]);
+
+  // `useRecords` would also render the view in the frame of the edit.
+  useEffect(() => {
+    const scheduleUpdate = (): Cancel =>
+      runAfterPaint(() => setTable(store.getState().tables[entity]));
+    let cancelUpdate = scheduleUpdate();
+    const unsubscribe = store.subscribe(({ tables }, previous) => {
+      if (tables[entity] === previous.tables[entity]) return;
+      cancelUpdate();
+      cancelUpdate = scheduleUpdate();
+    });
+    return () => {
+      unsubscribe();
+      cancelUpdate();
+    };
+  }, [store, entity]);
+
+  return listLiveRecords<E>(table);
 }
 
 /** The record with `id`, or undefined if it is missing or deleted. */

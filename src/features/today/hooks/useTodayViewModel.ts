@@ -1,7 +1,8 @@
 import { buildAgenda, type Agenda } from '@/domain/agenda';
 import { getMonth } from '@/domain/dates';
+import { useListedItems } from '@/features/lists';
 import type { Summary } from '@/generated/api';
-import { useDeferredRecords, useMonths, useRecords, useTimeZone, useToday } from '@/services';
+import { useMonths, useRecords, useTimeZone, useToday } from '@/services';
 
 interface TodayViewModel {
   today: string;
@@ -12,7 +13,7 @@ interface TodayViewModel {
 }
 
 function useAgenda(date: string): Agenda {
-  const items = useDeferredRecords('item');
+  const items = useListedItems();
   const bills = useRecords('bill');
   const billPayments = useRecords('billPayment');
   const receivables = useRecords('receivable');
