@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import type { ColorName } from './colors';
+import { getCachedStyle } from './getCachedStyle';
 import { useColors } from './theme';
 import { radii, type Space } from './tokens';
 
@@ -39,7 +40,7 @@ export function Box({
     <View
       {...viewProps}
       style={[
-        {
+        getCachedStyle({
           gap,
           padding,
           paddingHorizontal: paddingX,
@@ -51,7 +52,7 @@ export function Box({
           justifyContent: justify,
           backgroundColor: background && colors[background],
           borderRadius: radius && radii[radius],
-        },
+        }),
         style,
       ]}
     />
@@ -70,7 +71,12 @@ export function Row({ wrap, style, ...boxProps }: BoxProps & { wrap?: boolean })
       align="center"
       gap={8}
       {...boxProps}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+      style={[wrap ? styles.wrappingRow : styles.row, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from './colors';
+import { getCachedStyle } from './getCachedStyle';
 import { useColors } from './theme';
 import { fonts, textStyles } from './typography';
 
@@ -30,10 +31,15 @@ export function Text({
     <NativeText
       {...textProps}
       style={[
-        textStyles[variant],
-        { color: colors[color], textAlign: align, flex, flexShrink: 1 },
-        weight && { fontFamily: fonts[weight] },
-        isTabular && { fontVariant: ['tabular-nums'] },
+        getCachedStyle({
+          ...textStyles[variant],
+          ...(weight && { fontFamily: fonts[weight] }),
+          fontVariant: isTabular ? ['tabular-nums'] : undefined,
+          color: colors[color],
+          textAlign: align,
+          flex,
+          flexShrink: 1,
+        }),
         style,
       ]}
     />

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { DISABLED_OPACITY, durations, playHaptic } from '@/design-system';
 
@@ -23,13 +23,8 @@ export function PressableScale({
   style,
   ...pressableProps
 }: PressableScaleProps): ReactElement {
-  const pressProgress = useSharedValue(0);
-  const restingOpacity = disabled ? DISABLED_OPACITY : 1;
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: restingOpacity - 0.2 * pressProgress.get(),
-    transform: [{ scale: 1 - 0.02 * pressProgress.get() }],
-  }));
-
+  const [isPressed, setIsPressed] = useState(false);
+  const isAnimated = !useReducedMotion();
   return (
     <AnimatedPressable
       role="button"
@@ -39,9 +34,22 @@ export function PressableScale({
         if (hasHaptic) playHaptic('selection');
         onPress();
       }}
-      onPressIn={() => pressProgress.set(1)}
-      onPressOut={() => pressProgress.set(withTiming(0, { duration: durations.fast }))}
-      style={[style, pressStyle]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        style,
+        isAnimated && styles.transition,
+        isPressed ? styles.pressed : styles.resting,
+        disabled && styles.disabled,
+      ]}
     />
   );
 }
+
+// A transition is cheaper to mount than a shared value, and a list holds one for each row.
+const styles = css.create({
+  resting: { opacity: 1 },
+  pressed: { opacity: 0.8, transform: [{ scale: 0.98 }], transitionDuration: 0 },
+  transition: { transitionProperty: ['opacity', 'transform'], transitionDuration: durations.fast },
+  disabled: { opacity: DISABLED_OPACITY },
+});

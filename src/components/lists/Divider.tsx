@@ -1,10 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Box } from '@/design-system';
 
-export function Divider({ inset = 0 }: { inset?: number }): ReactElement {
+interface DividerProps {
+  inset?: number;
+  style?: ViewStyle;
+}
+
+export function Divider({ inset = 0, style }: DividerProps): ReactElement {
   return (
-    <Box background="border" style={{ height: StyleSheet.hairlineWidth, marginLeft: inset }} />
+    <Box
+      background="border"
+      style={[{ height: StyleSheet.hairlineWidth, marginLeft: inset }, style]}
+    />
   );
 }

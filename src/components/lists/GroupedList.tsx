@@ -4,6 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { Box, GUTTER, Icon, radii, sizes, useColors } from '@/design-system';
 
@@ -160,7 +161,12 @@ function ItemCell<Item>({
 }
 
 // FlashList creates each cell's element again when the data changes, so the compiler cannot skip it.
-const MemoizedItemCell = memo(ItemCell) as typeof ItemCell;
+// A list that wraps its records creates each item again too.
+const MemoizedItemCell = memo(
+  ItemCell,
+  ({ item: previousItem, ...previousProps }, { item, ...props }) =>
+    shallow(previousItem, item) && shallow(previousProps, props),
+) as typeof ItemCell;
 
 interface CardSegmentProps {
   isFirst: boolean;
@@ -182,11 +188,7 @@ function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElem
       ]}
     >
       {children}
-      {!isFirst && (
-        <Box style={styles.divider}>
-          <Divider inset={GUTTER} />
-        </Box>
-      )}
+      {!isFirst && <Divider inset={GUTTER} style={styles.divider} />}
     </Box>
   );
 }

@@ -63,8 +63,13 @@ export function ListRow({
     children: <RowContent {...contentProps} />,
   };
   return (
-    <Row gap={0} testID={testID} background={isPressed && !isSwiping ? 'surfaceMuted' : undefined}>
-      {leadingControl && <Box style={styles.leadingControl}>{leadingControl}</Box>}
+    <Row
+      gap={0}
+      testID={testID}
+      background={isPressed && !isSwiping ? 'surfaceMuted' : undefined}
+      style={{ paddingLeft: leadingControl ? 6 : 0, paddingRight: trailingControl ? 12 : 0 }}
+    >
+      {leadingControl}
       {onPress ? (
         <Pressable
           {...bodyProps}
@@ -78,7 +83,7 @@ export function ListRow({
       ) : (
         <View {...bodyProps} accessible />
       )}
-      {trailingControl && <Box style={styles.trailingControl}>{trailingControl}</Box>}
+      {trailingControl}
     </Row>
   );
 }
@@ -143,8 +148,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 12,
   },
-  leadingControl: { paddingLeft: 6 },
-  trailingControl: { paddingRight: 12 },
   title: { lineHeight: 22 },
   done: { textDecorationLine: 'line-through' },
 });

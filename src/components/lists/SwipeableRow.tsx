@@ -11,7 +11,16 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Box, Column, durations, Icon, playHaptic, Row, Text, type Tone } from '@/design-system';
+import {
+  Column,
+  durations,
+  Icon,
+  playHaptic,
+  Row,
+  Text,
+  useColors,
+  type Tone,
+} from '@/design-system';
 
 const ACTIVATION_DISTANCE = 16;
 const TRIGGER_DISTANCE = 80;
@@ -44,6 +53,7 @@ export function SwipeableRow({
   rightAction,
   children,
 }: SwipeableRowProps): ReactElement {
+  const { surface } = useColors();
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
   const minOffset = rightAction ? -Infinity : 0;
@@ -96,9 +106,7 @@ export function SwipeableRow({
           {isSwiping && rightAction && (
             <ActionPanel action={rightAction} direction={-1} offset={offset} />
           )}
-          <Animated.View style={rowStyle}>
-            <Box background="surface">{children}</Box>
-          </Animated.View>
+          <Animated.View style={[{ backgroundColor: surface }, rowStyle]}>{children}</Animated.View>
         </View>
       </GestureDetector>
     </SwipeContext>
