@@ -45,17 +45,19 @@ type Match[Label ~string] struct {
 	Start, End int
 }
 
-// MustParseIndex builds an index from a YAML map of labels to comma-separated phrases.
-// It panics on invalid YAML and on a phrase with two labels.
-func MustParseIndex[Label ~string](source []byte) *Index[Label] {
-	var phrasesByLabel map[Label]string
-	if err := yaml.Unmarshal(source, &phrasesByLabel); err != nil {
-		panic(fmt.Errorf("parse lexicon: %w", err))
-	}
+// MustParseIndex builds one index from YAML or JSON maps of labels to comma-separated phrases.
+// It panics on an invalid source and on a phrase with two labels.
+func MustParseIndex[Label ~string](sources ...[]byte) *Index[Label] {
 	index := &Index[Label]{}
-	for label, phrases := range phrasesByLabel {
-		for text := range strings.SplitSeq(phrases, ",") {
-			index.addPhrase(text, label)
+	for _, source := range sources {
+		var phrasesByLabel map[Label]string
+		if err := yaml.Unmarshal(source, &phrasesByLabel); err != nil {
+			panic(fmt.Errorf("parse lexicon: %w", err))
+		}
+		for label, phrases := range phrasesByLabel {
+			for text := range strings.SplitSeq(phrases, ",") {
+				index.addPhrase(text, label)
+			}
 		}
 	}
 	return index

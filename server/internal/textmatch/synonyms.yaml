@@ -1,15 +1,8 @@
-# Each canonical term with the phrases that mean it.
-istri: istri, isteri, bini, wife
-suami: suami, husband
-ibu: ibu, bu, mama, mamah, bunda, nyokap, mother, mom, mum
-bapak: bapak, pak, ayah, papa, papah, bokap, father, dad
-anak: anak, child, kid, children
-bos: bos, boss, atasan
+# Each canonical term with the phrases that mean it. relations.json, which the app also reads,
+# has the words for a person's relation to the user.
+ibu: bu
+bapak: pak
 teman: teman, temen, friend
-pacar: pacar, girlfriend, boyfriend
-nenek: nenek, grandma, grandmother
-kakek: kakek, grandpa, grandfather
-tetangga: tetangga, neighbor, neighbour
 ulang tahun: ulang tahun, ultah, birthday, bday
 alergi: alergi, allergy, allergic, allergies
 alamat: alamat, address

@@ -23,10 +23,12 @@ const (
 var (
 	//go:embed synonyms.yaml
 	synonymsFile []byte
+	//go:embed relations.json
+	relationsFile []byte
 	//go:embed roles.yaml
 	rolesFile []byte
 
-	synonyms = phrase.MustParseIndex[string](synonymsFile)
+	synonyms = phrase.MustParseIndex[string](synonymsFile, relationsFile)
 	roles    = phrase.MustParseIndex[string](rolesFile)
 )
 

@@ -1,26 +1,12 @@
 import type { MemoryEntry } from '@/generated/api';
 
-/** Each relation to the user, with the words that mean it. */
-const RELATIONS = [
-  ['istri', 'isteri', 'bini', 'wife'],
-  ['suami', 'husband'],
-  ['ibu', 'mama', 'mamah', 'bunda', 'nyokap', 'mother', 'mom', 'mum'],
-  ['bapak', 'ayah', 'papa', 'papah', 'bokap', 'father', 'dad'],
-  ['anak', 'child', 'kid', 'son', 'daughter'],
-  ['bos', 'boss', 'atasan'],
-  ['pacar', 'girlfriend', 'boyfriend'],
-  ['nenek', 'grandma', 'grandmother'],
-  ['kakek', 'grandpa', 'grandfather'],
-  ['tetangga', 'neighbor', 'neighbour'],
-  ['adik', 'adek'],
-  ['kakak'],
-  ['mertua'],
-  ['brother'],
-  ['sister'],
-] as const;
+// The server matches memory entries with the same words.
+import wordsByRelation from '../../../server/internal/textmatch/relations.json';
 
-const CANONICAL_RELATIONS = new Map<string, string>(
-  RELATIONS.flatMap((words) => words.map((word) => [word, words[0]] as const)),
+const CANONICAL_RELATIONS = new Map(
+  Object.entries(wordsByRelation).flatMap(([relation, words]) =>
+    words.split(', ').map((word) => [word, relation] as const),
+  ),
 );
 const FILLER_WORDS = new Set('my is s aku saya gue gw ku itu adalah nama namanya'.split(' '));
 const HONORIFICS = new Set('bapak pak ibu bu mas mbak kak bang om tante dr mr mrs ms'.split(' '));
