@@ -7,6 +7,7 @@ import type { Api, Session } from '@/generated/api';
 
 import { createApi, type SessionEndReason } from '../api/createApi';
 import type { DeviceServices } from '../device/types';
+import { StoredDraft } from '../StoredDraft';
 import { SyncEngine } from '../sync/SyncEngine';
 
 const STORAGE_KEY_SECRET = 'storageKey';
@@ -21,7 +22,8 @@ export interface Account {
   database: LocalDatabase;
   writer: RecordWriter;
   sync: SyncEngine;
-  /** Erases the cache. A kept queue is uploaded when the same user signs in again. */
+  chatDraft: StoredDraft;
+  /** Erases the cache. A kept queue and the draft wait for the same user to sign in again. */
   erase(options: { shouldKeepQueue: boolean }): Promise<void>;
 }
 
@@ -43,9 +45,11 @@ export async function openAccount(
   const prefix = `${STORAGE_VERSION}/${session.userId}`;
   const cacheStorage = new EncryptedStorage(device.storage, cipher, `${prefix}/cache/`);
   const queueStorage = new EncryptedStorage(device.storage, cipher, `${prefix}/queue/`);
-  const [cache, queue] = await Promise.all([
+  const draftStorage = new EncryptedStorage(device.storage, cipher, `${prefix}/drafts/`);
+  const [cache, queue, chatDraft] = await Promise.all([
     RecordCache.open(cacheStorage),
     MutationQueue.open(queueStorage),
+    StoredDraft.open(draftStorage, 'chat'),
   ]);
 
   const api = createApi(device.network, { token: session.token, onSessionEnded });
@@ -57,10 +61,12 @@ export async function openAccount(
     database,
     writer,
     sync: new SyncEngine(api, database, writer),
+    chatDraft,
     async erase({ shouldKeepQueue }) {
       await Promise.all([
         cacheStorage.close({ shouldErase: true }),
         queueStorage.close({ shouldErase: !shouldKeepQueue }),
+        draftStorage.close({ shouldErase: !shouldKeepQueue }),
       ]);
       device.files.deleteSharedFiles();
     },

@@ -20,6 +20,7 @@ import {
 import type { Message } from '@/generated/api';
 import { zMessage } from '@/generated/api/zod.gen';
 import { useTranslation } from '@/i18n';
+import { useAccount } from '@/services';
 
 const MAX_LENGTH = zMessage.shape.text.maxLength ?? Infinity;
 const COUNTER_MIN_LENGTH = MAX_LENGTH - 200;
@@ -35,10 +36,13 @@ interface ComposerProps {
 export function Composer({ editedMessage, onSubmit, onCancelEdit }: ComposerProps): ReactElement {
   const { t } = useTranslation('chat');
   const colors = useColors();
+  const { chatDraft } = useAccount();
   const inputRef = useRef<TextInputInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
   // Editing a failed message has its own draft, which keeps a half-typed new message.
-  const [drafts, setDrafts] = useState<Partial<Record<string, string>>>({});
+  const [drafts, setDrafts] = useState<Partial<Record<string, string>>>({
+    [NEW_MESSAGE_KEY]: chatDraft.getText(),
+  });
   const draftKey = editedMessage?.id ?? NEW_MESSAGE_KEY;
   const text = drafts[draftKey] ?? editedMessage?.text ?? '';
   const length = [...text.trim()].length;
@@ -51,6 +55,7 @@ export function Composer({ editedMessage, onSubmit, onCancelEdit }: ComposerProp
 
   function setDraft(draft: string | undefined): void {
     setDrafts({ ...drafts, [draftKey]: draft });
+    if (draftKey === NEW_MESSAGE_KEY) chatDraft.setText(draft ?? '');
   }
 
   function submitDraft(): void {

@@ -28,6 +28,33 @@ async function longPressMessage(text) {
   await fireEvent(await screen.findByText(text), 'longPress');
 }
 
+describe('after a restart', () => {
+  async function restartApp(phone) {
+    await screen.unmount();
+    await jest.advanceTimersByTimeAsync(0);
+    await renderApp(await phone.launch());
+  }
+
+  test('the composer holds the unsent text', async () => {
+    const phone = await openChat();
+    await typeMessage('beli su');
+
+    await restartApp(phone);
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('beli su');
+  });
+
+  test('the composer does not hold text that was sent', async () => {
+    const phone = await openChat();
+    await typeMessage('beli susu');
+    await pressButton('Send');
+
+    await restartApp(phone);
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+  });
+});
+
 describe('sending', () => {
   test('a message is queued with the time and zone in which it was typed', async () => {
     const phone = await openChat();
