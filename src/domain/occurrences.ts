@@ -114,6 +114,15 @@ export function isPastDue(item: Item, now: string, timeZone: string): boolean {
   return dueDate !== null && dueDate < toLocalDate(now, timeZone);
 }
 
+/** Reports whether `item` is an overdue task or grocery whose series has come due again. */
+export function hasMissedOccurrences(item: Item, today: string, timeZone: string): boolean {
+  const { recurrence } = item;
+  if (!recurrence || item.type === 'appointment' || !isOpen(item)) return false;
+  const dueDate = getDueDate(item, timeZone);
+  if (dueDate === null || dueDate >= today) return false;
+  return (findLaterDate(recurrence, addDays(dueDate, 1)) ?? NO_DATE_SORT_KEY) <= today;
+}
+
 interface DueSortKey {
   item: Item;
   timeZone: string;

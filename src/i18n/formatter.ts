@@ -29,6 +29,8 @@ export interface Formatter {
   formatDay: (date: string) => string;
   /** "Today", "Tomorrow", "Yesterday", "In 3 days" or "3 days ago" */
   formatRelativeDay: (date: string) => string;
+  /** "Missed since 7 Jan" */
+  formatMissedSince: (date: string) => string;
   /** "Monday" or "Mon". `weekday` is 0 for Sunday. */
   formatWeekday: (weekday: number, length?: 'long' | 'short') => string;
   /** "January 2027", "January" or "Jan" */
@@ -66,6 +68,10 @@ export function createFormatter(language: Language, timeZone: string, today: str
   function formatWithOptionalYear(date: string, pattern: string): string {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
     return formatPattern(date, isCurrentYear ? pattern : `${pattern} YYYY`);
+  }
+
+  function formatDate(date: string): string {
+    return formatWithOptionalYear(date, 'D MMM');
   }
 
   function formatDay(date: string): string {
@@ -129,10 +135,11 @@ export function createFormatter(language: Language, timeZone: string, today: str
     language,
     timeZone,
     today,
-    formatDate: (date) => formatWithOptionalYear(date, 'D MMM'),
+    formatDate,
     formatLongDate: (date) => formatWithOptionalYear(date, 'dddd, D MMMM'),
     formatDay,
     formatRelativeDay,
+    formatMissedSince: (date) => t('dates.missedSince', { date: formatDate(date) }),
     formatWeekday: (weekday, length = 'long') =>
       formatPattern(addDays(REFERENCE_SUNDAY, weekday), length === 'long' ? 'dddd' : 'ddd'),
     formatMonth: (month, length = 'withYear') => formatPattern(month, MONTH_PATTERNS[length]),

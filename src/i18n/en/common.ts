@@ -72,6 +72,7 @@ export const common = {
     yesterday: 'Yesterday',
     nextWeek: 'Next week',
     inDays: 'In {{count}} days',
+    missedSince: 'Missed since {{date}}',
     daysAgo: '{{count}} days ago',
     justNow: 'Just now',
     ago: '{{duration}} ago',

@@ -79,6 +79,7 @@ export const common: Translation<typeof english> = {
     yesterday: 'Kemarin',
     nextWeek: 'Minggu depan',
     inDays: '{{count}} hari lagi',
+    missedSince: 'Terlewat sejak {{date}}',
     daysAgo: '{{count}} hari lalu',
     justNow: 'Baru saja',
     ago: '{{duration}} lalu',

@@ -1,3 +1,4 @@
+import { hasMissedOccurrences } from '@/domain/occurrences';
 import { getSchedule } from '@/domain/schedule';
 import type { Item } from '@/generated/api';
 import { useFormat } from '@/i18n';
@@ -7,10 +8,15 @@ type DescribeSchedule = (item: Item, options?: { isDayHidden?: boolean }) => str
 
 /** The result reads "Tomorrow, 10:00–11:00 · Every Tuesday", and is empty with no date. */
 export function useDescribeSchedule(): DescribeSchedule {
-  const { formatDay, formatRepeat, formatTime, timeZone } = useFormat();
+  const { formatDay, formatMissedSince, formatRepeat, formatSeries, formatTime, timeZone, today } =
+    useFormat();
   const now = useNow();
   return (item, options) => {
     const { date, time, endTime, repeat } = getSchedule(item, now, timeZone);
+    // One row stands for every missed occurrence, today's included, and one tick completes them.
+    if (date && item.recurrence && hasMissedOccurrences(item, today, timeZone)) {
+      return `${formatMissedSince(date)} · ${formatSeries(item.recurrence.series)}`;
+    }
     const dayText = date && !options?.isDayHidden && formatDay(date);
     const timeText = [time, endTime].flatMap((value) => (value ? formatTime(value) : [])).join('–');
     const dueText = [dayText, timeText].filter(Boolean).join(', ');
