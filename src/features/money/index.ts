@@ -10,6 +10,7 @@ export { SavingsDepositForm } from './forms/SavingsDepositForm';
 export { SavingsGoalForm } from './forms/SavingsGoalForm';
 export { TransactionForm } from './forms/TransactionForm';
 export { BillScreen } from './screens/BillScreen';
+export { CategoryRulesScreen } from './screens/CategoryRulesScreen';
 export {
   BillEditorScreen,
   ReceivableEditorScreen,

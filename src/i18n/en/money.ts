@@ -22,7 +22,7 @@ export const money = {
     edit: 'Edit savings goal',
     deleted: 'Savings goal deleted',
     emptyTitle: 'Save for something',
-    emptyMessage: 'Tap + to set a target and a date, and see how much to put aside each month.',
+    emptyMessage: 'Set a target and a date, and see how much to put aside each month.',
     namePlaceholder: 'Emergency fund',
     target: 'Target',
     deadline: 'Deadline',
@@ -57,8 +57,7 @@ export const money = {
     edit: 'Edit bill',
     deleted: 'Bill deleted',
     emptyTitle: 'Never miss a bill',
-    emptyMessage:
-      'Tap + to add rent, electricity or a subscription once, and get a reminder every month.',
+    emptyMessage: 'Add rent, electricity or a subscription once, and get a reminder every month.',
     namePlaceholder: 'Electricity',
     dueDay: 'Due day',
     firstDue: 'First due on {{date}}.',
@@ -81,7 +80,7 @@ export const money = {
     edit: 'Edit receivable',
     deleted: 'Receivable deleted',
     emptyTitle: 'Nobody owes you',
-    emptyMessage: 'Lent money or paid for a friend? Tap + to note it and track what comes back.',
+    emptyMessage: 'Lent money or paid for a friend? Note it and track what comes back.',
     person: 'Who owes you',
     personPlaceholder: 'Budi',
     linkedHint: 'Linked to this person in Memory.',
@@ -119,6 +118,7 @@ export const money = {
     deleted: 'Transaction deleted',
     emptyTitle: 'Nothing in {{month}}',
     emptyMessage: 'Import a bank statement, or tap + to add spending yourself.',
+    loadFailed: 'Couldn’t load your transactions',
     showMonth: 'Go to {{month}}',
     search: 'Search transactions',
     closeSearch: 'Close search',
@@ -143,6 +143,15 @@ export const money = {
     filteredBy: 'Only {{category}}',
   },
   categoryRules: {
+    title: 'Category rules',
+    subtitle: 'A category for each merchant',
+    explanation:
+      'New transactions from these merchants get your category. Deleting a rule doesn’t change past ones.',
+    emptyTitle: 'No rules yet',
+    emptyMessage:
+      'Change a transaction’s category and choose “From now on”. The rule shows up here.',
+    delete: 'Delete the rule for {{merchant}}',
+    deleted: 'Rule deleted',
     scope: 'Use this category for this merchant',
     scopes: {
       single: 'Just once',

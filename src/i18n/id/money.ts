@@ -26,7 +26,7 @@ export const money: Translation<typeof english> = {
     deleted: 'Tabungan dihapus',
     emptyTitle: 'Mulai menabung',
     emptyMessage:
-      'Ketuk + untuk menentukan target dan tanggalnya, lalu lihat berapa yang perlu disisihkan tiap bulan.',
+      'Tentukan target dan tanggalnya, lalu lihat berapa yang perlu disisihkan tiap bulan.',
     namePlaceholder: 'Dana darurat',
     target: 'Target',
     deadline: 'Tenggat',
@@ -61,8 +61,7 @@ export const money: Translation<typeof english> = {
     edit: 'Ubah tagihan',
     deleted: 'Tagihan dihapus',
     emptyTitle: 'Jangan sampai telat bayar',
-    emptyMessage:
-      'Ketuk + untuk mencatat kos, listrik, atau langganan, lalu dapat pengingat tiap bulan.',
+    emptyMessage: 'Catat kos, listrik, atau langganan, lalu dapat pengingat tiap bulan.',
     namePlaceholder: 'Listrik',
     dueDay: 'Tanggal jatuh tempo',
     firstDue: 'Jatuh tempo pertama {{date}}.',
@@ -90,8 +89,7 @@ export const money: Translation<typeof english> = {
     edit: 'Ubah piutang',
     deleted: 'Piutang dihapus',
     emptyTitle: 'Belum ada piutang',
-    emptyMessage:
-      'Meminjamkan uang atau menalangi teman? Ketuk + untuk mencatat dan memantau pembayarannya.',
+    emptyMessage: 'Meminjamkan uang atau menalangi teman? Catat dan pantau pembayarannya.',
     person: 'Siapa yang berutang',
     personPlaceholder: 'Budi',
     linkedHint: 'Terhubung dengan orang ini di Memori.',
@@ -129,6 +127,7 @@ export const money: Translation<typeof english> = {
     deleted: 'Transaksi dihapus',
     emptyTitle: '{{month}} masih kosong',
     emptyMessage: 'Impor mutasi rekening, atau ketuk + untuk mencatat sendiri.',
+    loadFailed: 'Transaksimu belum bisa dimuat',
     showMonth: 'Buka {{month}}',
     search: 'Cari transaksi',
     closeSearch: 'Tutup pencarian',
@@ -153,6 +152,15 @@ export const money: Translation<typeof english> = {
     filteredBy: 'Hanya {{category}}',
   },
   categoryRules: {
+    title: 'Aturan kategori',
+    subtitle: 'Kategori per penjual',
+    explanation:
+      'Transaksi baru dari penjual ini masuk ke kategori pilihanmu. Menghapus aturan tidak mengubah transaksi lama.',
+    emptyTitle: 'Belum ada aturan',
+    emptyMessage:
+      'Ubah kategori sebuah transaksi, lalu pilih “Seterusnya”. Aturannya muncul di sini.',
+    delete: 'Hapus aturan untuk {{merchant}}',
+    deleted: 'Aturan dihapus',
     scope: 'Pakai kategori ini untuk penjual ini',
     scopes: {
       single: 'Sekali ini',

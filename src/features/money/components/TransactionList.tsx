@@ -5,9 +5,10 @@ import { ErrorState, GroupedList, LoadingState } from '@/components';
 import { summarizeSpending } from '@/domain/spending';
 import { getRecordHref } from '@/features/records';
 import type { Transaction } from '@/generated/api';
-import { useFormat } from '@/i18n';
+import { useFormat, useTranslation } from '@/i18n';
 import type { MonthsState } from '@/services';
 
+import { formatMerchant } from '../formatMerchant';
 import { groupByDate } from '../transactionQueries';
 import { SectionTotal } from './SectionTotal';
 import { TransactionRow } from './TransactionRow';
@@ -27,7 +28,7 @@ interface TransactionListProps {
 /** Returns `merchant` if an imported `description` contains a reference number. */
 function getTitle({ statementId, merchant, description }: Transaction): string {
   if (!statementId || !merchant || !REFERENCE_NUMBER_PATTERN.test(description)) return description;
-  return merchant.replace(/(^| )\S/g, (initial) => initial.toUpperCase());
+  return formatMerchant(merchant);
 }
 
 export function TransactionList({
@@ -64,7 +65,9 @@ export function TransactionList({
 }
 
 export function MonthsFallback({ status, retry }: MonthsState): ReactElement {
-  return status === 'failed' ? <ErrorState onRetry={retry} /> : <LoadingState />;
+  const { t } = useTranslation('money');
+  if (status !== 'failed') return <LoadingState />;
+  return <ErrorState title={t('transactions.loadFailed')} onRetry={retry} />;
 }
 
 function DaySpending({ transactions }: Pick<TransactionListProps, 'transactions'>): ReactElement {

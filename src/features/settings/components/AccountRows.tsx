@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -11,12 +12,20 @@ import { useTranslation } from '@/i18n';
 import { ExportRow } from './ExportRow';
 
 export function AccountRows(): ReactElement {
-  const { t } = useTranslation(['settings', 'auth']);
+  const { t } = useTranslation(['settings', 'auth', 'money']);
   const signOut = useSignOut();
 
   return (
     <>
       <RowGroup title={t('data')}>
+        <ListRow
+          icon={Tag}
+          tone="violet"
+          title={t('money:categoryRules.title')}
+          subtitle={t('money:categoryRules.subtitle')}
+          hasChevron
+          onPress={() => router.push('/category-rules')}
+        />
         <ExportRow title={t('export.title')} />
         <ListRow
           icon={ShieldCheck}

@@ -1,0 +1,1 @@
+export { CategoryRulesScreen as default } from '@/features/money';
