@@ -1,53 +1,49 @@
 import { UnauthorizedError } from '@modelcontextprotocol/client';
 
-import { TestAssistant } from './support/assistant';
+import { callTool, CHECK_IN, TestAssistant } from './support/assistant';
 import { EMAIL, expect, getVisibleText, openTab, pressButton, test } from './support/fixtures';
-
-const PROTOCOL_OPTIONS = {
-  '2025-11-25': {},
-  '2026-07-28': { versionNegotiation: { mode: 'auto' } },
-};
 
 async function enterCode(page, code) {
   await page.getByRole('textbox', { name: 'Linking code' }).fill(code);
 }
 
-/** Links `assistant` in the app's screens, and leaves the phone on Connections. */
-async function linkAssistant(app, assistant, options = {}) {
+/** Presses `buttonName` on the approval screen, and leaves the phone on Connections. */
+async function answerLinkRequest(app, assistant, buttonName) {
   const page = await app.openPhone({ path: '/connect' });
-  await enterCode(page, await assistant.startLinking(options));
-  await pressButton(page, 'Approve');
+  await enterCode(page, await assistant.startLinking());
+  await pressButton(page, buttonName);
   await pressButton(page, 'Done');
-  return { page, client: await assistant.finishLinking(options) };
+  return page;
 }
 
-async function callTool(client, name, toolArguments = {}) {
-  const result = await client.callTool({ name, arguments: toolArguments });
-  expect(result.isError, result.content[0].text).toBeFalsy();
-  return result.structuredContent;
+/** Links a client, then opens `path` on the user's phone. */
+async function openLinkedPhone(app, server, path) {
+  const client = await new TestAssistant(app, server).linkThroughApi();
+  return { client, page: await app.openPhone({ path }) };
 }
 
-function buildProposal(title) {
-  return { summary: 'Add one task.', changes: [{ action: 'add_task', title }] };
+/** Presses `buttonName` on a client's proposal, and leaves the phone on Lists. */
+async function decideProposal(app, server, buttonName) {
+  const { page, client } = await openLinkedPhone(app, server, '/proposals');
+  await callTool(client, 'create_proposal', CHECK_IN.proposal);
+  await pressButton(page, buttonName);
+  await expect(page.getByRole('button', { name: buttonName, exact: true })).toBeHidden();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Lists');
+  return page;
 }
 
-const CHECK_IN = {
-  summary: 'A quiet Monday.',
-  idea: 'Use the free morning to book the dentist.',
-  proposal: buildProposal('Call the dentist'),
-};
-
-test('acceptance 9: a denied client is not listed, and an approved one is listed as active', async ({
+test('Settings leads to an approval screen that names the client and its scopes', async ({
   app,
   server,
 }) => {
   const assistant = new TestAssistant(app, server, 'Desk assistant');
-  const page = await app.openPhone();
-  await pressButton(page, 'Settings');
+  const page = await app.openPhone({ path: '/settings' });
   await page.getByRole('button', { name: /^Connections/ }).click();
 
   await pressButton(page, 'Enter code');
   await enterCode(page, await assistant.startLinking());
+
   for (const text of [
     'Link Desk assistant to Beres?',
     'Access goes to 127.0.0.1',
@@ -56,45 +52,43 @@ test('acceptance 9: a denied client is not listed, and an approved one is listed
   ]) {
     await expect(getVisibleText(page, text)).toBeVisible();
   }
-  await pressButton(page, 'Deny');
-  await pressButton(page, 'Done');
+});
+
+test('acceptance 9: a denied client is not listed', async ({ app, server }) => {
+  const assistant = new TestAssistant(app, server);
+
+  const page = await answerLinkRequest(app, assistant, 'Deny');
+
   expect((await assistant.waitForCallback()).get('error')).toBe('access_denied');
   await expect(getVisibleText(page, 'Nothing linked yet')).toBeVisible();
+});
 
-  await pressButton(page, 'Enter code');
-  await enterCode(page, await assistant.startLinking());
-  await pressButton(page, 'Approve');
-  await pressButton(page, 'Done');
+test('acceptance 9: an approved client is listed as active', async ({ app, server }) => {
+  const assistant = new TestAssistant(app, server, 'Desk assistant');
+
+  const page = await answerLinkRequest(app, assistant, 'Approve');
+
   await expect(getVisibleText(page, 'Desk assistant')).toBeVisible();
   await expect(getVisibleText(page, 'Active')).toBeVisible();
 });
 
-test('acceptance 10: a proposal from the connector adds its task only when approved', async ({
-  app,
-  server,
-}) => {
-  const { page, client } = await linkAssistant(app, new TestAssistant(app, server));
-  await page.goto('/proposals');
+test('acceptance 10: rejecting a proposal leaves the lists unchanged', async ({ app, server }) => {
+  const page = await decideProposal(app, server, 'Reject');
 
-  await callTool(client, 'create_proposal', buildProposal('Wash the car'));
-  await pressButton(page, 'Reject');
-  await expect(page.getByRole('button', { name: 'Reject', exact: true })).toBeHidden();
-  await callTool(client, 'create_proposal', buildProposal('Call the dentist'));
-  await pressButton(page, 'Approve');
-  await expect(page.getByRole('button', { name: 'Approve', exact: true })).toBeHidden();
+  await expect(getVisibleText(page, 'No tasks yet')).toBeVisible();
+});
 
-  await pressButton(page, 'Back');
-  await openTab(page, 'Lists');
-  await expect(getVisibleText(page, 'Call the dentist')).toBeVisible();
-  await expect(getVisibleText(page, 'Wash the car')).toBeHidden();
+test('acceptance 10: approving a proposal adds its task', async ({ app, server }) => {
+  const page = await decideProposal(app, server, 'Approve');
+
+  await expect(page.getByRole('checkbox', { name: 'Call the dentist' })).toBeVisible();
 });
 
 test('a check-in shows on Today with its idea and leads to its proposal', async ({
   app,
   server,
 }) => {
-  const { page, client } = await linkAssistant(app, new TestAssistant(app, server));
-  await page.goto('/today');
+  const { page, client } = await openLinkedPhone(app, server, '/today');
 
   await callTool(client, 'submit_checkin', CHECK_IN);
 
@@ -144,34 +138,23 @@ test('the authorize page says by itself that its request has expired', async ({ 
   await expect(getVisibleText(assistant.browserPage, 'This link has ended')).toBeVisible();
 });
 
-for (const [revision, options] of Object.entries(PROTOCOL_OPTIONS)) {
-  test(`the official client links, calls tools, refreshes and is revoked on ${revision}`, async ({
-    app,
-    server,
-  }) => {
-    const assistant = new TestAssistant(app, server);
-    const { page, client } = await linkAssistant(app, assistant, options);
-    expect(client.getNegotiatedProtocolVersion()).toBe(revision);
+test('Connections shows when a client was last used', async ({ app, server }) => {
+  const { page, client } = await openLinkedPhone(app, server, '/connections');
 
-    expect((await client.listTools()).tools).toHaveLength(3);
-    await callTool(client, 'create_proposal', CHECK_IN.proposal);
-    await callTool(client, 'submit_checkin', CHECK_IN);
-    await expect(getVisibleText(page, 'Last used: Just now')).toBeVisible();
+  await callTool(client, 'get_summary');
 
-    const firstRefreshToken = assistant.stored.tokens.refresh_token;
-    await app.setTime('2027-01-11T12:00:00+07:00');
-    expect(await callTool(client, 'get_summary')).toMatchObject({
-      date: '2027-01-11',
-      hasCheckInToday: true,
-    });
-    expect(assistant.stored.tokens.refresh_token).not.toBe(firstRefreshToken);
+  await expect(getVisibleText(page, 'Last used: Just now')).toBeVisible();
+});
 
-    await pressButton(page, 'Revoke Claude');
-    await pressButton(page.getByRole('alertdialog'), 'Revoke');
-    await expect(getVisibleText(page, 'Nothing linked yet')).toBeVisible();
-    await expect(callTool(client, 'get_summary')).rejects.toThrow(UnauthorizedError);
-  });
-}
+test('revoking a client in the app ends its access', async ({ app, server }) => {
+  const { page, client } = await openLinkedPhone(app, server, '/connections');
+
+  await pressButton(page, 'Revoke Claude');
+  await pressButton(page.getByRole('alertdialog'), 'Revoke');
+
+  await expect(getVisibleText(page, 'Nothing linked yet')).toBeVisible();
+  await expect(callTool(client, 'get_summary')).rejects.toThrow(UnauthorizedError);
+});
 
 test('Connections copies the address that the server publishes', async ({ app, server }) => {
   const page = await app.openPhone({

@@ -4,7 +4,22 @@ import {
   UnauthorizedError,
 } from '@modelcontextprotocol/client';
 
-import { expect } from './fixtures';
+import { EMAIL, expect } from './fixtures';
+
+export const CHECK_IN = {
+  summary: 'A quiet Monday.',
+  idea: 'Use the free morning to book the dentist.',
+  proposal: {
+    summary: 'Add one task.',
+    changes: [{ action: 'add_task', title: 'Call the dentist' }],
+  },
+};
+
+export async function callTool(client, name, toolArguments = {}) {
+  const result = await client.callTool({ name, arguments: toolArguments });
+  expect(result.isError, result.content[0].text).toBeFalsy();
+  return result.structuredContent;
+}
 
 function createAuthProvider(name, redirectUrl, stored) {
   return {
@@ -64,6 +79,16 @@ export class TestAssistant {
   async finishLinking(options = {}) {
     await this.createTransport().finishAuth(await this.waitForCallback());
     return this.connect(options);
+  }
+
+  /** Approves with the requests that the app sends, which is faster than opening a phone. */
+  async linkThroughApi(options = {}) {
+    const { token } = await this.server.startSession(EMAIL);
+    const body = { code: await this.startLinking(options) };
+    const lookup = await this.server.send('POST', '/connection-requests/lookup', { body, token });
+    const { id } = await lookup.json();
+    await this.server.send('POST', `/connection-requests/${id}/approve`, { token });
+    return this.finishLinking(options);
   }
 
   private createTransport() {
