@@ -7,6 +7,7 @@ import { registerApp } from '@/registerApp';
 import { createExpoDeviceServices } from '@/services/device/expoDeviceServices';
 
 import { addPhoneStyles, createBrowserStandIns } from './standIns/browser';
+import { followBrowserFontSize } from './standIns/browserFontScale';
 
 const DEV_SERVER_PORT = 8080;
 
@@ -21,5 +22,8 @@ function findDevServerUrl(): string {
 
 const device = createExpoDeviceServices(Constants.expoConfig?.extra?.apiUrl ?? findDevServerUrl());
 
-if (isBrowser) addPhoneStyles();
+if (isBrowser) {
+  addPhoneStyles();
+  followBrowserFontSize();
+}
 registerApp(isBrowser ? { ...device, ...createBrowserStandIns() } : device);

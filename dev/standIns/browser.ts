@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '@/data/EncryptedStorage';
 import type { DeviceServices, Files, SecretStore } from '@/services/device/types';
 import { createLocalPushGateway } from '@/services/reminders/localPushGateway';
 
+import { FONT_SCALE_STYLE_RULE } from './browserFontScale';
 import { BrowserNotifications } from './BrowserNotifications';
 import { MemoryBackgroundWork } from './MemoryBackgroundWork';
 
@@ -65,6 +66,7 @@ const PHONE_STYLE_RULES = [
   'textarea { field-sizing: content; }',
   // A phone detaches an inactive tab. A browser only stacks it below, where focus still reaches it.
   '[style*="z-index: -1"] { visibility: hidden; }',
+  FONT_SCALE_STYLE_RULE,
 ];
 
 export function addPhoneStyles(): void {

@@ -30,3 +30,20 @@ test('sync status', async ({ app, t, captureScreen }) => {
   await pressButton(page, t('sync:offline.badge'));
   await captureScreen(page, 'sync-offline');
 });
+
+test('first sync', async ({ app, server, t, captureScreen }) => {
+  const page = await app.openSignedOutPhone();
+  await page.route(/\/sync(\?|$)/, () => undefined);
+  await page.getByRole('textbox', { name: t('auth:email') }).fill(EMAIL);
+  await pressButton(page, t('auth:sendCode'));
+  const codeField = page.getByRole('textbox', { name: t('auth:code') });
+  await expect(codeField).toBeVisible();
+  await codeField.fill(await server.getSignInCode(EMAIL));
+  await expect(page.getByText(t('sync:firstSync'))).toBeVisible();
+  await captureScreen(page, 'sync-first');
+
+  await page.route(/\/sync(\?|$)/, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(t('sync:firstSyncFailed'))).toBeVisible();
+  await captureScreen(page, 'sync-first-failed');
+});

@@ -1,6 +1,7 @@
 import { sendMessage } from '../support/chat';
 import { EMAIL, expect, NOW, openTab, pressButton } from '../support/fixtures';
-import { test } from './fixtures';
+import { breakStorageReads } from '../support/storage';
+import { test as base } from './fixtures';
 
 const CARD_MESSAGES = {
   items: 'beli susu, makan malam sama istri besok jam 7 malam, minum obat tiap hari jam 8 pagi',
@@ -12,6 +13,23 @@ const CARD_MESSAGES = {
   warnings: 'bayar pajak 31 Februari, ganti sprei tiap 2 minggu, rapat hari ini jam 8 pagi',
   answer: 'tagihan yang belum dibayar?',
 };
+
+const SCROLL_ATTEMPT_COUNT = 3;
+
+/** Repeats, because the rows that a scroll mounts change the list's height. */
+async function scrollToLatestMessage(page) {
+  for (const list of await page.getByTestId('message-list').all()) {
+    for (let attempt = 0; attempt < SCROLL_ATTEMPT_COUNT; attempt++) {
+      await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
+      await page.waitForTimeout(100);
+    }
+  }
+}
+
+const test = base.extend({
+  captureScreen: ({ captureScreen }, runTest) =>
+    runTest((page, name) => captureScreen(page, name, () => scrollToLatestMessage(page))),
+});
 
 async function sendAndWait(page, t, text) {
   await sendMessage(page, text, { field: t('chat:composer.label'), send: t('chat:composer.send') });
@@ -33,6 +51,10 @@ test('chat: first message', async ({ app, t, captureScreen }) => {
   await pressButton(page, t('chat:empty.examples.grocery'));
   await expect(page.getByTestId('pending-card')).toHaveCount(3);
   await captureScreen(page, 'chat-first');
+
+  await page.getByTestId('pending-card').last().getByRole('button').first().click();
+  await captureScreen(page, 'chat-card-form');
+  await pressButton(page, t('actions.close'));
 
   await page.getByTestId('pending-card').nth(1).getByRole('button').last().click();
   await captureScreen(page, 'chat-dropped');
@@ -110,6 +132,23 @@ test('chat: message states', async ({ app, t, captureScreen }) => {
   await pressButton(page, t('chat:message.failed'));
   await captureScreen(page, 'chat-retry');
 });
+
+for (const [name, fault, role] of [
+  ['loading', 'stall', 'progressbar'],
+  ['failed', 'error', 'alert'],
+]) {
+  test(`chat: history ${name}`, async ({ app, t, captureScreen }) => {
+    const page = await app.openPhone();
+    await pressButton(page, t('chat:empty.examples.grocery'));
+    await expect(page.getByTestId('pending-card')).toHaveCount(3);
+    await breakStorageReads(page, 'message/2027-01', fault);
+    // A sync could deliver the messages again.
+    await page.route(/\/sync(\?|$)/, () => undefined);
+    await page.reload();
+    await expect(page.getByRole(role)).toBeVisible();
+    await captureScreen(page, `chat-history-${name}`);
+  });
+}
 
 test('chat: masked amounts', async ({ app, t, captureScreen }) => {
   const page = await app.openPhone({ path: '/money' });

@@ -37,8 +37,9 @@ test('connections', async ({ app, t, captureScreen }) => {
   await pressButton(page, t('actions.done'));
   await expect(getVisibleText(page, t('connections:clients.active'))).toBeVisible();
   await captureScreen(page, 'connections');
-  await getVisibleText(page, t('connections:checkIn.copy')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'connections-check-in');
+  await captureScreen(page, 'connections-check-in', () =>
+    getVisibleText(page, t('connections:checkIn.copy')).scrollIntoViewIfNeeded(),
+  );
 });
 
 test('approval of a loopback client', async ({ app, server, t, captureScreen }) => {

@@ -11,6 +11,7 @@ const RENDER_DELAY_MS = 250;
 
 // The last variant is the default one, in which the test goes on.
 const VARIANTS = [
+  { colorScheme: 'light', width: 360, height: 800, textPercent: 200 },
   { colorScheme: 'dark', width: 390, height: 844 },
   { colorScheme: 'dark', width: 320, height: 640 },
   { colorScheme: 'light', width: 320, height: 640 },
@@ -24,14 +25,24 @@ export const test = base.extend({
     await runTest(await createInstance().init({ ...options, defaultNS: 'common' }));
   },
 
-  /** Writes screenshots/<language>-<theme>-<width>/<name>.png for each variant. */
+  /**
+   * Writes screenshots/<language>-<theme>-<width>[-large]/<name>.png for each variant.
+   * `restoreScroll` runs before each one, because a resize moves the content.
+   */
   captureScreen: async ({ locale }, runTest) => {
-    await runTest(async (page, name) => {
-      for (const { colorScheme, width, height } of VARIANTS) {
+    await runTest(async (page, name, restoreScroll = undefined) => {
+      for (const { colorScheme, width, height, textPercent = 100 } of VARIANTS) {
+        // The dev entry point derives the font scale from this at the resize below.
+        await page.evaluate(
+          (size) => (document.documentElement.style.fontSize = size),
+          `${textPercent}%`,
+        );
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize({ width, height });
         await page.waitForTimeout(RENDER_DELAY_MS);
-        const variant = `${locale.slice(0, 2)}-${colorScheme}-${width}`;
+        await restoreScroll?.();
+        const suffix = textPercent > 100 ? '-large' : '';
+        const variant = `${locale.slice(0, 2)}-${colorScheme}-${width}${suffix}`;
         await page.screenshot({
           path: path.join(ROOT_DIRECTORY, 'screenshots', variant, `${name}.png`),
         });

@@ -53,6 +53,9 @@ test('empty lists', async ({ app, t, captureScreen }) => {
   await captureScreen(page, 'lists-form-error');
 
   await page.getByRole('textbox', { name: t('lists:form.title') }).fill('Bayar kos');
+  await pressButton(page, t('actions.close'));
+  await captureScreen(page, 'lists-form-discard');
+  await pressButton(page, t('form.keepEditing'));
   await pressButton(page, t('actions.save'));
   await page.getByRole('checkbox', { name: 'Bayar kos' }).click();
   await captureScreen(page, 'lists-finished');
@@ -61,8 +64,13 @@ test('empty lists', async ({ app, t, captureScreen }) => {
 test('lists with long text, offline', async ({ app, t, captureScreen }) => {
   const schedule = { date: '2027-01-06', time: '09:00', endTime: '11:30', repeat: 'weekly' };
   const item = TYPES.map((type) => buildItem(type, LONG_TITLE, { schedule, notes: LONG_TITLE }));
+  item.push(
+    buildItem('task', 'Minum obat', {
+      schedule: { date: '2027-01-07', time: '08:00', repeat: 'daily' },
+    }),
+  );
   const page = await app.openPhone({ path: '/lists', records: { item } });
-  await expect(page.getByRole('checkbox')).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
   await page.context().setOffline(true);
   for (const type of TYPES) {
     await openTab(page, t(`lists:${type}.segment`));

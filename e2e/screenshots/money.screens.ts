@@ -1,4 +1,5 @@
 import { EMAIL, expect, getVisibleText, NOW, openTab, pressButton } from '../support/fixtures';
+import { breakStorageReads } from '../support/storage';
 import { test } from './fixtures';
 
 const SEGMENTS = ['savings', 'bills', 'receivables', 'transactions'];
@@ -35,7 +36,13 @@ test('savings, bills and receivables', async ({ app, server, t, captureScreen })
   await captureScreen(page, 'money-bills');
   await openRow(page, 'Listrik');
   await captureScreen(page, 'money-bills-detail');
-  await captureForm(t('actions.edit'), 'money-form-bill');
+  await pressButton(page, t('actions.edit'));
+  await captureScreen(page, 'money-form-bill');
+  await page.getByRole('button', { name: `${t('money:bills.dueDay')},` }).click();
+  await captureScreen(page, 'money-form-bill-day');
+  await pressButton(page.getByRole('dialog'), t('actions.close'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pressButton(page, t('actions.close'));
   await pressButton(page, t('actions.back'));
 
   await openTab(page, t('money:segments.receivables'));
@@ -75,6 +82,22 @@ test('transactions', async ({ app, server, t, captureScreen }) => {
   await page.getByRole('radio', { name: t('money:categories.transport') }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'money-form-transaction');
+});
+
+test('a month that fails to load', async ({ app, t, captureScreen }) => {
+  const fields = { description: 'Parkir', amountMinor: -5_000_00, category: 'transport' };
+  const transaction = [
+    buildRecord({ ...fields, date: '2026-12-05', statementId: null, merchant: null }),
+  ];
+  const page = await app.openPhone({
+    path: '/money?segment=transactions',
+    records: { transaction },
+  });
+  await expect(page.getByRole('button', { name: t('statements:title') })).toBeVisible();
+  await breakStorageReads(page, 'transaction/2026-12', 'error');
+  await page.goto('/money?segment=transactions&month=2026-12');
+  await expect(page.getByText(t('money:transactions.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'money-transactions-failed');
 });
 
 test('empty segments', async ({ app, t, captureScreen }) => {
@@ -134,4 +157,19 @@ test('long text and large amounts', async ({ app, t, captureScreen }) => {
     await openTab(page, t(`money:segments.${segment}`));
     await captureScreen(page, `money-long-${segment}`);
   }
+});
+
+test('category rules', async ({ app, t, captureScreen }) => {
+  const categoryRule = [
+    buildRecord({ merchant: 'kopi kenangan', category: 'food' }),
+    buildRecord({ merchant: 'koperasi karyawan sejahtera bersama', category: 'personalCare' }),
+  ];
+  const page = await app.openPhone({ path: '/category-rules', records: { categoryRule } });
+  await expect(page.getByText('Kopi Kenangan')).toBeVisible();
+  await captureScreen(page, 'money-rules');
+
+  for (const merchant of ['Kopi Kenangan', 'Koperasi Karyawan Sejahtera Bersama']) {
+    await pressButton(page, t('money:categoryRules.delete', { merchant }));
+  }
+  await captureScreen(page, 'money-rules-empty');
 });

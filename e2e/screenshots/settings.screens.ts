@@ -13,8 +13,13 @@ test('settings', async ({ app, t, captureScreen }) => {
 
   await page.context().setOffline(true);
   await getRow('settings:export.title').click();
-  await getRow('settings:deletion.title').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-offline');
+  await captureScreen(page, 'settings-offline', () =>
+    getRow('settings:deletion.title').scrollIntoViewIfNeeded(),
+  );
+
+  await getRow('auth:signOut').click();
+  await captureScreen(page, 'settings-sign-out');
+  await pressButton(page, t('actions.cancel'));
 
   await getRow('settings:privacy.title').click();
   await captureScreen(page, 'settings-privacy');
@@ -22,4 +27,14 @@ test('settings', async ({ app, t, captureScreen }) => {
 
   await getRow('settings:deletion.title').click();
   await captureScreen(page, 'settings-delete-account');
+});
+
+test('links to nothing', async ({ app, captureScreen }) => {
+  const page = await app.openPhone({ path: '/unknown' });
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await captureScreen(page, 'missing-route');
+
+  await page.goto(`/goal/${crypto.randomUUID()}`);
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await captureScreen(page, 'missing-record');
 });

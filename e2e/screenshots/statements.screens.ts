@@ -19,6 +19,11 @@ test('import questions and failures', async ({ app, t, captureScreen }) => {
     ['date-order', getSamplePath('ambiguous-date-order.csv'), 'dateOrder.question'],
     ['year', yearlessFile, 'year.question'],
     ['password', getSamplePath('mandiri-livin-password.xlsx'), 'password.title'],
+    [
+      'too-large',
+      buildCsvFile('mutasi-2026.csv', ['x'.repeat(11_000_000)]),
+      'failures.too_large.title',
+    ],
     ['failed', getSamplePath('image-only.pdf'), 'failures.no_readable_text.title'],
   ];
   for (const [name, file, titleKey] of steps) {
@@ -43,6 +48,15 @@ test('import questions and failures', async ({ app, t, captureScreen }) => {
   await captureScreen(page, 'import-choose');
 });
 
+test('a wrong PDF password', async ({ app, t, captureScreen }) => {
+  const page = await app.openPhone({ path: TRANSACTIONS_PATH });
+  await pickStatement(page, getSamplePath('mandiri-livin-password.pdf'), t('statements:title'));
+  await page.getByLabel(t('statements:password.label'), { exact: true }).fill('wrong', PDF_TIMEOUT);
+  await pressButton(page, t('statements:password.submit'));
+  await expect(page.getByText(t('statements:password.wrong'))).toBeVisible(PDF_TIMEOUT);
+  await captureScreen(page, 'import-password-wrong');
+});
+
 test('import preview and history', async ({ app, t, captureScreen }) => {
   const page = await app.openPhone({ path: TRANSACTIONS_PATH });
   await pressButton(page, t('statements:history.title'));
@@ -61,8 +75,9 @@ test('import preview and history', async ({ app, t, captureScreen }) => {
     await captureScreen(page, `import-${name}`);
     await pressButton(page.getByRole('dialog'), t('actions.close'));
   }
-  await page.getByText('TARIKAN ATM').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'import-samples');
+  await captureScreen(page, 'import-samples', () =>
+    page.getByText('TARIKAN ATM').scrollIntoViewIfNeeded(),
+  );
 
   await pressButton(page, t('statements:preview.confirm', { count: 14 }));
   await expect(page.getByText(t('statements:preview.imported'))).toBeVisible();
