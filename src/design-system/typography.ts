@@ -29,7 +29,15 @@ export const textStyles = {
   },
 } as const satisfies Record<string, TextStyle>;
 
-/** The font scale limit for text in fixed-size chrome: headers, tabs, tiles and grid cells. */
+/** Headings stop a little above body text at 200%, because beyond that their words break. */
+export const MAX_FONT_SCALES: Partial<Record<keyof typeof textStyles, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.7,
+  subheading: 1.8,
+};
+
+/** The font scale limit for text in fixed-size chrome: bars, footers, tiles and grid cells. */
 export const CHROME_MAX_FONT_SCALE = 1.3;
 
 /** Returns true once text can render. After a load error the system font is used. */

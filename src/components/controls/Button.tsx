@@ -25,7 +25,8 @@ interface ButtonProps extends Action {
   icon?: LucideIcon;
   isLoading?: boolean;
   disabled?: boolean;
-  flex?: number;
+  /** Fills its row. Two in a wrapping row are equally wide, and stack if a label does not fit. */
+  isFlexible?: boolean;
   'aria-label'?: string;
 }
 
@@ -37,7 +38,7 @@ export function Button({
   icon,
   isLoading,
   disabled,
-  flex,
+  isFlexible,
   'aria-label': ariaLabel,
 }: ButtonProps): ReactElement {
   const colors = useColors();
@@ -48,7 +49,12 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
-      style={[styles.button, styles[size], { flex, backgroundColor: fill && colors[fill] }]}
+      style={[
+        styles.button,
+        styles[size],
+        isFlexible && styles.flexible,
+        { backgroundColor: fill && colors[fill] },
+      ]}
     >
       {isLoading ? (
         <ActivityIndicator color={colors[content]} />
@@ -78,4 +84,5 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: sizes.control, paddingHorizontal: 24 },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: 16 },
+  flexible: { flexGrow: 1, flexShrink: 1, minWidth: '48%', paddingHorizontal: 12 },
 });

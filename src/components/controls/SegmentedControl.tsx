@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Box, radii, Row, shadows, sizes, Text } from '@/design-system';
+import { radii, Row, shadows, sizes, Text } from '@/design-system';
 
 import { PressableScale } from './PressableScale';
 
 /** Below this window width, labels use the caption size. */
 const COMPACT_WINDOW_WIDTH = 360;
+/** Keeps four segments on two lines, because the control does not scroll with the screen. */
+const MAX_FONT_SCALE = 1.5;
 
 interface SegmentedControlProps<Value extends string> {
   segments: readonly { value: Value; label: string; count?: number }[];
@@ -14,7 +16,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Segments share the width in proportion to their labels, and scroll at large font scales. */
+/** Segments share the width in proportion to their labels, and wrap at large font scales. */
 export function SegmentedControl<Value extends string>({
   segments,
   value,
@@ -23,56 +25,60 @@ export function SegmentedControl<Value extends string>({
   const { width } = useWindowDimensions();
   const variant = width < COMPACT_WINDOW_WIDTH ? 'caption' : 'small';
   return (
-    <Box role="tablist" background="surfaceMuted" radius="control">
-      <ScrollView
-        horizontal
-        bounces={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.track}
-      >
-        {segments.map((segment) => {
-          const isSelected = segment.value === value;
-          return (
-            <PressableScale
-              key={segment.value}
-              role="tab"
-              aria-label={segment.count ? `${segment.label}, ${segment.count}` : segment.label}
-              aria-selected={isSelected}
-              hasHaptic
-              onPress={() => onChange(segment.value)}
-              style={styles.target}
+    <Row
+      role="tablist"
+      wrap
+      gap={0}
+      background="surfaceMuted"
+      radius="control"
+      style={styles.track}
+    >
+      {segments.map((segment) => {
+        const isSelected = segment.value === value;
+        return (
+          <PressableScale
+            key={segment.value}
+            role="tab"
+            aria-label={segment.count ? `${segment.label}, ${segment.count}` : segment.label}
+            aria-selected={isSelected}
+            hasHaptic
+            onPress={() => onChange(segment.value)}
+            style={styles.target}
+          >
+            <Row
+              gap={4}
+              paddingX={4}
+              justify="center"
+              background={isSelected ? 'surfaceRaised' : undefined}
+              style={[styles.segment, isSelected && styles.selected]}
             >
-              <Row
-                gap={4}
-                paddingX={4}
-                justify="center"
-                background={isSelected ? 'surfaceRaised' : undefined}
-                style={[styles.segment, isSelected && styles.selected]}
+              <Text
+                variant={variant}
+                weight="semibold"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                color={isSelected ? 'text' : 'textSecondary'}
               >
+                {segment.label}
+              </Text>
+              {segment.count ? (
                 <Text
-                  variant={variant}
-                  weight="semibold"
-                  color={isSelected ? 'text' : 'textSecondary'}
+                  variant="caption"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  color={isSelected ? 'accent' : 'textSecondary'}
                 >
-                  {segment.label}
+                  {segment.count}
                 </Text>
-                {segment.count ? (
-                  <Text variant="caption" color={isSelected ? 'accent' : 'textSecondary'}>
-                    {segment.count}
-                  </Text>
-                ) : null}
-              </Row>
-            </PressableScale>
-          );
-        })}
-      </ScrollView>
-    </Box>
+              ) : null}
+            </Row>
+          </PressableScale>
+        );
+      })}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flexGrow: 1, paddingHorizontal: 3 },
+  track: { paddingHorizontal: 3 },
   target: { flexGrow: 1, minWidth: sizes.touchTarget, paddingVertical: 3 },
   segment: { minHeight: 38, borderRadius: radii.control - 3 },
   selected: { boxShadow: shadows.raised },

@@ -7,9 +7,15 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  maxFontSizeMultiplier,
+}: BadgeProps): ReactElement {
   return (
     <Row
       gap={4}
@@ -20,7 +26,13 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
       style={{ flexShrink: 1 }}
     >
       {icon && <Icon icon={icon} size={12} strokeWidth={2.5} color={tone} />}
-      <Text variant="caption" weight="semibold" color={tone} numberOfLines={1}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Text>
     </Row>

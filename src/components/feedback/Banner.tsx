@@ -2,16 +2,19 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement } from 'react';
+import { createContext, use, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Box, Icon, Row, Text, type Tone } from '@/design-system';
+import { Box, CHROME_MAX_FONT_SCALE, Icon, Row, Text, type Tone } from '@/design-system';
 import { useTranslation } from '@/i18n';
 
 import { IconButton } from '../controls/IconButton';
 import { PressableScale } from '../controls/PressableScale';
 import { touchTargetStyle } from '../controls/touchTarget';
 import type { Action } from '../controls/types';
+
+/** True in a fixed footer, where a banner at the full font scale would cover the content. */
+export const FooterContext = createContext(false);
 
 interface BannerProps {
   title?: string;
@@ -31,6 +34,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
+  const maxFontScale = use(FooterContext) ? CHROME_MAX_FONT_SCALE : undefined;
   const isProblem = tone === 'danger' || tone === 'warning';
   const announcement = tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined;
 
@@ -59,12 +63,16 @@ export function Banner({
         <Icon icon={icon ?? (isProblem ? CircleAlert : Info)} color={tone} />
         <Box flex={1}>
           {title ? (
-            <Text variant="small" weight="semibold">
+            <Text variant="small" weight="semibold" maxFontSizeMultiplier={maxFontScale}>
               {title}
             </Text>
           ) : null}
           {message ? (
-            <Text variant="small" color={title ? 'textSecondary' : 'text'}>
+            <Text
+              variant="small"
+              color={title ? 'textSecondary' : 'text'}
+              maxFontSizeMultiplier={maxFontScale}
+            >
               {message}
             </Text>
           ) : null}

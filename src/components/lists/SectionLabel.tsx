@@ -17,8 +17,8 @@ export function SectionLabel({
   trailing,
 }: SectionLabelProps): ReactElement {
   return (
-    <Row paddingX={4}>
-      <Row flex={1}>
+    <Row wrap paddingX={4} justify="space-between" style={{ rowGap: 2 }}>
+      <Row style={{ flexShrink: 1 }}>
         <Text role="heading" variant="overline" color={color}>
           {title}
         </Text>

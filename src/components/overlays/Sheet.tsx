@@ -16,10 +16,21 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Box, Column, durations, GUTTER, radii, Row, Text, useColors } from '@/design-system';
+import {
+  Box,
+  CHROME_MAX_FONT_SCALE,
+  Column,
+  durations,
+  GUTTER,
+  radii,
+  Row,
+  Text,
+  useColors,
+} from '@/design-system';
 import { useTranslation } from '@/i18n';
 
 import { IconButton } from '../controls/IconButton';
+import { FooterContext } from '../feedback/Banner';
 import { Scrim } from './Scrim';
 
 const ENTRY_OFFSET = 240;
@@ -106,7 +117,13 @@ function SheetPanel({
         <View collapsable={false}>
           <Box background="border" radius="full" style={styles.handle} />
           <Row style={styles.header}>
-            <Text role="heading" variant="heading" flex={1} numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="heading"
+              flex={1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+            >
               {title}
             </Text>
             <IconButton icon={X} label={t('actions.close')} variant="plain" onPress={onClose} />
@@ -120,7 +137,7 @@ function SheetPanel({
       </ScrollView>
       {footer && (
         <Column gap={8} paddingX={GUTTER} paddingBottom={16}>
-          {footer}
+          <FooterContext value>{footer}</FooterContext>
         </Column>
       )}
     </Animated.View>

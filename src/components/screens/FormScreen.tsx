@@ -101,19 +101,19 @@ export function FormScreen({
         <>
           {status === 'failed' && <Banner tone="danger" message={t('form.saveFailed')} />}
           {hasErrors && <Banner tone="danger" message={t('form.hasErrors')} />}
-          <Row align="stretch">
+          <Row wrap>
             {secondarySubmit && (
               <Button
                 label={secondarySubmit.label}
                 variant="secondary"
-                flex={1}
+                isFlexible
                 disabled={isSubmitting || isClosing}
                 onPress={() => submitForm(secondarySubmit.onPress).catch(showFailure)}
               />
             )}
             <Button
               label={t('actions.save')}
-              flex={1}
+              isFlexible
               isLoading={isSubmitting}
               disabled={isClosing}
               onPress={() => submitForm().catch(showFailure)}

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box, Column, GUTTER } from '@/design-system';
+
+import { FooterContext } from '../feedback/Banner';
 
 /** The space that a focused input needs above the keyboard for its error and the footer. */
 const FOCUSED_INPUT_OFFSET = 120;
@@ -25,12 +27,13 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   return (
     <Box flex={1} background="background" style={{ paddingTop: top, paddingBottom: bottom }}>
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={FOCUSED_INPUT_OFFSET}
+          bottomOffset={FOCUSED_INPUT_OFFSET * Math.max(fontScale, 1)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
@@ -42,7 +45,7 @@ export function Screen({
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <Column gap={8} paddingX={GUTTER} paddingY={12} background="background">
-            {footer}
+            <FooterContext value>{footer}</FooterContext>
           </Column>
         </KeyboardStickyView>
       )}

@@ -19,7 +19,11 @@ export const chat = {
       transaction: 'Lunch 45k, parking 5k',
     },
   },
-  list: { latest: 'Go to the latest message', loadFailed: 'Couldn’t load earlier messages.' },
+  list: {
+    latest: 'Go to the latest message',
+    historyFailed: 'Couldn’t load your messages',
+    loadFailed: 'Couldn’t load earlier messages.',
+  },
   message: {
     user: 'You, {{time}}: {{text}}',
     assistant: 'Beres, {{time}}: {{text}}',

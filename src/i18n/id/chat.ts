@@ -22,7 +22,11 @@ export const chat: Translation<typeof english> = {
       transaction: 'Makan siang 45rb, parkir 5rb',
     },
   },
-  list: { latest: 'Ke pesan terbaru', loadFailed: 'Pesan sebelumnya gagal dimuat.' },
+  list: {
+    latest: 'Ke pesan terbaru',
+    historyFailed: 'Pesanmu belum bisa dimuat',
+    loadFailed: 'Pesan sebelumnya gagal dimuat.',
+  },
   message: {
     user: 'Kamu, {{time}}: {{text}}',
     assistant: 'Beres, {{time}}: {{text}}',

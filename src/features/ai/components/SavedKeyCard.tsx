@@ -55,12 +55,12 @@ export function SavedKeyCard({ savedKey, onReplace }: SavedKeyCardProps): ReactE
             message={describeFailure(removal.failure)}
           />
         )}
-        <Row align="stretch">
+        <Row wrap>
           <Button
             label={t('savedKey.replace')}
             variant="neutral"
             size="small"
-            flex={1}
+            isFlexible
             disabled={removal.isPending}
             onPress={onReplace}
           />
@@ -68,7 +68,7 @@ export function SavedKeyCard({ savedKey, onReplace }: SavedKeyCardProps): ReactE
             label={t('savedKey.remove')}
             variant="dangerSecondary"
             size="small"
-            flex={1}
+            isFlexible
             isLoading={removal.isPending}
             onPress={confirmRemoval}
           />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, PressableScale, RECORD_APPEARANCE, useFormatAmount } from '@/components';
 import { Box, Icon, Row, sizes, Text } from '@/design-system';
@@ -10,6 +10,9 @@ import { getRecordHref } from '@/features/records';
 import type { ParsedItem } from '@/generated/api';
 import { useTranslation } from '@/i18n';
 import { useAccount } from '@/services';
+
+/** Undo wraps under a dropped card's title when less than this width would remain for the title. */
+const MIN_TITLE_WIDTH = 72;
 
 /** A saved card, which opens its record. */
 export function SavedCard({ card: { change } }: { card: ParsedItem }): ReactElement {
@@ -30,7 +33,7 @@ export function SavedCard({ card: { change } }: { card: ParsedItem }): ReactElem
             {title}
           </Text>
           {details !== '' && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            <Text variant="caption" color="textSecondary">
               {details}
             </Text>
           )}
@@ -45,9 +48,10 @@ export function SavedCard({ card: { change } }: { card: ParsedItem }): ReactElem
 export function DroppedCard({ card }: { card: ParsedItem }): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const { writer } = useAccount();
+  const { fontScale } = useWindowDimensions();
   const { kind, title } = useRecordDescription(card.change);
   return (
-    <Row gap={12} style={styles.droppedRow}>
+    <Row wrap gap={12} justify="flex-end" style={styles.droppedRow}>
       <Box align="center" style={styles.droppedIcon}>
         <Icon icon={RECORD_APPEARANCE[kind].icon} size={18} color="textSecondary" />
       </Box>
@@ -55,8 +59,7 @@ export function DroppedCard({ card }: { card: ParsedItem }): ReactElement {
         variant="small"
         color="textSecondary"
         numberOfLines={1}
-        flex={1}
-        style={styles.droppedTitle}
+        style={[styles.droppedTitle, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
       >
         {title}
       </Text>
@@ -73,7 +76,7 @@ export function DroppedCard({ card }: { card: ParsedItem }): ReactElement {
 
 const styles = StyleSheet.create({
   savedRow: { minHeight: sizes.touchTarget },
-  droppedRow: { paddingLeft: 16 },
+  droppedRow: { paddingLeft: 16, rowGap: 0 },
   droppedIcon: { width: 40 },
-  droppedTitle: { textDecorationLine: 'line-through' },
+  droppedTitle: { flexGrow: 1, textDecorationLine: 'line-through' },
 });

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { ErrorState, LoadingState } from '@/components';
 import { Box, GUTTER, playHaptic } from '@/design-system';
 import type { Message } from '@/generated/api';
+import { useTranslation } from '@/i18n';
 
 import { useChatHistory } from '../hooks/useChatHistory';
 import { ChatEmptyState } from './ChatEmptyState';
@@ -21,6 +22,7 @@ export function Conversation({
   onEdit,
   onSendExample,
 }: ConversationProps): ReactElement {
+  const { t } = useTranslation('chat');
   const history = useChatHistory();
   // The message stays selected while its sheet fades out.
   const [selection, setSelection] = useState<{ message: Message; isOpen: boolean }>();
@@ -33,7 +35,8 @@ export function Conversation({
 
   function renderPlaceholder(): ReactElement {
     if (history.status === 'ready') return <ChatEmptyState onSendExample={onSendExample} />;
-    if (history.status === 'failed') return <ErrorState onRetry={history.retry} />;
+    if (history.status === 'failed')
+      return <ErrorState title={t('list.historyFailed')} onRetry={history.retry} />;
     return (
       <Box flex={1} justify="flex-end" padding={GUTTER}>
         <LoadingState rowCount={3} />

@@ -27,9 +27,9 @@ export function ApprovalStep({ request, onRestart }: ApprovalStepProps): ReactEl
     <>
       <Banner tone="warning" icon={ShieldAlert} message={t('approval.warning')} />
       {error && <Banner tone="danger" message={error} />}
-      <Row align="stretch">
+      <Row wrap>
         <Button
-          flex={1}
+          isFlexible
           variant="neutral"
           label={t('approval.deny')}
           isLoading={pendingDecision === 'denied'}
@@ -37,7 +37,7 @@ export function ApprovalStep({ request, onRestart }: ApprovalStepProps): ReactEl
           onPress={() => sendDecision('denied')}
         />
         <Button
-          flex={1}
+          isFlexible
           label={t('approval.approve')}
           isLoading={pendingDecision === 'approved'}
           disabled={pendingDecision !== undefined}

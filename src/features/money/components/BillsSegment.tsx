@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import {
@@ -57,6 +58,7 @@ export function BillsSegment(): ReactElement {
           {...RECORD_APPEARANCE.bill}
           title={t('bills.emptyTitle')}
           message={t('bills.emptyMessage')}
+          action={{ label: t('bills.new'), onPress: () => router.push('/edit/bill') }}
         />
       }
     />

@@ -12,7 +12,7 @@ export function ImportButtons(): ReactElement {
   return (
     <Row>
       <Button
-        flex={1}
+        isFlexible
         variant="secondary"
         size="small"
         icon={FileUp}

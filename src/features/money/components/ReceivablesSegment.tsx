@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import {
@@ -82,6 +83,7 @@ export function ReceivablesSegment(): ReactElement {
           {...RECORD_APPEARANCE.receivable}
           title={t('receivables.emptyTitle')}
           message={t('receivables.emptyMessage')}
+          action={{ label: t('receivables.new'), onPress: () => router.push('/edit/receivable') }}
         />
       }
     />

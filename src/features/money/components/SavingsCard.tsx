@@ -3,7 +3,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactElement } from 'react';
 
 import { Card, IconTile, ProgressBar, RECORD_APPEARANCE, useFormatAmount } from '@/components';
-import { Column, Row, Text } from '@/design-system';
+import { CHROME_MAX_FONT_SCALE, Column, Row, Text } from '@/design-system';
 import type { SavingsProgress } from '@/domain/progress';
 import { getRecordHref } from '@/features/records';
 import type { SavingsGoal } from '@/generated/api';
@@ -35,14 +35,19 @@ export function SavingsCard({ goal, progress }: SavingsCardProps): ReactElement 
       <Row gap={12}>
         <IconTile icon={isReached ? PartyPopper : RECORD_APPEARANCE.savingsGoal.icon} />
         <Column flex={1} gap={0}>
-          <Text weight="semibold" numberOfLines={2}>
+          <Text weight="semibold" numberOfLines={3}>
             {goal.name}
           </Text>
           <Text variant="small" color={isLate ? 'danger' : 'textSecondary'}>
             {describeStatus()}
           </Text>
         </Column>
-        <Text variant="subheading" weight="bold" color="accent">
+        <Text
+          variant="subheading"
+          weight="bold"
+          color="accent"
+          maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+        >
           {percent}%
         </Text>
       </Row>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import {
@@ -59,6 +60,7 @@ export function SavingsSegment(): ReactElement {
           {...RECORD_APPEARANCE.savingsGoal}
           title={t('savings.emptyTitle')}
           message={t('savings.emptyMessage')}
+          action={{ label: t('savings.new'), onPress: () => router.push('/edit/savings-goal') }}
         />
       }
     />

@@ -46,9 +46,9 @@ function SavingsGoalView({ record: goal }: { record: SavingsGoal }): ReactElemen
       title={goal.name}
       editHref={`/edit/savings-goal?id=${goal.id}`}
       footer={
-        <Row>
+        <Row wrap>
           <Button
-            flex={1}
+            isFlexible
             variant="secondary"
             icon={Minus}
             label={t('deposits.withdraw')}
@@ -56,7 +56,7 @@ function SavingsGoalView({ record: goal }: { record: SavingsGoal }): ReactElemen
             onPress={() => router.push(`${depositHref}&type=withdrawal`)}
           />
           <Button
-            flex={1}
+            isFlexible
             icon={Plus}
             label={t('deposits.add')}
             onPress={() => router.push(depositHref)}

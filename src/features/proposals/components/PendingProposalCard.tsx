@@ -36,12 +36,12 @@ export function PendingProposalCard({ proposal }: { proposal: Proposal }): React
       {failure && failure !== 'proposal_outdated' && (
         <Banner tone="danger" message={describeFailure(failure)} />
       )}
-      <Row align="stretch">
+      <Row wrap>
         <Button
           label={t('reject')}
           variant="neutral"
           size="small"
-          flex={1}
+          isFlexible
           isLoading={pendingDecision === 'rejected'}
           disabled={pendingDecision === 'approved'}
           onPress={() => sendDecision('rejected')}
@@ -49,7 +49,7 @@ export function PendingProposalCard({ proposal }: { proposal: Proposal }): React
         <Button
           label={t('approve')}
           size="small"
-          flex={1}
+          isFlexible
           isLoading={pendingDecision === 'approved'}
           disabled={hasConflict || pendingDecision === 'rejected'}
           onPress={() => sendDecision('approved')}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner, Button, Card, ListRow, Toggle, useMaskAmounts } from '@/components';
 import { Column, playHaptic, Row, Text } from '@/design-system';
@@ -14,11 +15,15 @@ import { useAccount, useNow, useRequest } from '@/services';
 
 import { useDescribeNextRun } from '../hooks/useDescribeNextRun';
 
+/** The button wraps under the next run when less than this width would remain for the text. */
+const MIN_NEXT_RUN_WIDTH = 100;
+
 export function RoutineCard({ routine }: { routine: Routine }): ReactElement {
   const { id, instruction, schedule, enabled } = routine;
   const { t } = useTranslation('routines');
   const { api, sync, writer } = useAccount();
   const { formatSeries } = useFormat();
+  const { fontScale } = useWindowDimensions();
   const describeNextRun = useDescribeNextRun();
   const describeFailure = useDescribeFailure();
   const proposalCount = usePendingProposals().filter(({ routineId }) => routineId === id).length;
@@ -64,8 +69,12 @@ export function RoutineCard({ routine }: { routine: Routine }): ReactElement {
             onPress={() => router.navigate('/proposals')}
           />
         )}
-        <Row>
-          <Text variant="small" color="textSecondary" flex={1}>
+        <Row wrap justify="flex-end">
+          <Text
+            variant="small"
+            color="textSecondary"
+            style={{ flexGrow: 1, flexBasis: MIN_NEXT_RUN_WIDTH * fontScale }}
+          >
             {describeNextRun(routine)}
           </Text>
           <Button

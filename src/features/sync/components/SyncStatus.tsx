@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 
 import { Badge, PressableScale } from '@/components';
-import { sizes } from '@/design-system';
+import { CHROME_MAX_FONT_SCALE, sizes } from '@/design-system';
 import { useTranslation } from '@/i18n';
 
 import { useSyncStatus } from '../hooks/useSyncStatus';
@@ -28,6 +28,7 @@ export function SyncStatus(): ReactElement {
             label={t(`${status}.badge`)}
             icon={needsAttention ? CircleAlert : CloudOff}
             tone={needsAttention ? 'danger' : 'neutral'}
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
           />
         </PressableScale>
       )}
