@@ -56,7 +56,11 @@ export function useRecordDescription(
       return {
         kind: record.type,
         title: record.title,
-        primary: { schedule: describeSchedule(record), goal: parentName, notes: record.notes },
+        primary: {
+          schedule: describeSchedule(record, { isCopy: true }),
+          goal: parentName,
+          notes: record.notes,
+        },
         secondary: {
           type: t(`common:recordKinds.${record.type}`),
           status: t(`changes.statuses.${record.status}`),

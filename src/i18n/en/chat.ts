@@ -61,6 +61,7 @@ export const chat = {
     impossibleDate: 'That date doesn’t exist. Tap to pick one.',
     pastTime: 'This time has already passed.',
     pastDate: 'This date has already passed.',
+    alreadyListed: 'This is already on your list.',
     exceedsBalance: 'This is more than what is still owed.',
   },
   conflicts: {

@@ -64,6 +64,7 @@ export const chat: Translation<typeof english> = {
     impossibleDate: 'Tanggal itu tidak ada. Ketuk untuk memilih.',
     pastTime: 'Jamnya sudah lewat.',
     pastDate: 'Tanggalnya sudah lewat.',
+    alreadyListed: 'Ini sudah ada di daftarmu.',
     exceedsBalance: 'Ini lebih besar dari sisa utangnya.',
   },
   conflicts: {

@@ -67,6 +67,27 @@ describe('cards', () => {
     expect(phone.listRecords('memoryEntry')).toEqual([{ ...entry, facts: 'istri\nsuka mawar' }]);
   });
 
+  test.each([
+    ['the same item', {}, 1],
+    ['a done item', { status: 'done', completedAt: NOW }, 0],
+    ['an item on another date', { dueDate: '2027-01-12' }, 0],
+    ['an item of another type', { type: 'grocery' }, 0],
+  ])('a card’s duplicate warning, with %s on the list', async (_, fields, expectedCount) => {
+    const item = [{ ...buildTask('report'), ...fields }];
+
+    await openChat({ item, ...buildParsedMessage([buildCreate('item', buildTask('Report'))]) });
+
+    expect(screen.queryAllByText('This is already on your list.')).toHaveLength(expectedCount);
+  });
+
+  test('an old saved card does not call its repeating task missed', async () => {
+    const schedule = { date: '2027-01-07', time: '08:00', repeat: 'daily' };
+
+    await openTaskCard(buildTask('Vitamins', { schedule }), { status: 'saved' });
+
+    expect(screen.getByText('Thu, 7 Jan, 08:00 · Every day')).toBeOnTheScreen();
+  });
+
   test('a card says that its time has passed', async () => {
     await openTaskCard(buildTask('Report', { schedule: { date: '2027-01-11', time: '09:00' } }));
 

@@ -4,7 +4,13 @@ import type { Item } from '@/generated/api';
 import { useFormat } from '@/i18n';
 import { useNow } from '@/services';
 
-type DescribeSchedule = (item: Item, options?: { isDayHidden?: boolean }) => string;
+interface ScheduleOptions {
+  isDayHidden?: boolean;
+  /** For a card's or a proposal's copy of an item, which stays open after the item is done. */
+  isCopy?: boolean;
+}
+
+type DescribeSchedule = (item: Item, options?: ScheduleOptions) => string;
 
 /** The result reads "Tomorrow, 10:00–11:00 · Every Tuesday", and is empty with no date. */
 export function useDescribeSchedule(): DescribeSchedule {
@@ -14,7 +20,12 @@ export function useDescribeSchedule(): DescribeSchedule {
   return (item, options) => {
     const { date, time, endTime, repeat } = getSchedule(item, now, timeZone);
     // One row stands for every missed occurrence, today's included, and one tick completes them.
-    if (date && item.recurrence && hasMissedOccurrences(item, today, timeZone)) {
+    if (
+      !options?.isCopy &&
+      date &&
+      item.recurrence &&
+      hasMissedOccurrences(item, today, timeZone)
+    ) {
       return `${formatMissedSince(date)} · ${formatSeries(item.recurrence.series)}`;
     }
     const dayText = date && !options?.isDayHidden && formatDay(date);
