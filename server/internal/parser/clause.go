@@ -34,7 +34,8 @@ type clause struct {
 }
 
 func (m *message) newClause(tokens token.List) *clause {
-	c := &clause{tokens: tokens}
+	c := m.allocateClause()
+	c.tokens = tokens
 	m.extractSchedule(c)
 	c.extractLeadTime()
 	c.trimWords()

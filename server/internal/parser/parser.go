@@ -11,8 +11,7 @@ import (
 // message holds the state that the stages share while one text is parsed.
 type message struct {
 	now time.Time
-	// expressions is indexed by the Value of a Temporal token.
-	expressions []temporal.Expression
+	buffers
 	// sharedDate opened the message or a line, and applies to the following tasks and appointments that have no date.
 	sharedDate temporal.Expression
 	result     Result
@@ -20,11 +19,13 @@ type message struct {
 
 // Parse returns the meaning of text. now is the time at which it was typed, in the user's location.
 func Parse(text string, now time.Time) Result {
-	tokens := trimGreeting(token.Tokenize(text))
-	tokens = amount.Recognize(tokens)
-	tokens, expressions := temporal.Recognize(tokens)
+	m := messagePool.Get().(*message)
+	defer m.release()
+	m.now, m.result.Items = now, []Item{}
 
-	m := message{now: now, expressions: expressions, result: Result{Items: []Item{}}}
+	m.tokens = token.TokenizeInto(m.tokens, text)
+	tokens := amount.Recognize(trimGreeting(m.tokens))
+	tokens, m.expressions = temporal.Recognize(tokens, m.expressions)
 	m.interpretLines(splitLines(tokens))
 	if len(m.result.Items) == 0 && len(m.result.Updates) == 0 && m.result.Report == nil {
 		m.result.SmallTalk = classifySmallTalk(token.Tokenize(text))

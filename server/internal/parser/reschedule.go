@@ -56,7 +56,7 @@ func readTarget(c *clause) (target temporal.Expression) {
 	if _, end := tokens.ReadInteger(0); start > 0 && end == len(tokens) && isEvent {
 		tokens = token.Tokenize("at " + tokens.String()) // "move the meeting to 4"
 	}
-	tokens, expressions := temporal.Recognize(tokens)
+	tokens, expressions := temporal.Recognize(tokens, nil)
 	isPostponed := c.tokens.Is(verbStart, lexicon.PostponeVerb)
 	dateIndex := tokens.FindKind(token.Temporal)
 	// "reschedule dentist tomorrow" is a task for tomorrow, unlike "for tomorrow" or "at 4".

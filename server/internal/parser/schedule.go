@@ -24,7 +24,7 @@ func (m *message) extractSchedule(c *clause) {
 		return
 	}
 	c.schedule.IsUnsupportedRepeat = merged.IsUnsupportedRepeat
-	c.words = make(token.List, 0, len(c.tokens))
+	c.words = m.allocateWords(len(c.tokens))
 	start := 0
 	for index, next := range c.tokens {
 		if next.Kind != token.Temporal || m.belongsToTitle(c.tokens, index, &merged) {

@@ -6,16 +6,16 @@ import (
 	"slices"
 	"strings"
 
+	"beres/server/internal/domain"
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/token"
 )
 
 const (
-	minorUnitsPerRupiah = 100
 	// maxRupiah keeps the minor units within the integer range of JavaScript.
 	maxRupiah = 1e13
 	// MaxMinor is the largest amount, in minor units.
-	MaxMinor = maxRupiah * minorUnitsPerRupiah
+	MaxMinor = maxRupiah * domain.MinorUnitsPerRupiah
 	// A number without a currency, scale or separator is an amount only as a multiple of the smallest common coin.
 	bareAmountStep = 500
 	minBareAmount  = 1000
@@ -38,7 +38,7 @@ func Recognize(tokens token.List) token.List {
 			index++
 			continue
 		}
-		result = append(result, tokens[index:end].Collapse(token.Amount, int64(math.Round(rupiah*minorUnitsPerRupiah))))
+		result = append(result, tokens[index:end].Collapse(token.Amount, int64(math.Round(rupiah*domain.MinorUnitsPerRupiah))))
 		index = end
 	}
 	return result

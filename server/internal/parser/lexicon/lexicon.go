@@ -1,6 +1,8 @@
 // Package lexicon holds the parser's vocabulary: phrases by class, loaded from data/*.txt.
 package lexicon
 
+import "slices"
+
 // Value is the text left of "=" on a lexicon line. Number is set when that text is an integer.
 type Value struct {
 	Label  string
@@ -9,14 +11,16 @@ type Value struct {
 
 // Node is a node of the phrase trie. Each edge is one normalized word.
 type Node struct {
-	children map[string]*Node
-	entries  []entry
 	// reachable holds the classes of the phrases that end at or below this node.
 	reachable ClassSet
 	// below holds the classes of the phrases that continue past this node.
 	below ClassSet
 	// terminal holds the classes of entries.
 	terminal ClassSet
+	// childIDs is sorted, and holds the word of each of children.
+	childIDs []WordID
+	children []*Node
+	entries  []entry
 }
 
 type entry struct {
@@ -24,17 +28,19 @@ type entry struct {
 	value Value
 }
 
-// Lookup returns the node for phrases that start with word, or nil.
-func Lookup(word string) *Node {
-	return getVocabulary().root.children[word]
-}
-
 // GetChild returns the node reached by appending word, or nil when no phrase of class continues.
-func (n *Node) GetChild(word string, class Class) *Node {
+func (n *Node) GetChild(word WordID, class Class) *Node {
 	if !n.below.Has(class) {
 		return nil
 	}
-	return n.children[word]
+	return n.findChild(word)
+}
+
+func (n *Node) findChild(word WordID) *Node {
+	if index, exists := slices.BinarySearch(n.childIDs, word); exists {
+		return n.children[index]
+	}
+	return nil
 }
 
 // CanReach reports whether a phrase of class ends at or below n. It is false for a nil node.
@@ -62,17 +68,15 @@ func (n *Node) GetValue(class Class) (Value, bool) {
 	return Value{}, false
 }
 
-func (n *Node) insertPhrase(words []string, class Class, value Value) {
+func (n *Node) insertPhrase(words []WordID, class Class, value Value) {
 	node := n
 	for _, word := range words {
-		if node.children == nil {
-			node.children = map[string]*Node{}
-		}
-		if node.children[word] == nil {
-			node.children[word] = &Node{}
+		index, exists := slices.BinarySearch(node.childIDs, word)
+		if !exists {
+			node.childIDs, node.children = slices.Insert(node.childIDs, index, word), slices.Insert(node.children, index, &Node{})
 		}
 		node.below.add(class)
-		node = node.children[word]
+		node = node.children[index]
 		node.reachable.add(class)
 	}
 	node.terminal.add(class)

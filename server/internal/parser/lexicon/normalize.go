@@ -23,11 +23,23 @@ var nasalPrefixes = map[byte]string{
 	'g': "ngg", 'h': "ngh", 'a': "nga", 'e': "nge", 'i': "ngi", 'o': "ngo", 'u': "ngu",
 }
 
+// WordID identifies a normalized word. It is zero for a word that no phrase contains.
+type WordID uint32
+
 // Word is a normalized word.
 type Word struct {
 	Normal string
+	ID     WordID
 	// Node holds the phrases that start with the word. It is nil when there are none.
 	Node *Node
+}
+
+// Lookup returns the word whose normal form is exactly text.
+func Lookup(text string) Word {
+	if word, exists := getVocabulary().words[text]; exists {
+		return *word
+	}
+	return Word{Normal: text}
 }
 
 // Normalize returns the form of text that the lexicon lists, or text in lower case when there is none.
@@ -38,10 +50,10 @@ func Normalize(text string) Word {
 	}
 	word := strings.Map(foldLetter, text)
 	if len(text) == acronymLength && text == strings.ToUpper(text) {
-		return Word{word, Lookup(word)} // "HR" is not the chat spelling of "hari".
+		return Lookup(word) // "HR" is not the chat spelling of "hari".
 	}
-	if normalForm, exists := v.normalForms[word]; exists {
-		return *normalForm
+	if word != text && v.normalForms[word] != nil {
+		return *v.normalForms[word]
 	}
 	if stem := v.findStem(word); stem != nil {
 		return *stem

@@ -10,32 +10,33 @@ type vocabulary struct {
 	root *Node
 	// normalForms maps every recognized spelling to the word that the trie uses.
 	normalForms map[string]*Word
+	// words is keyed by Normal.
+	words map[string]*Word
 }
 
 // buildVocabulary registers forms in priority order: listed spellings, listed words, affixed verbs, typos.
 func buildVocabulary(phrases []phrase) *vocabulary {
-	v := &vocabulary{root: &Node{}, normalForms: map[string]*Word{}}
+	v := &vocabulary{root: &Node{}, normalForms: map[string]*Word{}, words: map[string]*Word{}}
 	spellings, phrases := lo.FilterReject(phrases, func(p phrase, _ int) bool { return p.class == spelling })
 	for _, p := range spellings {
 		v.addForms(p.value.Label, p.value.Label, p.words[0])
 	}
 	words := v.addListedWords(phrases)
 	for _, p := range phrases {
-		normalWords := lo.Map(p.words, func(word string, _ int) string { return v.normalForms[word].Normal })
-		switch first := normalWords[0]; p.class {
+		switch first := v.normalForms[p.words[0]].Normal; p.class {
 		case verbRoot:
 			v.addVerb(first, listAffixedForms(first))
 		case verbStem:
 			v.addVerb(first+"kan", lo.Without(listAffixedForms(first), first))
 		default:
-			v.root.insertPhrase(normalWords, p.class, p.value)
+			v.root.insertPhrase(lo.Map(p.words, func(word string, _ int) WordID { return v.normalForms[word].ID }), p.class, p.value)
 		}
 	}
 	for _, word := range words {
 		v.addForms(v.normalForms[word].Normal, listTypos(word)...)
 	}
-	for _, word := range v.normalForms {
-		word.Node = v.root.children[word.Normal]
+	for _, word := range v.words {
+		word.Node = v.root.findChild(word.ID)
 	}
 	return v
 }
@@ -66,15 +67,19 @@ func (v *vocabulary) addListedWords(phrases []phrase) []string {
 func (v *vocabulary) addVerb(normalForm string, forms []string) {
 	for _, form := range forms {
 		v.addForms(normalForm, form)
-		if v.normalForms[form].Normal == form {
-			v.root.insertPhrase([]string{form}, Verb, Value{})
+		if word := v.normalForms[form]; word.Normal == form {
+			v.root.insertPhrase([]WordID{word.ID}, Verb, Value{})
 		}
 	}
 }
 
 // addForms maps each form that has no mapping yet to normalForm.
 func (v *vocabulary) addForms(normalForm string, forms ...string) {
-	word := &Word{Normal: normalForm}
+	word, exists := v.words[normalForm]
+	if !exists {
+		word = &Word{Normal: normalForm, ID: WordID(len(v.words) + 1)}
+		v.words[normalForm] = word
+	}
 	for _, form := range forms {
 		if _, exists := v.normalForms[form]; !exists {
 			v.normalForms[form] = word

@@ -25,11 +25,10 @@ type scanner struct {
 type bounds struct{ start, end int }
 
 // Recognize replaces each temporal phrase with one Temporal token, whose Value indexes the returned expressions.
-// It reuses the storage of tokens.
-func Recognize(tokens token.List) (token.List, []Expression) {
-	const usualPhraseCount = 2
-	phrases := make([]bounds, 0, usualPhraseCount)
-	var expressions []Expression
+// It reuses the storage of tokens and of buffer, which may be nil.
+func Recognize(tokens token.List, buffer []Expression) (token.List, []Expression) {
+	const usualPhraseCount = 8
+	phrases, expressions := make([]bounds, 0, usualPhraseCount), buffer[:0]
 	for index, previousEnd := 0, -1; index < len(tokens); {
 		length := max(tokens.Match(index, lexicon.FixedPhrase), measureProperName(tokens, index))
 		if length > 0 || tokens[index].Kind != token.Number && !tokens.CanStart(index, &firstWordsOfAnyRule) && !tokens.Is(index, lexicon.TemporalPrefix) {
@@ -45,9 +44,6 @@ func Recognize(tokens token.List) (token.List, []Expression) {
 		if end == 0 {
 			index++
 			continue
-		}
-		if expressions == nil {
-			expressions = make([]Expression, 0, usualPhraseCount)
 		}
 		if index == previousEnd && expression.fields == fieldDayPart && expressions[last].has(fieldDayPart) && tokens.Is(index, lexicon.DayPartPrefix) {
 			phrases[last].end, expressions[last].dayPart = end, expression.dayPart // "pagi habis subuh" is one time.

@@ -79,7 +79,7 @@ func TestResolve(t *testing.T) {
 		"setiap tanggal tujuh belas maret": "2027-03-17 yearly",
 	} {
 		t.Run(text, func(t *testing.T) {
-			tokens, expressions := temporal.Recognize(token.Tokenize(text))
+			tokens, expressions := temporal.Recognize(token.Tokenize(text), nil)
 
 			require.Len(t, expressions, len(tokens), "every token is temporal")
 			var merged temporal.Expression
@@ -97,7 +97,7 @@ func TestNamesAndQuantitiesAreNotTemporal(t *testing.T) {
 		"Jl. 17 Agustus", "RT 03/05", "versi 3.15", "slide 10-12", "1/2 kg", "hotel 2 malam", "on the 2nd floor", "the first article", "jam 25",
 	} {
 		t.Run(text, func(t *testing.T) {
-			_, expressions := temporal.Recognize(token.Tokenize(text))
+			_, expressions := temporal.Recognize(token.Tokenize(text), nil)
 
 			assert.Empty(t, expressions)
 		})
@@ -110,7 +110,7 @@ func TestUnsupportedRepeat(t *testing.T) {
 		"tiap hari kecuali Minggu",
 	} {
 		t.Run(text, func(t *testing.T) {
-			_, expressions := temporal.Recognize(token.Tokenize(text))
+			_, expressions := temporal.Recognize(token.Tokenize(text), nil)
 
 			assert.Equal(t, []temporal.Expression{{IsUnsupportedRepeat: true}}, expressions)
 		})

@@ -39,7 +39,7 @@ func (l List) findTerminal(index int, class lexicon.Class) (terminal *lexicon.No
 		if node.IsTerminal(class) {
 			terminal, length = node, end-index
 		}
-		node = node.GetChild(l.At(end).Normal, class)
+		node = node.GetChild(l.At(end).wordID, class)
 	}
 	return terminal, length
 }
@@ -112,7 +112,12 @@ func (l List) Contains(classes ...lexicon.Class) bool {
 
 // FindKind returns the index of the first token of kind, or -1.
 func (l List) FindKind(kind Kind) int {
-	return slices.IndexFunc(l, func(t Token) bool { return t.Kind == kind })
+	for index := range l {
+		if l[index].Kind == kind {
+			return index
+		}
+	}
+	return -1
 }
 
 // FindSymbol returns the index of the first punctuation token that is one of symbols, or -1.

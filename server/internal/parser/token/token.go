@@ -29,6 +29,7 @@ type Token struct {
 	Kind Kind
 	// Separator precedes Text in the message: a space, a hyphen inside a compound word, or zero.
 	Separator byte
+	wordID    lexicon.WordID
 	// Text is as typed.
 	Text string
 	// Normal is the form that the lexicon lists.

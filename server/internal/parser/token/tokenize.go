@@ -15,13 +15,20 @@ const (
 
 // Tokenize splits text into normalized tokens. Invalid UTF-8 and control characters count as spaces.
 func Tokenize(text string) List {
-	text = strings.ToValidUTF8(text, " ")
-	tokens := make(List, 0, len(text)/estimatedTokenLength+2)
+	return TokenizeInto(make(List, 0, len(text)/estimatedTokenLength+2), text)
+}
+
+// TokenizeInto is Tokenize with the storage of buffer.
+func TokenizeInto(buffer List, text string) List {
+	if !utf8.ValidString(text) {
+		text = strings.ToValidUTF8(text, " ")
+	}
+	tokens := buffer[:0]
 	var separator byte
 	for text != "" {
 		first, size := utf8.DecodeRuneInString(text)
 		switch {
-		case first != '\n' && (unicode.IsSpace(first) || !unicode.IsGraphic(first)):
+		case first == ' ', first != '\n' && (unicode.IsSpace(first) || !unicode.IsGraphic(first)):
 			separator = ' '
 		case first == '-' && separator == 0 && tokens.At(len(tokens)-1).Kind == Word && startsWith(text[size:], unicode.IsLetter):
 			separator = '-'
@@ -53,12 +60,18 @@ func readToken(text string) Token {
 	case isDigit(first):
 		kind, size = Number, measureRun(text, isDigit, ".,:/")
 	}
-	return Token{Kind: kind, Text: text[:size], Normal: text[:size], node: lexicon.Lookup(text[:size])}
+	return newToken(kind, text[:size], lexicon.Lookup(text[:size]))
 }
 
 // readWord keeps digits inside a code ("A3") and dots inside an address, but splits "jam9" and "Rp5.000".
 func readWord(text string) Token {
-	size := measureRun(text, isLetter, "'’")
+	size := 0
+	for size < len(text) && isASCIILetter(text[size]) {
+		size++
+	}
+	if size < len(text) && text[size] != ' ' { // Most words end here and need no decoding.
+		size = measureRun(text, isLetter, "'’")
+	}
 	if strings.HasPrefix(text[size-1:], "s' ") {
 		size++ // A plural possessive: "parents' evening".
 	}
@@ -69,13 +82,13 @@ func readWord(text string) Token {
 	case startsWith(rest, isDigit) && !word.Node.CanReach(lexicon.NumberPrefix), continuesAddress(rest):
 		size = measureRun(text, func(r rune) bool { return isLetter(r) || isDigit(r) }, ".@_'’")
 	default:
-		return newWordToken(text[:size], word)
+		return newToken(Word, text[:size], word)
 	}
-	return newWordToken(text[:size], lexicon.Normalize(text[:size]))
+	return newToken(Word, text[:size], lexicon.Normalize(text[:size]))
 }
 
-func newWordToken(text string, word lexicon.Word) Token {
-	return Token{Kind: Word, Text: text, Normal: word.Normal, node: word.Node}
+func newToken(kind Kind, text string, word lexicon.Word) Token {
+	return Token{Kind: kind, Text: text, Normal: word.Normal, wordID: word.ID, node: word.Node}
 }
 
 // continuesAddress separates ".pdf" and "@mail" from a sentence typed without a space: ".besok".
@@ -108,6 +121,10 @@ func startsWith(text string, predicate func(rune) bool) bool {
 
 func isDigit(r rune) bool {
 	return '0' <= r && r <= '9'
+}
+
+func isASCIILetter(b byte) bool {
+	return 'a' <= b && b <= 'z' || 'A' <= b && b <= 'Z'
 }
 
 func isLetter(r rune) bool {
