@@ -124,6 +124,22 @@ func TestMoveToAnotherTimeKeepsTheDay(t *testing.T) {
 	assert.Equal(t, servertest.GetJanuaryInstant(12, "15:00"), *servertest.GetOnly[domain.Item](phone).DueAt)
 }
 
+func TestShiftMovesAnItemFromItsOwnTime(t *testing.T) {
+	phone := startPhone(t)
+
+	sendAndSave(t, phone, "besok jam 11 malam rapat", "undur rapat 2 jam")
+
+	assert.Equal(t, servertest.GetJanuaryInstant(13, "01:00"), *servertest.GetOnly[domain.Item](phone).DueAt)
+}
+
+func TestShiftByDaysMovesAnItemWithNoTime(t *testing.T) {
+	phone := startPhone(t)
+
+	sendAndSave(t, phone, "Jumat kirim laporan", "majuin laporan 2 hari")
+
+	assert.Equal(t, servertest.GetJanuaryDate(13), *servertest.GetOnly[domain.Item](phone).DueDate)
+}
+
 func TestCancellationCancelsAOneTimeItem(t *testing.T) {
 	phone := startPhone(t)
 

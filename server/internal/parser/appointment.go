@@ -8,18 +8,31 @@ import (
 )
 
 func isAppointment(c *clause) bool {
-	if c.schedule.IsEmpty() || c.listType == TypeAppointment {
-		return !c.schedule.IsEmpty()
+	if c.schedule.IsEmpty() {
+		return false
 	}
 	words := trimScheduleVerb(c)
-	if !c.schedule.HasClock() {
+	switch {
+	case c.listType == TypeAppointment && (len(words) == 0 || c.schedule.HasClock() && !words.Is(0, lexicon.BuyVerb, lexicon.PayVerb, lexicon.TaskNoun)):
+		return true
+	case c.listType == TypeAppointment:
+		return !c.hasDestination && !startsWithVerb(words) || hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
+	case c.isInfinitive && len(words) == len(c.words) && !words.Is(0, lexicon.AttendVerb, lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity):
+		return false
+	case !c.schedule.HasClock():
 		return hasEvent(words, lexicon.NounEvent)
 	}
 	// An unlisted activity is an appointment when it is announced or has an end time, companion or venue.
 	isActivity := words.Is(0, lexicon.SocialActivity) || !startsWithVerb(words) && !words.Contains(lexicon.TaskNoun)
 	isProcessNoun := strings.HasPrefix(words.At(0).Normal, "pe") && strings.HasSuffix(words[0].Normal, "an") // "penandatanganan"
-	return hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) ||
+	return hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) || isTrip(words) ||
 		isActivity && (isProcessNoun || c.isAnnounced || c.schedule.HasEnd() || len(words) < len(c.words) || words.Contains(lexicon.Companion, lexicon.Venue))
+}
+
+// isTrip recognizes "berangkat ke Jogja".
+func isTrip(words token.List) bool {
+	length := words.Match(0, lexicon.TravelVerb)
+	return length > 0 && words.Is(length, lexicon.City)
 }
 
 // hasEvent reports whether words is about attending an event of classes, and not about preparing for one.
@@ -37,19 +50,23 @@ func hasEvent(words token.List, classes ...lexicon.Class) bool {
 
 // trimScheduleVerb turns "schedule a meeting" into "meeting". It returns c.words when the verb is the task itself.
 func trimScheduleVerb(c *clause) token.List {
-	const maxModifierCount = 1 // "team meeting"
+	const maxModifierCount = 2 // "Ana's birthday party"
+	if c.followsRequest {
+		return c.words
+	}
 	length := c.words.Match(0, lexicon.ScheduleVerb, lexicon.CalendarVerb)
-	if c.schedule.HasClock() && !c.isRequest {
+	if c.schedule.HasClock() {
 		length = max(length, c.words.Match(0, lexicon.BookingVerb))
 	}
 	if length == 0 {
 		return c.words
 	}
-	rest := c.words[c.words.Skip(length, lexicon.Determiner):]
+	rest := c.words[c.words.Skip(length, lexicon.Determiner, lexicon.Self):]
 	start, _ := rest.Find(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
 	// "buat kue arisan" makes something for the event.
-	modifiesOtherNoun := start > maxModifierCount || start > 0 && c.words.Is(0, lexicon.MakeVerb)
-	if start < 0 || modifiesOtherNoun || rest.Is(0, lexicon.TaskNoun) || rest.Is(start, lexicon.Artifact) && !c.words.Is(0, lexicon.CalendarVerb) {
+	modifiesOtherNoun := start > maxModifierCount || start > 0 && rest[:start].Contains(lexicon.Preposition) || start > 0 && c.words.Is(0, lexicon.MakeVerb) && !rest.Is(0, lexicon.FrameModifier)
+	isMeal := !rest.Is(start, lexicon.NounEvent, lexicon.TimedEvent) && !rest.Contains(lexicon.Companion) && c.words.Is(0, lexicon.CookVerb) // "make dinner"
+	if start < 0 || modifiesOtherNoun || isMeal || rest.Is(0, lexicon.TaskNoun) || rest.Is(start, lexicon.Artifact) && !c.words.Is(0, lexicon.CalendarVerb) {
 		return c.words
 	}
 	return rest

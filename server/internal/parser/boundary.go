@@ -9,6 +9,8 @@ import (
 // The cases run from the strongest evidence to the weakest.
 func startsNewItem(left *openClause, right *clause, strength separator, listType ItemType) bool {
 	switch {
+	case strength == separatorConjunction && joinsNames(left, right):
+		return false
 	case len(right.words) == 0, continuesDate(left, right), isDetail(left, right), sharesDestination(left.head, right):
 		return false
 	case left.last.words.MatchSuffix(lexicon.OutOfStock) > 0 && strength == separatorComma && isProductName(right.words, false):
@@ -26,7 +28,7 @@ func startsNewItem(left *openClause, right *clause, strength separator, listType
 	case right.words.Is(1, lexicon.Conjunction) && left.last.words.Is(len(left.last.words)-2, lexicon.Companion) && !startsWithVerb(right.words[2:]):
 		return false // "mark" is a name in "lunch with sam, mark and dina".
 	case startsWithAction(right.words):
-		return strength != separatorConjunction || !isCoordinated(left.last.words, right.words)
+		return strength != separatorConjunction || !sharesObject(left.last.words, right.words)
 	case right.isPlanned, left.schedule.Overlaps(&right.schedule):
 		return true
 	case right.hasAmount():
@@ -52,8 +54,11 @@ func isDetail(left *openClause, right *clause) bool {
 		// A label may precede the amount: "target 8jt", "budget 300rb".
 		return !left.hasAmount && len(trimPhrases(removeAmount(right.words), lexicon.GoalMarker, lexicon.UnpaidWord)) == 0
 	}
-	if right.words.Match(0, lexicon.BuyVerb) == len(right.words) && left.last.words.MatchSuffix(lexicon.OutOfStock) > 0 {
-		return true // "gas habis, beli besok"
+	if length := right.words.Match(0, lexicon.BuyVerb); length > 0 && left.last.words.MatchSuffix(lexicon.OutOfStock) > 0 {
+		return skipQuantity(right.words, length) == len(right.words) // "gas habis, beli besok", "beras habis, beli 10 kg"
+	}
+	if right.isPlanned && !right.isRequest && right.schedule.IsEmpty() && len(right.words) == 1 && left.schedule.HasClock() {
+		return true // "cek darah jam 7, harus puasa"
 	}
 	isPromise := right.words.Is(0, lexicon.Promise) && left.head.words.Contains(lexicon.BorrowVerb, lexicon.LendVerb)
 	if left.hasAmount && (isPromise || len(right.words.RemovePhrases(lexicon.RepaymentTerm)) == 0) {
@@ -69,15 +74,25 @@ func sharesDestination(left, right *clause) bool {
 
 // endsFacts reports whether c, which follows a memory, is something other than a further fact.
 func endsFacts(c *clause) bool {
+	if isFactAboutName(c.words) {
+		return true
+	}
 	isFact := c.words.Is(0, lexicon.Predicate) || c.words.Contains(lexicon.Attribute, lexicon.PersonalTrait) && !startsWithVerb(c.words)
 	return c.words.Is(0, lexicon.BuyVerb) || !isFact && (!c.schedule.IsEmpty() || c.hasAmount())
 }
 
-// isCoordinated reports whether two verbs share an object ("cuci dan setrika baju") or two names share a verb ("Budi dan Yoga").
-func isCoordinated(left, right token.List) bool {
-	sharesObject := len(left) == 1 && len(right) > 1 && startsWithVerb(left) && startsWithVerb(right) &&
+// sharesObject recognizes "cuci dan setrika baju".
+func sharesObject(left, right token.List) bool {
+	return len(left) == 1 && len(right) > 1 && startsWithVerb(left) && startsWithVerb(right) &&
 		!left.Is(0, lexicon.IntransitiveVerb) && !right.Is(0, lexicon.BuyVerb)
-	return sharesObject || left.At(len(left)-1).IsTitleCase() && right[0].IsTitleCase() && len(right) == 1
+}
+
+// joinsNames reports whether a conjunction stands between two names: "Budi dan Yoga", "Tom and Mark are visiting".
+func joinsNames(left *openClause, right *clause) bool {
+	isAction := len(right.words) > 1 && startsWithVerb(right.words) && !right.words.Is(1, lexicon.Preposition, lexicon.Copula)
+	isOwnEntry := left.hasAmount && right.hasAmount() || left.schedule.Overlaps(&right.schedule) || left.isMemory && isFactAboutName(right.words)
+	return left.last.tokens.At(len(left.last.tokens)-1).IsTitleCase() && right.tokens.At(0).IsTitleCase() && !isAction && !isOwnEntry &&
+		(!right.hasAmount() || len(left.head.words) == 1)
 }
 
 // hasOwnAmount reports whether the amount of right excludes left, unlike in "beli kopi dan roti 45rb".
@@ -100,13 +115,20 @@ func isListEntry(left *openClause, right *clause, strength separator, listType I
 	case !right.schedule.IsEmpty():
 		isAttendee := words[0].IsTitleCase() && (len(words) == 1 || left.head.words.Contains(lexicon.Companion))
 		isObject := left.head.words.Is(0, lexicon.EnumeratingVerb) && left.head != left.last
-		return strength == separatorComma && !isAttendee && !isObject || hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent)
+		// The event of "undang Budi dan Sari ke rapat" belongs to the verb.
+		eventStart, _ := words.Find(lexicon.NounEvent, lexicon.TimedEvent, lexicon.Preposition, lexicon.Determiner)
+		isEvent := words.Is(eventStart, lexicon.NounEvent, lexicon.TimedEvent) && hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent)
+		return strength == separatorComma && !isAttendee && !isObject || isEvent
 	case left.isPurchase || strength != separatorComma:
 		return false
-	case listType != "" || len(words) == 1:
-		return listType != ""
+	case left.head.words.Is(0, lexicon.EnumeratingVerb), words[0].IsTitleCase() && left.last.words.At(len(left.last.words)-1).IsTitleCase() && listType != TypeGoal:
+		return false // The comma separates objects or names.
+	case listType != "", left.head.words.Match(0, lexicon.IntransitiveVerb) == len(left.head.words) && !words[0].IsTitleCase():
+		return true
+	case len(words) == 1:
+		return false
 	}
 	// Several words that start with no known noun probably start with an unlisted verb.
 	mayStartWithVerb := words[0].IsUnlisted() && !words[0].IsCapitalized() && !words.Is(1, lexicon.Conjunction)
-	return (startsWithVerb(words[1:]) || mayStartWithVerb) && !left.head.words.Is(0, lexicon.EnumeratingVerb)
+	return startsWithVerb(words[1:]) || mayStartWithVerb
 }

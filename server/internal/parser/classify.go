@@ -1,6 +1,8 @@
 package parser
 
 import (
+	"github.com/samber/lo"
+
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/temporal"
 	"beres/server/internal/parser/token"
@@ -12,7 +14,7 @@ func (m *message) buildItems(c *clause) []Item {
 	for index := range items {
 		item := &items[index]
 		if item.Title == "" && item.Type != TypeReceivable {
-			item.Title = c.tokens.String()
+			item.Title = lo.Ternary(c.hasAmount(), c.tokens.String(), formatBareRequest(c.tokens))
 		}
 		if c.hasImpossibleDate && item.Type != TypeMemory {
 			item.Warnings = []Warning{WarningImpossibleDate}
@@ -25,6 +27,9 @@ func (m *message) buildItems(c *clause) []Item {
 
 // classifyClause tries the item types from the most to the least specific.
 func (m *message) classifyClause(c *clause) []Item {
+	if m.getPreviousType() == TypeMemory && isFactAboutName(c.words) {
+		c.listType = TypeMemory // One "ingat" covers the facts about several people.
+	}
 	if item, ok := readMemory(c); ok {
 		return []Item{item}
 	}
@@ -61,10 +66,10 @@ func (m *message) buildScheduledItems(c *clause, itemType ItemType) []Item {
 	const defaultRoutineHour = 9
 	words := c.words
 	switch {
-	case itemType == TypeAppointment:
-		words = trimScheduleVerb(c)
-	case isScheduledByVerb(c):
+	case isScheduledByVerb(c) && itemType == TypeTask:
 		words = trimPhrases(words[1:], lexicon.Determiner)
+	case itemType == TypeAppointment, itemType == TypeTask && !c.schedule.IsEmpty() && c.words.Is(0, lexicon.EntryCommand):
+		words = trimScheduleVerb(c)
 	case itemType == TypeRoutine && c.listType == TypeGrocery:
 		// Each run parses the title again, so it needs its "to my shopping list".
 		words = trimSymbols(removeTemporalTokens(c.tokens))

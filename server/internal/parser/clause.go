@@ -1,7 +1,6 @@
 package parser
 
 import (
-	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/temporal"
 	"beres/server/internal/parser/token"
 )
@@ -25,6 +24,10 @@ type clause struct {
 	hasDestination bool
 	// isRequest is set by "remind me to", and isPlanned also by "harus" or "need to".
 	isRequest, isPlanned bool
+	// followsRequest is set when the request precedes words, whose verb is then for the user: "remind me to schedule a meeting".
+	followsRequest bool
+	// isInfinitive is set when "to" precedes words, which then starts with a verb even if it is unlisted.
+	isInfinitive bool
 	// isAnnounced is set by "ada" or "I have a".
 	isAnnounced bool
 	// isPolite is set by "can you" or "bisa" before a command.
@@ -39,15 +42,7 @@ func (m *message) newClause(tokens token.List) *clause {
 	m.extractSchedule(c)
 	c.extractLeadTime()
 	c.trimWords()
-	if start, end := c.words.Find(lexicon.Destination); start >= 0 && !isQuestion(c) && !c.words.Is(0, lexicon.ReportVerb, lexicon.CancelVerb) {
-		destination, _ := c.words.Lookup(start, lexicon.Destination)
-		c.words = c.words.RemoveRange(start, end)
-		c.words = c.words[c.words.Match(0, lexicon.AddVerb):]
-		c.words = c.words[:len(c.words)-c.words.MatchSuffix(lexicon.AddVerb)]
-		c.listType, c.hasDestination = ItemType(destination.Label), true
-		c.isRequest, c.isPlanned = true, true
-		c.trimWords()
-	}
+	c.extractDestination()
 	return c
 }
 

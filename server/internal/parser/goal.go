@@ -5,9 +5,13 @@ import (
 
 	"cloud.google.com/go/civil"
 
+	"beres/server/internal/domain"
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/token"
 )
+
+// From minImpliedTargetMinor, "save 20jt for a laptop" is a sum to save up and not one deposit.
+const minImpliedTargetMinor = 5_000_000 * domain.MinorUnitsPerRupiah
 
 // readSavings reads "target nabung 20jt buat umroh" and "nabung 500rb buat umroh".
 func (m *message) readSavings(c *clause) (Item, bool) {
@@ -15,13 +19,17 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 	if amountIndex < 0 {
 		return Item{}, false
 	}
-	isTarget := c.listType == TypeSavingsGoal || c.listType == TypeGoal || c.words.Contains(lexicon.GoalMarker, lexicon.SavingsTarget)
+	isTarget := c.listType == TypeSavingsGoal || c.listType == TypeGoal || c.words.Contains(lexicon.GoalMarker, lexicon.SavingsTarget) ||
+		c.words.Is(0, lexicon.UntensedSaving) && !isSpent(c) && c.schedule.IsEmpty() && getAmountMinor(c.words) >= minImpliedTargetMinor
 	if !isSavings(c, amountIndex, isTarget) || !isTarget && (c.isRequest || c.schedule.Repeat() != "" || c.words.Contains(lexicon.Withdrawal)) {
 		return Item{}, false
 	}
 	purpose := trimPhrases(removeAmount(removeTemporalTokens(c.words)),
 		lexicon.SavingsWord, lexicon.CollectVerb, lexicon.SavingsFiller, lexicon.GoalMarker,
 		lexicon.Purpose, lexicon.Determiner, lexicon.Intent, lexicon.Self, lexicon.DonePrefix, lexicon.TrailingFiller)
+	if len(purpose) > 1 && purpose.MatchSuffix(lexicon.SavingsPurpose) == 1 {
+		purpose = purpose[:len(purpose)-1] // "house fund" is for the house.
+	}
 	item := Item{Type: TypeSavingsGoal, Title: purpose.String(), AmountMinor: getAmountMinor(c.words)}
 	m.applyDeadline(&item, c)
 	isFuture := item.DueDate.After(civil.DateOf(m.now)) && !m.namesCurrentPeriod(c)

@@ -18,7 +18,7 @@ func (m *message) readGroceries(c *clause) []Item {
 		verbEnd == 0 && !c.hasDestination && startsWithAction(products) {
 		return nil
 	}
-	entries := splitEntries(products)
+	entries := splitEntries(joinRestockQuantity(products))
 	if !isList && !isShoppingList(c, entries) {
 		return nil
 	}
@@ -34,6 +34,19 @@ func (m *message) readGroceries(c *clause) []Item {
 		}
 	}
 	return items
+}
+
+// joinRestockQuantity turns "beras habis, beli 10 kg" into "beras 10 kg". It returns any other words as they are.
+func joinRestockQuantity(words token.List) token.List {
+	start, end := words.Find(lexicon.OutOfStock)
+	if start < 1 || !words.At(end).IsSymbol(",") {
+		return words
+	}
+	quantityStart := end + 1 + words.Match(end+1, lexicon.BuyVerb)
+	if skipQuantity(words, quantityStart) < len(words) {
+		return words
+	}
+	return words.RemoveRange(start, quantityStart)
 }
 
 // continuesProductList reports whether c is a single unlisted word that follows a grocery.
@@ -55,8 +68,8 @@ func findBuyingVerb(words token.List) (start, end int) {
 // isShoppingList decides for a clause that no heading or destination marks as a shopping list.
 func isShoppingList(c *clause, entries []token.List) bool {
 	words := c.words
-	if words.Is(0, lexicon.FetchVerb) && words.Is(0, lexicon.SocialActivity) {
-		return false // "grab coffee with Jo"
+	if length := words.Match(0, lexicon.FetchVerb); length > 0 && words.Match(0, lexicon.SocialActivity, lexicon.Verb) > length {
+		return false // "grab coffee with Jo", "get gas"
 	}
 	if !slices.ContainsFunc(entries, func(entry token.List) bool { return classifyPurchase(entry) == purchaseGrocery }) {
 		return false

@@ -125,29 +125,7 @@ func (m *message) readHeading(line token.List, hasNextLine bool) (heading *claus
 
 // isStoreLabel recognizes "Costco: paper towels, apples".
 func isStoreLabel(heading *clause, body token.List) bool {
-	end, next, _ := findSeparator(body, 0, false)
+	end, next, _ := findSeparator(body, 0)
 	return len(heading.words) > 0 && len(heading.words) <= maxHeadingWordCount && heading.listType == "" &&
 		!startsWithVerb(heading.words) && next < len(body) && isProductName(body[:end], false)
-}
-
-// matchListNumber returns the token count of "1." or "2)" at index.
-func matchListNumber(tokens token.List, index int) int {
-	const maxDigitCount = 2
-	number := tokens.At(index)
-	if number.Kind == token.Number && len(number.Text) <= maxDigitCount && tokens.At(index+1).IsSymbol(".)") && index+2 < len(tokens) {
-		return 2
-	}
-	return 0
-}
-
-// matchListLetter returns the token count of the "a." or "b)" that starts line.
-func matchListLetter(line token.List) int {
-	letter := line.At(0)
-	switch {
-	case len(line) > 1 && letter.Text == "a.": // The tokenizer reads it as an abbreviation.
-		return 1
-	case len(line) > 2 && letter.Kind == token.Word && len(letter.Text) == 1 && line[1].IsSymbol(".)"):
-		return 2
-	}
-	return 0
 }

@@ -2,6 +2,7 @@ package parser
 
 import (
 	"cmp"
+	"slices"
 	"strings"
 
 	"beres/server/internal/parser/lexicon"
@@ -31,15 +32,35 @@ func readMemory(c *clause) (Item, bool) {
 func isMemory(c *clause) bool {
 	words := trimPhrases(c.words[c.words.Match(0, lexicon.NoteVerb):], lexicon.TrailingFiller)
 	if c.listType != TypeMemory && len(words) == len(c.words) {
-		return words.Is(1, lexicon.PersonalTrait) && !startsWithVerb(words) && c.schedule.IsEmpty() && !c.hasAmount() && !words.Is(0, lexicon.Product)
+		statesTrait := words.Is(measureName(words), lexicon.PersonalTrait) && !words.Is(0, lexicon.Product)
+		return (statesTrait || statesIdentifier(words) && !c.isRequest) && !startsWithVerb(words) && c.schedule.IsEmpty() && !c.hasAmount()
 	}
 	statesFact := words.Contains(lexicon.Attribute, lexicon.PersonalTrait, lexicon.Copula) ||
 		words.Contains(lexicon.Predicate) && (c.listType == TypeMemory || words[0].IsTitleCase())
 	startsWithSubject := words.Is(0, lexicon.Attribute) || words.Is(1, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
 	isLoan := c.hasAmount() && words.Contains(lexicon.BorrowVerb, lexicon.LendVerb)
 	isAction := c.isPlanned || isLoan || startsWithVerb(words) && !startsWithSubject
-	isEvent := !c.schedule.IsEmpty() && hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent) && !words.Contains(lexicon.Attribute)
+	isEvent := !c.schedule.IsEmpty() && !words.Contains(lexicon.Attribute, lexicon.OpeningHours) &&
+		hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
 	return !isAction && !isEvent && (statesFact || c.listType == TypeMemory && !c.schedule.IsRelative() && !c.schedule.HasClock())
+}
+
+// statesIdentifier recognizes "kode pagar 8812" and "wifi password is kopi123", which need no marker.
+func statesIdentifier(words token.List) bool {
+	const minValueLength = 3
+	start, end := words.Find(lexicon.Identifier)
+	if start < 0 || words.Contains(lexicon.Verb, lexicon.Preposition) && !words.Is(end, lexicon.Copula) {
+		return false
+	}
+	hasValue := slices.ContainsFunc(words[end:], func(t token.Token) bool { return t.HasDigit() && len(t.Text) >= minValueLength })
+	return hasValue && (start == 0 || words.Is(end, lexicon.Copula))
+}
+
+// isFactAboutName reports whether words is a name and a statement about that person: "Budi suka kopi".
+func isFactAboutName(words token.List) bool {
+	length := measureName(words)
+	return (words.At(0).IsTitleCase() && words[0].IsUnlisted() || words.Is(0, lexicon.Honorific, lexicon.Relative)) && length+1 < len(words) &&
+		words.Is(length, lexicon.PersonalTrait, lexicon.PersonalAttribute, lexicon.Copula)
 }
 
 // findSubject returns the bounds of the person or thing that a fact is about.
@@ -53,6 +74,9 @@ func findSubject(words token.List) (start, end int) {
 		isOwner := trimPossessive(words[index].Text) != words[index].Text
 		if isName && index == 1 && words.Is(0, lexicon.NamedNoun) {
 			return 0, 1 + measureName(words[1:min(limit, len(words)-1)]) // "toko Sinar"
+		}
+		if words.Is(index, lexicon.Relative) && strings.HasSuffix(words[index].Text, "nya") && index+1 < limit && words[index+1].IsTitleCase() {
+			continue // "anaknya Bu Tini" is about Bu Tini.
 		}
 		if words.Is(index, lexicon.Relative) && words.Is(index+1, lexicon.Self) && words.At(index+2).IsTitleCase() && index+2 < min(limit, len(words)-1) {
 			continue // "cucu saya Alif" is about Alif.

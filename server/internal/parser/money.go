@@ -12,7 +12,7 @@ const maxExpenseAgeDays = 20
 
 // readMoney reads a receivable, bill or expense. Any other clause with an amount is a task.
 func (m *message) readMoney(c *clause) (Item, bool) {
-	if !c.hasAmount() || c.words.Is(c.words.Skip(0, lexicon.DonePrefix, lexicon.MoneyPrefix), lexicon.Income) {
+	if !c.hasAmount() || isIncome(c.words) {
 		return Item{}, false
 	}
 	if c.words.Is(0, lexicon.SavingsWord) {
@@ -28,6 +28,9 @@ func (m *message) readMoney(c *clause) (Item, bool) {
 	}
 	if item, ok := m.readFurtherBorrower(c); ok {
 		return item, true
+	}
+	if isPaidByOther(c.words) {
+		return Item{}, false
 	}
 	schedule := c.schedule
 	if Repeat(m.sharedDate.Repeat()) == RepeatMonthly && c.words.Contains(lexicon.BillNoun) && !isSpent(c) {
@@ -48,7 +51,7 @@ func (m *message) readMoney(c *clause) (Item, bool) {
 // newPayment takes the amount and the title from words.
 func newPayment(itemType ItemType, words token.List) Item {
 	title := trimPhrases(removeAmount(words), lexicon.TrailingFiller, lexicon.Purpose)
-	title = trimSymbols(title[title.Skip(0, lexicon.MoneyPrefix, lexicon.DonePrefix, lexicon.Purpose):])
+	title = trimSymbols(title[title.Skip(0, lexicon.MoneyPrefix, lexicon.DonePrefix, lexicon.Purpose, lexicon.Determiner):])
 	length := title.MatchSuffix(lexicon.PaymentSuffix)
 	if title.At(len(title) - 2).IsSymbol(",") {
 		length = title.MatchSuffix(lexicon.PaymentSuffix, lexicon.PayVerb) // "kos 1jt, bayar tiap tanggal 3"

@@ -24,11 +24,13 @@ func TestTotalIsNotMultiplied(t *testing.T) {
 	})
 }
 
-func TestMIsMillionOnlyNearAnEnglishMoneyWord(t *testing.T) {
+func TestMeaningOfMDependsOnNearbyWords(t *testing.T) {
 	assertPhrasings(t, map[string]string{
 		"rent 4.5m every month on the 1st": "bill|rent|4500000|day 1",
 		"rent Rp 4.5m every month":         "bill|rent|4500000",
-		"beli tanah Rp2M":                  "task|beli tanah Rp2M",
+		"beli tanah Rp2M":                  "expense|beli tanah|2000000000|Jan 11",
+		"target nabung 1M buat pensiun":    "savingsGoal|pensiun|1000000000",
+		"bayar kos 1.5M":                   "expense|bayar kos|1500000|Jan 11",
 		"lent Sue 1.2m":                    "receivable|Sue|1200000",
 		"new tires 2 mio":                  "expense|new tires|2000000|Jan 11",
 		"bought 5m cable 40k":              "expense|bought 5m cable|40000|Jan 11",

@@ -81,7 +81,7 @@ func measureDescription(words token.List, kind token.Kind) int {
 	if length < 1 || words[0].Kind != token.Word || words.Is(0, lexicon.Preposition, lexicon.Continuation) {
 		return 0
 	}
-	if end, _, _ := findSeparator(words[:length], 0, false); end < length || words[:length].Contains(lexicon.AmountDetail, lexicon.GoalMarker) {
+	if end, _, _ := findSeparator(words[:length], 0); end < length || words[:length].Contains(lexicon.AmountDetail, lexicon.GoalMarker) {
 		return 0
 	}
 	return length

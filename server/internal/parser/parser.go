@@ -1,6 +1,7 @@
 package parser
 
 import (
+	"strings"
 	"time"
 
 	"beres/server/internal/parser/amount"
@@ -14,7 +15,9 @@ type message struct {
 	buffers
 	// sharedDate opened the message or a line, and applies to the following tasks and appointments that have no date.
 	sharedDate temporal.Expression
-	result     Result
+	// remarks are the comments around the items. They become the notes of the first.
+	remarks []string
+	result  Result
 }
 
 // Parse returns the meaning of text. now is the time at which it was typed, in the user's location.
@@ -24,11 +27,13 @@ func Parse(text string, now time.Time) Result {
 	m.now, m.result.Items = now, []Item{}
 
 	m.tokens = token.TokenizeInto(m.tokens, text)
-	tokens := amount.Recognize(trimGreeting(m.tokens))
+	tokens := amount.Recognize(replaceListMarkers(trimGreeting(m.tokens)))
 	tokens, m.expressions = temporal.Recognize(tokens, m.expressions)
 	m.interpretLines(splitLines(tokens))
 	if len(m.result.Items) == 0 && len(m.result.Updates) == 0 && m.result.Report == nil {
-		m.result.SmallTalk = classifySmallTalk(token.Tokenize(text))
+		m.result.SmallTalk = classifySmallTalk(token.Tokenize(text), len(m.remarks) > 0)
+	} else if len(m.result.Items) > 0 {
+		m.result.Items[0].Notes = joinText(strings.Join(m.remarks, "\n"), m.result.Items[0].Notes)
 	}
 	return m.result
 }
@@ -51,6 +56,10 @@ func (m *message) interpretClause(c *clause, opensLine bool) {
 	if update, ok := m.readUpdate(c); ok {
 		update.Fallback = &m.buildItems(c)[0]
 		m.result.Updates = append(m.result.Updates, splitByProduct(update)...)
+		return
+	}
+	if m.isRemark(c) {
+		m.remarks = append(m.remarks, joinText(c.remark, c.tokens.String()))
 		return
 	}
 	if opensLine && c.opensWithSchedule && (c.schedule.HasDate() || c.schedule.Repeat() != "") {

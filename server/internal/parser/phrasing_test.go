@@ -132,7 +132,7 @@ func TestRequestPhrasings(t *testing.T) {
 		`can you add "pay rent" to my to do list`:                                "task|pay rent",
 		"beri tahu saya tentang rapat besok jam dua":                             "appointment|rapat|Jan 12 14:00",
 		"set a meeting reminder for three p m":                                   "appointment|meeting|Jan 11 15:00",
-		"set an alarm for seven tomorrow":                                        "task|set an alarm|Jan 12 07:00",
+		"set an alarm for seven tomorrow":                                        "task|alarm|Jan 12 07:00",
 		"jadwalkan servis mobil hari sabtu":                                      "task|servis mobil|Jan 16",
 		"set a goal to run a marathon":                                           "goal|run a marathon",
 		"rapat jam 3, ingetin 15 menit sebelumnya":                               "appointment|rapat|Jan 11 15:00|notes 15 menit sebelumnya",

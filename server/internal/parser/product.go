@@ -19,9 +19,9 @@ func splitEntries(words token.List) []token.List {
 	var entries []token.List
 	hasCommas := words.FindSymbol(",") >= 0
 	for index := 0; index < len(words); {
-		end, next, _ := findSeparator(words, index, false)
+		end, next, _ := findSeparator(words, index)
 		for continuesRecipients(words[index:end], words[next:]) {
-			end, next, _ = findSeparator(words, next, false)
+			end, next, _ = findSeparator(words, next)
 		}
 		rest := trimPhrases(words[index:end], lexicon.EntryFiller, lexicon.TrailingFiller)
 		for len(rest) > 0 {

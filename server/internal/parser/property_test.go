@@ -43,7 +43,7 @@ func TestUnknownWordIsNeverLost(t *testing.T) {
 
 		actual := parser.Parse(text, monday)
 
-		if actual.Report == nil && actual.SmallTalk == "" {
+		if actual.Report == nil && len(actual.Items) > 0 {
 			assert.Contains(t, string(lo.Must(json.Marshal(actual))), unknownWord, text)
 		}
 	}

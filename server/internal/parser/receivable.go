@@ -7,15 +7,15 @@ import (
 	"beres/server/internal/parser/token"
 )
 
-const maxNameWordCount = 4
-
 // readReceivable reads "Budi pinjam 200rb" and "lent Sari 1jt". A debt of the user is not a receivable.
 func (m *message) readReceivable(c *clause) (Item, bool) {
 	words := removeTemporalTokens(c.words).RemovePhrases(lexicon.PerUnit)
 	start, end := words.Find(lexicon.BorrowVerb, lexicon.LendVerb)
 	subject := trimPhrases(removeAmount(words[:start]), lexicon.Auxiliary, lexicon.MoneyPrefix)
 	name, rest := subject, words[end:]
-	if words.Match(start, lexicon.LendVerb) == end-start {
+	// "kasbon Ujang" names the debtor, like "piutang Ujang".
+	namesDebt := start == 0 && words.Is(0, lexicon.DebtNoun) && !c.isSelfSubject && !words.Is(end, lexicon.LoanFiller)
+	if words.Match(start, lexicon.LendVerb) == end-start || namesDebt {
 		name, rest = findBorrower(words[end:])
 		rest = slices.Concat(subject, rest)
 	}
@@ -24,10 +24,13 @@ func (m *message) readReceivable(c *clause) (Item, bool) {
 
 // readFurtherBorrower reads the second clause of "nalangin Dika 40rb, Rio 35rb".
 func (m *message) readFurtherBorrower(c *clause) (Item, bool) {
-	if m.getPreviousType() != TypeReceivable {
+	if c.listType != TypeReceivable && m.getPreviousType() != TypeReceivable {
 		return Item{}, false
 	}
 	name := removeAmount(c.words)
+	if c.listType == TypeReceivable {
+		return m.buildReceivable(c, name[:measureName(name)], name[measureName(name):])
+	}
 	isLikeName := name.Is(0, lexicon.Honorific, lexicon.Relative) ||
 		name.At(0).IsTitleCase() && !name.Is(0, lexicon.Product, lexicon.DurableGood, lexicon.IntransitiveVerb, lexicon.Predicate, lexicon.PaidService)
 	if !isLikeName || measureName(name) != len(name) {
@@ -55,6 +58,7 @@ func (m *message) readAdvance(c *clause) (Item, bool) {
 
 // buildReceivable takes the title from rest, which holds the words of c other than name and the verb.
 func (m *message) buildReceivable(c *clause, name, rest token.List) (Item, bool) {
+	name = trimRole(name)
 	if !isPersonName(name) || name.Contains(lexicon.BillNoun) && !name.Is(0, lexicon.Honorific, lexicon.Relative) {
 		return Item{}, false
 	}
@@ -73,62 +77,11 @@ func splitByBorrower(item Item, c *clause) []Item {
 		return []Item{item}
 	}
 	names := token.Tokenize(item.PersonName)
-	end, next, _ := findSeparator(names, 0, false)
+	end, next, _ := findSeparator(names, 0)
 	if end == 0 || next == len(names) {
 		return []Item{item}
 	}
 	first, second := item, item
 	first.PersonName, second.PersonName = names[:end].String(), names[next:].String()
 	return []Item{first, second}
-}
-
-// findBorrower reads the name in "Sari 1jt" or "1jt ke Sari", and returns the other words as rest.
-func findBorrower(words token.List) (name, rest token.List) {
-	start := 0
-	for words.At(start).Kind == token.Amount || words.At(start).Kind == token.Punctuation ||
-		words.Is(start, lexicon.LoanFiller, lexicon.Purpose, lexicon.AmountPrefix) {
-		start++
-	}
-	if !words.At(start).IsCapitalized() && !words.Is(start, lexicon.Honorific, lexicon.Self, lexicon.Relative) {
-		start += findLikeliestName(words[start:])
-	}
-	end := start + measureName(words[start:])
-	return words[start:end], words.RemoveRange(start, end)
-}
-
-// findLikeliestName returns the index of a capitalized word, else of an honorific, relative or unlisted word, else zero.
-func findLikeliestName(words token.List) int {
-	if index := slices.IndexFunc(words, func(t token.Token) bool { return t.IsTitleCase() }); index >= 0 {
-		return index - words[:index].MatchSuffix(lexicon.Honorific)
-	}
-	for index := 0; index < len(words) && !words.Is(index, lexicon.Purpose); index++ {
-		if words[index].IsUnlisted() || words.Is(index, lexicon.Honorific, lexicon.Relative) {
-			return index
-		}
-	}
-	return 0
-}
-
-// measureName returns the token count of the name that starts words, with its honorific: 2 for "pak Budi".
-func measureName(words token.List) int {
-	if words.At(0).Kind != token.Word {
-		return 0
-	}
-	length := 1
-	if words.Is(0, lexicon.Honorific) && (words.At(1).IsUnlisted() || words.At(1).IsCapitalized()) {
-		length++
-	}
-	for length < maxNameWordCount && words.At(length).IsTitleCase() && trimPossessive(words[length-1].Text) == words[length-1].Text {
-		length++
-	}
-	return length
-}
-
-// isPersonName reports whether words can name somebody other than the user.
-func isPersonName(words token.List) bool {
-	if len(words) == 0 || len(words) > maxNameWordCount || words[0].Kind != token.Word || words.Is(0, lexicon.Self, lexicon.PayVerb) {
-		return false
-	}
-	_, overflow := splitTitle(words.String())
-	return overflow == "" && (!words.Is(0, lexicon.Verb) || len(words) == 1 && words[0].IsCapitalized() && !words.Is(0, lexicon.PlannedPaymentVerb))
 }

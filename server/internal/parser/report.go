@@ -40,8 +40,12 @@ func isQuestion(c *clause) bool {
 	case c.words.Is(0, lexicon.QuestionOpener) && !c.isSelfSubject, c.endsWithSymbol("?"):
 		return true
 	}
+	if length := c.words.Match(0, lexicon.NotifyVerb); length > 0 && c.words.Is(length, lexicon.QuestionOpener) && !c.schedule.HasTime() {
+		return true // "tell me when the event starts"
+	}
 	// In "tanya Budi kapan rapat" the question is the object of a task.
-	if startsWithVerb(c.words) && !c.words.Is(0, lexicon.Topic) || c.words.Contains(lexicon.AskVerb) {
+	isNoun := c.words.Is(0, lexicon.Topic) || c.words.Is(1, lexicon.WhichPhrase) // "daftar apa saja"
+	if startsWithVerb(c.words) && !isNoun || c.words.Contains(lexicon.AskVerb) {
 		return false
 	}
 	return c.words.Contains(lexicon.QuestionWord) || c.words.MatchSuffix(lexicon.QuestionTag) > 0

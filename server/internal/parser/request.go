@@ -19,6 +19,7 @@ func (c *clause) trimWords() {
 		if length == 0 {
 			break
 		}
+		c.isInfinitive = c.words[length-1].Normal == "to"
 		c.words = c.words[length:]
 	}
 	for {
@@ -51,18 +52,26 @@ func (c *clause) consumePrefix() int {
 		c.isPolite = true
 		return politeLength
 	}
+	if frameLength := c.consumeFrame(length); frameLength > 0 {
+		return frameLength
+	}
 	switch {
 	case length == 0:
 		return c.consumeUnlistedPrefix()
-	case words.Match(0, lexicon.QuestionOpener, lexicon.BuyVerb, lexicon.Heading, lexicon.NounEvent, lexicon.Brand,
-		lexicon.IntransitiveVerb, lexicon.PostponeVerb) > length:
+	case words[0].IsPossessive() && words.Is(0, lexicon.TrailingFiller), // "my bro's birthday"
+		words.Match(0, lexicon.QuestionOpener, lexicon.BuyVerb, lexicon.Heading, lexicon.NounEvent, lexicon.Brand,
+			lexicon.IntransitiveVerb, lexicon.PostponeVerb) > length:
 		return 0
 	case length == words.Match(0, lexicon.Request):
 		c.isRequest = true
 		if isAddressedToOther(words, length) {
 			return 0
 		}
+		c.followsRequest = true
 	case length == words.Match(0, lexicon.CalendarRequest):
+		if c.followsRequest && startsWithVerb(words) {
+			return 0
+		}
 		c.isRequest, c.listType = true, TypeAppointment
 	case length == words.Match(0, lexicon.Intent):
 		c.isPlanned = true
@@ -73,7 +82,7 @@ func (c *clause) consumePrefix() int {
 		c.listType = TypeMemory
 	case length == words.Match(0, lexicon.Self):
 		c.isSelfSubject = true
-		if words.Is(words.Skip(length, lexicon.Auxiliary), lexicon.BorrowVerb, lexicon.PersonalTrait) && !words.Is(length, lexicon.Intent) {
+		if words.Is(words.Skip(length, lexicon.Auxiliary), lexicon.BorrowVerb, lexicon.PersonalTrait) && !words.Is(length, lexicon.Intent, lexicon.FrameVerb) {
 			return 0 // "aku utang Budi" and "aku alergi debu" need their subject.
 		}
 	}
@@ -85,6 +94,10 @@ func (c *clause) consumePrefix() int {
 func (c *clause) consumeUnlistedPrefix() int {
 	words := c.words
 	switch {
+	case words.Is(0, lexicon.Destination, lexicon.SingleTimeUnit):
+		return 0
+	case c.opensWithSchedule && words.Is(0, lexicon.Copula) && words.Match(0, lexicon.QuestionOpener) < 2 && !c.endsWithSymbol("?"):
+		return 1 // "tomorrow is trash day"
 	case c.isPlanned && words.Is(0, lexicon.RequestLink) && (!words.Is(0, lexicon.Verb) || startsWithAction(words[1:])):
 		// "buat" is a link in "ingetin buat bayar kos" and the verb in "ingetin buat laporan".
 		return words.Match(0, lexicon.RequestLink)
@@ -93,40 +106,44 @@ func (c *clause) consumeUnlistedPrefix() int {
 		return 1
 	case words.Is(0, lexicon.StepWord) && len(words) > 2 && c.listType != TypeMemory && startsWithVerb(words[1:]) && !words.Is(1, lexicon.TimedEvent):
 		return 1
-	case words.Is(0, lexicon.NotifyVerb) && c.schedule.HasClock() && !words.Contains(lexicon.Topic, lexicon.QuestionOpener):
+	case words.Is(0, lexicon.NotifyVerb) && (c.remark != "" || c.schedule.HasClock() || words.Contains(lexicon.LeadTimeSuffix)) && !words.Contains(lexicon.Topic, lexicon.QuestionOpener):
 		c.isRequest, c.isPlanned = true, true
 		return words.Match(0, lexicon.NotifyVerb)
-	case words.Is(0, lexicon.ScheduleVerb) && words.Is(1, lexicon.Determiner) && words.Is(3, lexicon.ReminderNoun):
-		c.isRequest, c.isPlanned = true, true
-		c.words = words.RemoveRange(words.Find(lexicon.ReminderNoun))
+	case words.Is(0, lexicon.NeedVerb) && (startsWithVerb(words[1:]) || words.Is(words.Skip(1, lexicon.Determiner), lexicon.NounEvent)):
+		c.isPlanned = true
 		return 1
 	}
-	length := measurePreamble(words)
-	c.remark = joinText(c.remark, words[:length].String())
-	return length
+	return c.consumePreamble()
 }
 
-// measurePreamble returns the token count of the few words before "remind me" or "pengingat untuk", or zero.
-func measurePreamble(words token.List) int {
+// consumePreamble returns the token count of the few words before "remind me" or "pengingat untuk", which become the remark.
+func (c *clause) consumePreamble() int {
 	const maxPreambleLength = 5
+	words := c.words
 	start, end := words.Find(lexicon.Request)
 	if start < 1 || start > maxPreambleLength || end == len(words) || !words[start:end].Contains(lexicon.Self) && !words.Is(end, lexicon.RequestLink) {
 		return 0
 	}
 	preamble := words[:start]
+	if preamble[start-1].Kind == token.Temporal { // "every 2 weeks" stays in the title.
+		c.isRequest, c.isPlanned, c.words = true, true, words.RemoveRange(start, end+words.Match(end, lexicon.RequestLink))
+		return 0
+	}
 	hasContent := startsWithVerb(preamble) && !preamble.Contains(lexicon.Self) ||
-		preamble.Is(0, lexicon.Continuation) || preamble.FindKind(token.Amount) >= 0 ||
+		preamble.Is(0, lexicon.Continuation, lexicon.QuestionOpener) || preamble.FindKind(token.Amount) >= 0 ||
 		preamble.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.TaskNoun, lexicon.Product, lexicon.BillNoun, lexicon.Attribute)
 	if hasContent {
 		return 0
 	}
+	c.remark = joinText(c.remark, preamble.String())
 	return start
 }
 
 // isAddressedToOther reports whether the user is the one who reminds: "ingetin mama", "kirim reminder ke klien".
 func isAddressedToOther(words token.List, requestLength int) bool {
 	next := words.At(requestLength).Normal
-	return requestLength == 1 && words.Is(1, lexicon.Relative, lexicon.Honorific) ||
+	isName := words.At(1).IsTitleCase() && words[1].IsUnlisted() && (startsWithVerb(words[2:]) || words.Is(2, lexicon.RequestLink))
+	return requestLength == 1 && !words.Is(0, lexicon.ReminderNoun) && (isName || words.Is(1, lexicon.Relative, lexicon.Honorific) || next == "dia") ||
 		words.Is(0, lexicon.LookupVerb) && (next == "ke" || next == "kepada")
 }
 
@@ -135,17 +152,4 @@ func startsWithCommand(words token.List) bool {
 	words = words[words.Skip(0, lexicon.LeadingFiller):]
 	return words.Is(0, lexicon.Request, lexicon.CalendarRequest, lexicon.MemoryMarker, lexicon.AddVerb, lexicon.BuyVerb, lexicon.MoneyPrefix,
 		lexicon.ReportVerb, lexicon.LookupVerb, lexicon.ScheduleVerb, lexicon.CalendarVerb, lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.CancelVerb)
-}
-
-// extractLeadTime moves the "15 menit sebelumnya" of a request from words to remark.
-func (c *clause) extractLeadTime() {
-	suffixStart, end := c.words.Find(lexicon.LeadTimeSuffix)
-	if suffixStart < 0 {
-		return
-	}
-	_, start := c.words[:suffixStart].Find(lexicon.Request)
-	_, unitStart := c.words.ReadDecimal(start)
-	if length := c.words.Match(unitStart, lexicon.TimeUnit, lexicon.SingleTimeUnit); length > 0 && unitStart+length == suffixStart {
-		c.remark, c.words = c.words[start:end].String(), c.words.RemoveRange(start, end)
-	}
 }

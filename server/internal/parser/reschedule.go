@@ -10,6 +10,31 @@ import (
 	"beres/server/internal/parser/token"
 )
 
+// readShift reads "undur rapat 1 jam" and "push the call back by 30 minutes".
+func readShift(c *clause) Update {
+	if c.isPlanned || c.schedule.HasTime() || !c.words.Contains(lexicon.PostponeVerb, lexicon.AdvanceWord) && !c.words.Is(0, lexicon.MoveVerb) {
+		return Update{}
+	}
+	words := token.Tokenize(c.words.String()) // The first pass may have read the length as a duration.
+	for index := range words {
+		length, end := temporal.ReadLength(words, index)
+		if end == 0 {
+			continue
+		}
+		// "ubah durasi jadi 1 jam" and "ganti filter 2 minggu" move nothing.
+		isShift := words.Contains(lexicon.PostponeVerb, lexicon.AdvanceWord) || words.Is(index-1, lexicon.ShiftLink) || words.Is(end, lexicon.ShiftLink)
+		if !isShift || words.Is(index-1, lexicon.MoveTarget) {
+			break
+		}
+		if words.Contains(lexicon.AdvanceWord) {
+			length = -length
+		}
+		subject := formatSubject(words.RemoveRange(index, end), lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.AdvanceWord, lexicon.ShiftLink)
+		return Update{Action: ActionReschedule, Subject: subject, ShiftMinutes: int(length.Minutes())}
+	}
+	return Update{}
+}
+
 // readReschedule reads "pindahin dokter ke Jumat" and "rapat diundur jadi jam 3".
 func (m *message) readReschedule(c *clause) Update {
 	target := readTarget(c)

@@ -95,6 +95,8 @@ type Update struct {
 	// A cancellation has both only when they, and not Subject, identify the record.
 	Date civil.Date  `json:"date,omitzero"`
 	Time *civil.Time `json:"time,omitempty"`
+	// ShiftMinutes moves the record from its own due time, in place of Date and Time. It is negative for an earlier time.
+	ShiftMinutes int `json:"shiftMinutes,omitempty"`
 	// Fallback is the same clause read as a new item, for when no record matches Subject. A cancellation by time has none.
 	Fallback *Item `json:"fallback,omitempty"`
 }

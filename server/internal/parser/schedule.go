@@ -31,10 +31,12 @@ func (m *message) extractSchedule(c *clause) {
 			continue
 		}
 		expression := &m.expressions[next.Value]
-		c.addExpression(expression, c.tokens[start:index], next)
+		// No field holds the interval of "every other Friday" or the end of "12-14 Maret" and "every Friday in March".
+		isPartlyStored := expression.IsUnsupportedRepeat || expression.IsDateRange || expression.IsPeriod() && merged.Repeat() != ""
+		c.addExpression(expression, c.tokens[start:index], next, isPartlyStored)
 		start = index + 1
 	}
-	c.words = append(c.words, c.tokens[start:]...)
+	c.appendWords(c.tokens[start:]...)
 	for index := range c.otherSchedules {
 		c.schedule.ShareWith(&c.otherSchedules[index])
 	}
@@ -50,14 +52,14 @@ func (m *message) belongsToTitle(tokens token.List, index int, merged *temporal.
 	// In "tiap malam tampilkan agenda besok", "besok" is part of the instruction.
 	isInstruction := merged.Repeat() != "" && expression.IsRelative() &&
 		tokens.Contains(lexicon.ReportVerb, lexicon.LookupVerb) && tokens[:index].Contains(lexicon.Topic, lexicon.ReportVerb)
-	return expression.IsUnsupportedRepeat || expression.IsDuration() && !merged.HasClock() || expression.IsPeriod() && isAlone ||
-		isInstruction || isAlone && m.describesNoun(tokens, index)
+	return expression.IsEmpty() || expression.IsDuration() && !merged.HasClock() || expression.EndsRepeat(merged) ||
+		expression.IsPeriod() && (isAlone && merged.Repeat() == "" || !merged.Narrows(expression)) || isInstruction || isAlone && m.describesNoun(tokens, index)
 }
 
 // describesNoun reports whether the date at index says which thing is meant, and not when the item is due:
 // "kirim notulen rapat kemarin", "review Monday's notes tomorrow".
 func (m *message) describesNoun(tokens token.List, index int) bool {
-	if text := tokens[index].Text; trimPossessive(text) != text {
+	if tokens[index].IsPossessive() {
 		last := len(tokens) - 1
 		return index < last && tokens[last].Kind == token.Temporal && m.expressions[tokens[last].Value].HasDate()
 	}
@@ -66,7 +68,7 @@ func (m *message) describesNoun(tokens token.List, index int) bool {
 }
 
 // addExpression adds the expression of phrase to the latest schedule, or starts another. gap is the text since the previous phrase.
-func (c *clause) addExpression(expression *temporal.Expression, gap token.List, phrase token.Token) {
+func (c *clause) addExpression(expression *temporal.Expression, gap token.List, phrase token.Token, isPartlyStored bool) {
 	current := &c.schedule
 	if len(c.otherSchedules) > 0 {
 		current = &c.otherSchedules[len(c.otherSchedules)-1]
@@ -80,18 +82,32 @@ func (c *clause) addExpression(expression *temporal.Expression, gap token.List, 
 	}
 	isAdjacent := !current.IsEmpty() && isScheduleSeparator(gap)
 	hasConflict := current.ConflictsWith(expression) || len(trimSymbols(gap)) > 0 && current.NamesOtherDay(expression)
-	isOtherSchedule := hasConflict && isAdjacent && len(c.otherSchedules) < maxOtherScheduleCount
-	staysInTitle := hasConflict && !isOtherSchedule || expression.IsDateRange
+	// Only weekdays are listed without a separator: "senin rabu jumat".
+	isListed := isAdjacent && (len(gap) > 0 || current.HasWeekday() && expression.HasWeekday())
+	isOtherSchedule := hasConflict && isListed && len(c.otherSchedules) < maxOtherScheduleCount
+	staysInTitle := hasConflict && !isOtherSchedule || isPartlyStored
+	if last := gap.At(len(gap) - 1).Normal; (last == "to" || last == "ke") && !staysInTitle && !phrase.IsPossessive() {
+		gap = gap[:len(gap)-1] // "set the alarm to 7am"
+	}
 	if !isAdjacent || staysInTitle {
-		c.words = append(c.words, gap...)
+		c.appendWords(gap...)
 	}
 	if staysInTitle {
-		c.words = append(c.words, phrase)
+		c.appendWords(phrase)
 	}
 	if isOtherSchedule {
 		c.otherSchedules = append(c.otherSchedules, *expression)
 	} else if !hasConflict {
 		current.Merge(expression)
+	}
+}
+
+// appendWords separates tokens from the previous word, which a removed phrase may have separated in the message.
+func (c *clause) appendWords(tokens ...token.Token) {
+	start := len(c.words)
+	c.words = append(c.words, tokens...)
+	if c.words.At(start).IsAlphanumeric() {
+		c.words[start].Separator = ' '
 	}
 }
 
@@ -128,7 +144,7 @@ func (m *message) mergeExpressions(tokens token.List) temporal.Expression {
 // isScheduleSeparator reports whether gap joins the entries of "Senin, Rabu dan Jumat".
 func isScheduleSeparator(gap token.List) bool {
 	for index := range gap {
-		if strength, _ := matchSeparator(gap, index, false); strength == separatorNone {
+		if strength, _ := matchSeparator(gap, index); strength == separatorNone {
 			return false
 		}
 	}

@@ -6,18 +6,6 @@ import (
 	"beres/server/internal/parser/token"
 )
 
-// separator is the strength of a possible boundary between two items.
-type separator int
-
-const (
-	separatorNone        separator = iota
-	separatorCompanion             // "sama", which also means "with"
-	separatorConjunction           // "dan", "&"
-	separatorComma
-	separatorSequence // "lalu", "then"
-	separatorSentence // ".", ";"
-)
-
 // segment is the clause at line[start:end], with the strength of the separator before it.
 type segment struct {
 	*clause
@@ -40,6 +28,9 @@ type openClause struct {
 // splitClauses cuts line at every separator, then rejoins each segment that is not an item of its own.
 func (m *message) splitClauses(line token.List, listType ItemType) []segment {
 	line = m.insertOmittedCommas(line)
+	if listType == "" && line.At(line.FindSymbol(":")-1).Kind == token.Temporal {
+		listType = TypeTask // "besok:" starts a list.
+	}
 	// Conjunctions bind first, so that a comma is judged by all of "lunch sama Dina jam 1".
 	segments := m.joinSegments(line, m.readSegments(line), separatorConjunction, listType)
 	return m.joinSegments(line, segments, separatorSentence, listType)
@@ -47,18 +38,24 @@ func (m *message) splitClauses(line token.List, listType ItemType) []segment {
 
 func (m *message) readSegments(line token.List) []segment {
 	var segments []segment
-	start, strength := max(matchListNumber(line, 0), matchListLetter(line)), separatorNone
-	isNumbered, exclamation := start > 0, ""
+	start, strength, exclamation := 0, separatorNone, ""
 	for index := start; index < len(line); {
-		end, next, nextStrength := findSeparator(line, index, isNumbered)
+		end, next, nextStrength := findSeparator(line, index)
 		c := m.newClause(line[index:end])
-		isPrefix := len(c.words) == c.words.Match(0, lexicon.CorrectionVerb) &&
+		isOnlyPeriod := len(c.words) == 1 && c.words[0].Kind == token.Temporal
+		isPrefix := (isOnlyPeriod || len(c.words) == c.words.Match(0, lexicon.CorrectionVerb)) &&
 			(len(segments) == 0 || c.schedule.IsEmpty() || strength >= separatorSequence && !segments[len(segments)-1].schedule.IsEmpty())
+		isReason := index == 0 && nextStrength == separatorComma && isReason(c)
+		var action token.List
+		if isReason {
+			actionEnd, _, _ := findSeparator(line, next)
+			action = m.newClause(line[next:actionEnd]).words
+		}
 		switch {
-		case next < len(line) && index == 0 && (isExclamation(c) || nextStrength == separatorComma && m.isReason(c, line[next:])):
+		case next < len(line) && (isPrefix || isReason && lacksObject(action)):
+			// "besok,", "tolong," and "ralat," belong to the following segment, as does "hp rusak," before "servis".
+		case next < len(line) && (index == 0 && isExclamation(c) || isReason && startsWithAction(action)):
 			start, strength, exclamation = next, nextStrength, line[start:end].String()
-		case next < len(line) && isPrefix:
-			// "besok,", "tolong," and "ralat," belong to the following segment.
 		default:
 			if start < index {
 				c = m.newClause(line[start:end])
@@ -107,52 +104,6 @@ func (o *openClause) appendClause(c *clause) {
 	}
 }
 
-// findSeparator returns the end of the segment at start, the start of the next one, and the strongest separator between them.
-func findSeparator(line token.List, start int, isNumbered bool) (end, next int, strength separator) {
-	isInBrackets := false
-	for end = start; end < len(line); end += max(1, line.Match(end, lexicon.FixedPhrase)) {
-		isInBrackets = line[end].IsSymbol("(") || isInBrackets && !line[end].IsSymbol(")")
-		for next = end; !isInBrackets; {
-			candidate, length := matchSeparator(line, next, isNumbered)
-			if length == 0 {
-				break
-			}
-			strength, next = max(strength, candidate), next+length
-		}
-		if next > end {
-			if line[end].IsSymbol("?!") {
-				end++
-			}
-			return end, next, strength
-		}
-	}
-	return len(line), len(line), separatorNone
-}
-
-// separatorWords rejects most words with one test.
-var separatorWords = lexicon.NewClassSet(lexicon.Sequence, lexicon.Conjunction, lexicon.Companion)
-
-func matchSeparator(line token.List, index int, isNumbered bool) (strength separator, length int) {
-	current := line.At(index)
-	switch {
-	case current.Separator == '-', current.Kind == token.Word && !line.CanStart(index, &separatorWords):
-		return separatorNone, 0
-	case current.IsSymbol(";.!?•|"):
-		return separatorSentence, 1
-	case isNumbered && matchListNumber(line, index) > 0:
-		return separatorSentence, matchListNumber(line, index)
-	case current.IsSymbol(","), current.Kind == token.Emoji:
-		return separatorComma, 1
-	case line.Is(index, lexicon.Sequence):
-		return separatorSequence, line.Match(index, lexicon.Sequence)
-	case line.Is(index, lexicon.Conjunction):
-		return separatorConjunction, line.Match(index, lexicon.Conjunction)
-	case current.Normal == "sama":
-		return separatorCompanion, 1
-	}
-	return separatorNone, 0
-}
-
 // isExclamation reports whether c is a remark before the actual item: "gajian!".
 func isExclamation(c *clause) bool {
 	const maxWordCount = 2
@@ -160,12 +111,15 @@ func isExclamation(c *clause) bool {
 		!c.hasAmount() && !startsWithAction(c.words) && !c.words.Contains(lexicon.Product)
 }
 
-// isReason reports whether c states why the action that starts rest is needed: "anak demam, beli obat".
-func (m *message) isReason(c *clause, rest token.List) bool {
-	if c.words.MatchSuffix(lexicon.Condition) == 0 || !c.schedule.IsEmpty() || c.listType != "" || c.hasAmount() ||
-		startsWithAction(c.words) || c.words.Is(0, lexicon.Product) {
-		return false
-	}
-	end, _, _ := findSeparator(rest, 0, false)
-	return startsWithAction(m.newClause(rest[:end]).words)
+// isReason reports whether c can state why an action is needed: the "anak demam" of "anak demam, beli obat".
+func isReason(c *clause) bool {
+	isOutOfCategory := c.words.Is(0, lexicon.ProductCategory) && c.words.MatchSuffix(lexicon.OutOfStock) > 0 // "skincare habis"
+	return (isOutOfCategory || c.words.Contains(lexicon.Condition) && !c.words.Is(0, lexicon.Product)) &&
+		c.schedule.IsEmpty() && c.listType == "" && !c.isPlanned && !c.hasAmount() && !startsWithVerb(c.words) && !hasEvent(c.words, lexicon.NounEvent, lexicon.TimedEvent)
+}
+
+// lacksObject reports whether words is a verb whose object was named earlier: "ganti", "bawa ke bengkel", "renew it".
+func lacksObject(words token.List) bool {
+	length := words.Match(0, lexicon.Verb)
+	return length > 0 && (length == len(words) || words.Is(length, lexicon.Preposition, lexicon.Pronoun))
 }

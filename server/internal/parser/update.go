@@ -15,7 +15,7 @@ func (m *message) readUpdate(c *clause) (Update, bool) {
 	if c.isRequest || c.listType != "" || c.schedule.Repeat() != "" && !c.words.Is(0, lexicon.MoveVerb, lexicon.PostponeVerb) {
 		return Update{}, false
 	}
-	for _, read := range []func(*clause) Update{m.readReschedule, readCancellation, m.readRepayment, readReceipt, readCompletion} {
+	for _, read := range []func(*clause) Update{readShift, m.readReschedule, readCancellation, m.readRepayment, readReceipt, readCompletion} {
 		if update := read(c); update.Subject != "" {
 			return update, true
 		}
@@ -56,7 +56,7 @@ func (m *message) readRepayment(c *clause) Update {
 	name := trimPhrases(c.words[:start], lexicon.Auxiliary, lexicon.DonePrefix, lexicon.BorrowVerb)
 	rest := trimPhrases(removeAmount(c.words[end:]), lexicon.LoanFiller, lexicon.BorrowVerb, lexicon.RepayVerb, lexicon.Self, lexicon.TrailingFiller)
 	namesThing := name.Contains(lexicon.BillNoun, lexicon.Product, lexicon.IntransitiveVerb, lexicon.TimedEvent, lexicon.DonePrefix, lexicon.Continuation)
-	if !isPersonName(name) || namesThing || name.Contains(lexicon.UnpaidWord) || len(rest) > 0 {
+	if !isPersonName(name) || namesThing || c.words[:start].Contains(lexicon.UnpaidWord) || len(rest) > 0 {
 		return Update{}
 	}
 	return Update{Action: ActionRepay, Subject: name.String(), AmountMinor: getAmountMinor(c.words)}

@@ -2,6 +2,7 @@ package card
 
 import (
 	"fmt"
+	"time"
 
 	"cloud.google.com/go/civil"
 	"github.com/samber/lo"
@@ -40,6 +41,8 @@ func (b *builder) listMatchers(update parser.Update) []matcher {
 		return []matcher{b.repayReceivable, b.payBill, b.completePaymentTask}
 	case update.Action == parser.ActionComplete:
 		return []matcher{b.completeItem, b.achieveGoal, b.payBill}
+	case update.Action == parser.ActionReschedule && update.ShiftMinutes != 0:
+		return []matcher{b.shiftItem}
 	case update.Action == parser.ActionReschedule:
 		return []matcher{b.moveItem, b.moveGoalDeadline}
 	default:
@@ -73,12 +76,34 @@ func (b *builder) completeItem(update parser.Update) (bool, error) {
 func (b *builder) moveItem(update parser.Update) (bool, error) {
 	var timeOfDay domain.TimeOfDay
 	if update.Time != nil {
-		timeOfDay = fmt.Sprintf("%02d:%02d", update.Time.Hour, update.Time.Minute)
+		timeOfDay = formatTimeOfDay(*update.Time)
 	}
 	items, err := b.findItems(update.Subject)
 	return addUpdateCard(b, items, func(item domain.Item) domain.Item {
 		return domain.MoveOccurrence(item, update.Date, timeOfDay, b.now, b.location)
 	}), err
+}
+
+// shiftItem moves an item from its own due time. An item with only a date moves by whole days.
+func (b *builder) shiftItem(update parser.Update) (bool, error) {
+	const minutesPerDay = 24 * 60
+	items, err := b.findItems(update.Subject)
+	items = lo.Filter(items, func(item domain.Item, _ int) bool {
+		return item.DueAt != nil || item.DueDate != nil && update.ShiftMinutes%minutesPerDay == 0
+	})
+	return addUpdateCard(b, items, func(item domain.Item) domain.Item {
+		occurrence := item.GetCurrentOccurrence(b.now, b.location)
+		if occurrence.DueAt == nil {
+			return domain.MoveOccurrence(item, occurrence.DueDate.AddDays(update.ShiftMinutes/minutesPerDay), "", b.now, b.location)
+		}
+		// Local time is shifted in UTC, so that a day keeps its hour across a daylight saving change.
+		local := civil.DateTimeOf(occurrence.DueAt.In(b.location)).In(time.UTC).Add(time.Duration(update.ShiftMinutes) * time.Minute)
+		return domain.MoveOccurrence(item, civil.DateOf(local), formatTimeOfDay(civil.TimeOf(local)), b.now, b.location)
+	}), err
+}
+
+func formatTimeOfDay(value civil.Time) domain.TimeOfDay {
+	return fmt.Sprintf("%02d:%02d", value.Hour, value.Minute)
 }
 
 // findItemsToCancel matches "cancel my 3pm" by due time, and any other update by title.

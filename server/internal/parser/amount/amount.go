@@ -16,6 +16,8 @@ const (
 	maxRupiah = 1e13
 	// MaxMinor is the largest amount, in minor units.
 	MaxMinor = maxRupiah * domain.MinorUnitsPerRupiah
+	// scaleStep is the ratio of each scale to the next smaller one.
+	scaleStep = 1000
 	// A number without a currency, scale or separator is an amount only as a multiple of the smallest common coin.
 	bareAmountStep = 500
 	minBareAmount  = 1000
@@ -49,12 +51,15 @@ func readAmount(preceding, tokens token.List, index int) (rupiah float64, end in
 	if tokens[index].Kind != token.Number && !tokens.CanStart(index, &firstWords) {
 		return 0, index
 	}
+	if _, end := tokens.ReadSpelledYear(index); end > index {
+		return 0, index
+	}
 	if slang, length := tokens.Lookup(index, lexicon.SlangAmount); length > 0 {
 		return float64(slang.Number), index + length
 	}
 	start := index + tokens.Match(index, lexicon.Currency)
 	if suffix := tokens.At(start + 1); tokens.At(start).Kind == token.Number && suffix.Normal == "m" && suffix.Separator == 0 {
-		return readShortMillions(preceding, tokens[start:]), start + 2
+		return readShortScale(preceding, tokens[start:], start > index), start + 2
 	}
 	rupiah, end = readScaledNumber(tokens, start)
 	if end == start {
@@ -85,6 +90,9 @@ func readScaledNumber(tokens token.List, index int) (total float64, end int) {
 		if digits := tokens.At(end); length == 0 && total > 0 && digits.Kind == token.Number && digits.Separator == 0 {
 			return total + count/math.Pow10(len(digits.Text))*float64(previousScale), countEnd // "1jt200"
 		}
+		if length == 0 && total > 0 && isUnscaledRemainder(tokens, count, countEnd) {
+			return total + count*float64(previousScale)/scaleStep, countEnd // "dua juta lima ratus"
+		}
 		if length == 0 || scale.Number >= previousScale {
 			return total, end
 		}
@@ -92,16 +100,30 @@ func readScaledNumber(tokens token.List, index int) (total float64, end int) {
 	}
 }
 
-// readShortMillions returns the rupiah of the "1.5m" that starts rest. It returns zero without an English money word nearby,
-// because "m" also means miliar, metres and minutes.
-func readShortMillions(preceding, rest token.List) float64 {
-	const million, contextLength = 1e6, 6
+// isUnscaledRemainder reports whether count, which ends at end, continues an amount and counts nothing else.
+func isUnscaledRemainder(tokens token.List, count float64, end int) bool {
+	const minCount, step = 100, 25
+	return count >= minCount && count < scaleStep && math.Mod(count, step) == 0 &&
+		(tokens.At(end).Kind != token.Word || tokens.Is(end, lexicon.Preposition, lexicon.Conjunction, lexicon.Currency, lexicon.Every))
+}
+
+// readShortScale returns the rupiah of the "1.5m" that starts rest, or zero. "m" means million, miliar, metres or minutes.
+func readShortScale(preceding, rest token.List, hasCurrency bool) float64 {
+	const million, billion, contextLength = 1e6, 1e9, 6
 	context := slices.Concat(preceding[max(0, len(preceding)-contextLength):], rest[:min(len(rest), contextLength)])
-	if !context.Contains(lexicon.EnglishMoneyWord) || context.Contains(lexicon.MeasuredInMetres) || preceding.MatchSuffix(lexicon.OffsetPrefix) > 0 {
-		return 0
-	}
 	count, _ := rest.ReadDecimal(0)
-	return count * million
+	isUpperCase := rest[1].Text == "M"
+	switch {
+	case !hasCurrency && (context.Contains(lexicon.MeasuredInMetres) || preceding.MatchSuffix(lexicon.OffsetPrefix) > 0):
+		return 0
+	case context.Contains(lexicon.EnglishMoneyWord), (isUpperCase || hasCurrency) && context.Contains(lexicon.BillNoun):
+		return count * million
+	case (isUpperCase || hasCurrency) && context.Contains(lexicon.PricedInBillions):
+		return count * billion
+	case hasCurrency, isUpperCase && context.Contains(lexicon.PayVerb, lexicon.BorrowVerb, lexicon.LendVerb):
+		return count * million
+	}
+	return 0
 }
 
 func isBareAmount(number *token.Token, value float64) bool {

@@ -19,6 +19,16 @@ func (s scanner) isHourAfterDay(index, end int) bool {
 		return false
 	}
 	length := s.List[:index].MatchSuffix(lexicon.RelativeDay, lexicon.Weekday, lexicon.ShortWeekday, lexicon.PartOfToday)
-	endsPhrase := end == len(s.List) || s.At(end).Kind == token.LineBreak || s.At(end).IsSymbol(",;") || s.Is(end, lexicon.Companion, lexicon.Sequence)
-	return length > 0 && endsPhrase && s.List[:index-length].MatchSuffix(lexicon.Product, lexicon.Brand, lexicon.DurableGood) == 0
+	return length > 0 && s.endsHour(end) && s.List[:index-length].MatchSuffix(lexicon.Product, lexicon.Brand, lexicon.DurableGood) == 0
+}
+
+// isHourAfterEvent recognizes the number in "dentist 4" and "dinner 7 tomorrow".
+func (s scanner) isHourAfterEvent(index, end int) bool {
+	return s.At(index).Kind == token.Number && s.List[:index].MatchSuffix(lexicon.UnnumberedEvent) > 0 &&
+		(s.endsHour(end) || s.Is(end, lexicon.RelativeDay, lexicon.Weekday) && !s.Is(end, lexicon.TimeUnit))
+}
+
+// endsHour reports whether the token at index cannot be the noun that the preceding number counts.
+func (s scanner) endsHour(index int) bool {
+	return index == len(s.List) || s.At(index).Kind == token.LineBreak || s.At(index).IsSymbol(",;") || s.Is(index, lexicon.Companion, lexicon.Sequence)
 }

@@ -1,8 +1,6 @@
 package temporal
 
 import (
-	"strconv"
-	"strings"
 	"time"
 
 	"beres/server/internal/parser/lexicon"
@@ -28,6 +26,9 @@ func (s scanner) readCalendarDate(index int) (Expression, int) {
 	day, end, isOrdinal := s.readDayNumber(start)
 	if end == start {
 		return Expression{}, 0
+	}
+	if isOrdinal && s.At(end).Normal == "day" && s.Is(end+1, lexicon.OfTheMonth) {
+		end++ // "the 1st day of the month"
 	}
 	expression := Expression{fields: fieldDay, day: day}
 	if length := s.Match(end, lexicon.RangeWord); length > 0 {
@@ -83,6 +84,10 @@ func (s scanner) readDayNumber(index int) (day, end int, isOrdinal bool) {
 	if !isOrdinal {
 		day, end = s.ReadInteger(index)
 	}
+	const base = 10
+	if ones, length := s.Lookup(end, lexicon.Cardinal); length == 1 && ones.Number < base && day <= 3 && s.At(index).Kind == token.Word && s.Is(index-1, lexicon.DayMarker) {
+		day, end = day*base+ones.Number, end+1 // "tanggal dua lima"
+	}
 	if day < 1 || day > 99 {
 		return 0, index, false
 	}
@@ -105,12 +110,9 @@ func (s scanner) readYear(index int, expression *Expression) int {
 	if s.At(start).IsSymbol(",") || s.At(start).Normal == "tahun" {
 		start++
 	}
-	year, end := s.ReadInteger(start)
-	if next := s.At(start); next.Kind == token.Amount && next.Value == minYear*100 && !next.HasDigit() || next.Normal == "twenty" {
-		// The amount stage has read "dua ribu" as Rp2.000.
-		if rest, restEnd := s.ReadInteger(start + 1); rest > 0 {
-			year, end = minYear+rest, restEnd
-		}
+	year, end := s.ReadSpelledYear(start)
+	if end == start {
+		year, end = s.ReadInteger(start)
 	}
 	if year < minYear || year > maxYear {
 		return index
@@ -120,63 +122,13 @@ func (s scanner) readYear(index int, expression *Expression) int {
 	return end
 }
 
-// readNumericDate reads "5/3", "5/3/28", "5-3-2028", "5.3.2028" and "2028-03-05".
-func (s scanner) readNumericDate(index int, hasMarker bool) (Expression, int) {
-	if s.At(index).Kind != token.Number {
-		return Expression{}, 0
-	}
-	text, end := s.At(index).Text, index+1
-	if s.At(index+1).IsSymbol("-") && s.At(index+3).IsSymbol("-") && s.At(index+4).Kind == token.Number {
-		text, end = text+"/"+s.At(index+2).Text+"/"+s.At(index+4).Text, index+5
-	} else if hasMarker && s.isDayAndMonth(index) {
-		text, end = text+"/"+s.At(index+2).Text, index+3
-	}
-	if dot := strings.LastIndexByte(text, '.'); strings.Count(text, ".") == 2 && len(text[dot+1:]) == yearDigitCount {
-		text = strings.ReplaceAll(text, ".", "/")
-	}
-	isFraction := s.Is(index, lexicon.CommonFraction) && (s.Is(end, lexicon.Product) || s.List[:index].MatchSuffix(lexicon.Product) > 0)
-	if !strings.Contains(text, "/") || !hasMarker && (isFraction || s.Is(end, lexicon.Unit)) {
-		return Expression{}, 0
-	}
-	var numbers []int
-	for part := range strings.SplitSeq(text, "/") {
-		number, err := strconv.Atoi(part)
-		if err != nil {
-			return Expression{}, 0
-		}
-		numbers = append(numbers, number)
-	}
-	expression := Expression{fields: fieldDay | fieldMonth, day: numbers[0], month: time.Month(numbers[1]), year: minYear}
-	if len(numbers) == 3 {
-		expression.fields |= fieldYear
-		expression.year = numbers[2]
-		if numbers[0] >= minYear {
-			expression.year, expression.day = numbers[0], numbers[2]
-		} else if expression.year < 100 {
-			expression.year += minYear
-		}
-	}
-	if len(numbers) > 3 || expression.day < 1 || expression.day > maxDayOfMonth || expression.month < time.January ||
-		expression.month > time.December || expression.year < minYear || expression.year > maxYear {
-		return Expression{}, 0
-	}
-	return expression, end
-}
-
-// isDayAndMonth separates the date "20-1" from the day ranges "1-20" and "30-2 Maret".
-func (s scanner) isDayAndMonth(index int) bool {
-	day, _ := s.ReadInteger(index)
-	month, end := s.ReadInteger(index + 2)
-	return s.At(index+1).IsSymbol("-") && s.At(index+2).Separator == 0 && month > 0 && month <= day && !s.Is(end, lexicon.Month)
-}
-
 // readNamedPeriod reads "bulan Maret", "by December", "Juni 2028" and "tahun 2029". A bare "April" may be a person.
 func (s scanner) readNamedPeriod(index int) (Expression, int) {
 	var expression Expression
-	start := index + s.Match(index, lexicon.MonthPrefix)
+	start := index + s.Match(index, lexicon.MonthPrefix, lexicon.ComingMonth)
 	monthEnd := s.readMonth(start, &expression)
 	end := s.readYear(max(monthEnd, index), &expression)
-	hasContext := s.Is(index-1, lexicon.PeriodPrefix) || s.Is(index, lexicon.TimeUnit)
+	hasContext := s.Is(index-1, lexicon.PeriodPrefix) || s.Is(index, lexicon.TimeUnit, lexicon.ComingMonth) || s.followsPhrase && s.hasPrefix && s.At(index-1).Normal == "of"
 	if expression.IsEmpty() || !hasContext && expression.fields != fieldMonth|fieldYear {
 		return Expression{}, 0
 	}

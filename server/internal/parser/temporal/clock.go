@@ -14,16 +14,6 @@ const (
 	hoursOnDial    = 12
 )
 
-// dayPart is a part of the day, identified by its default hour.
-type dayPart int
-
-const (
-	partUnknown dayPart = 0
-	partNoon    dayPart = 12
-	partEvening dayPart = 18
-	partNight   dayPart = 19
-)
-
 // clock is a time of day as typed.
 type clock struct {
 	minutes int
@@ -104,45 +94,14 @@ func (s scanner) readClock(index int) (clock, int) {
 	return result, partEnd
 }
 
-// readPartAfterClock does not consume "malam ini" or "tonight", which also name the date.
-func (s scanner) readPartAfterClock(index int) (dayPart, int) {
-	if part, length := s.Lookup(index, lexicon.PartOfToday); length > 0 {
-		return dayPart(part.Number), index
-	}
-	return s.lookupDayPart(index + s.Match(index, lexicon.DayPartPrefix))
-}
-
-func (s scanner) lookupDayPart(index int) (dayPart, int) {
-	for _, class := range []lexicon.Class{lexicon.DayPart, lexicon.DependentDayPart} {
-		if part, length := s.Lookup(index, class); length > 0 {
-			end := index + length
-			if s.At(end).Normal == "hari" && !s.Is(end, lexicon.RelativeDay, lexicon.RepeatPhrase) && !s.Is(end+1, lexicon.Weekday) {
-				end++ // "di pagi hari"
-			}
-			return dayPart(part.Number), end
-		}
-	}
-	return partUnknown, 0
-}
-
-// readDayPart reads "sore". A dependent part needs context, which "movie night" lacks.
-func (s scanner) readDayPart(index int) (Expression, int) {
-	part, end := s.lookupDayPart(index)
-	continuesList := s.Is(index-1, lexicon.Conjunction) && s.Is(index-2, lexicon.DependentDayPart)
-	countsNights := part == partNight && s.At(index-1).Kind == token.Number && !s.Is(index-2, lexicon.NumberLabel)
-	precedesDay := s.At(index-1).Kind != token.Word && s.Is(end, lexicon.RelativeDay) // "subuh besok"
-	hasContext := s.followsPhrase || continuesList || precedesDay || s.List[:index].MatchSuffix(lexicon.DayPartPrefix) > 0
-	if (countsNights || !s.Is(index, lexicon.DayPart)) && !hasContext {
-		return Expression{}, 0
-	}
-	return Expression{fields: fieldDayPart, dayPart: part}, end
-}
-
 // readMinutesBeforeHour reads "setengah 8", "half past seven" and "ten to five".
 func (s scanner) readMinutesBeforeHour(index int) (clock, int) {
 	offset, hourStart := -minutesPerHour/2, index+1
 	word := s.At(index).Normal
-	if isAbbreviated := (word == "1/2" || word == "set") && s.Is(index-1, lexicon.HourMarker); word != "setengah" && !isAbbreviated {
+	isAbbreviated := (word == "1/2" || word == "set") && s.Is(index-1, lexicon.HourMarker)
+	if word == "half" && !s.Is(hourStart, lexicon.MinutesToHour) {
+		offset = -offset // "half 7" is 7:30.
+	} else if word != "setengah" && !isAbbreviated {
 		minutes, end := s.readMinutes(index)
 		sign, length := s.Lookup(end, lexicon.MinutesToHour)
 		isRange := sign.Number < 0 && !s.Is(index, lexicon.MinuteWord) && (s.At(index).Kind == token.Number || !s.Is(index-1, lexicon.HourMarker))
@@ -152,7 +111,7 @@ func (s scanner) readMinutesBeforeHour(index int) (clock, int) {
 		offset, hourStart = sign.Number*minutes, end+length
 	}
 	hour, end := s.ReadInteger(hourStart)
-	if hour < 1 || hour > hoursOnDial {
+	if hour < 1 || hour > hoursOnDial || word == "half" && s.Is(end, lexicon.Unit, lexicon.Product) {
 		return clock{}, 0
 	}
 	return clock{minutes: addDialMinutes(hour, offset), isCertain: true}, end
@@ -165,7 +124,7 @@ func (s scanner) readHourAndMinutes(index int) (clock, int) {
 		return s.readDigitalClock(index)
 	}
 	if hour > hoursPerDay {
-		return clock{}, 0
+		return s.readCompactClock(index)
 	}
 	result := newClock(s.At(index).Text, hour, 0)
 	sign, length := s.Lookup(end, lexicon.HourToMinutes)
@@ -180,10 +139,23 @@ func (s scanner) readHourAndMinutes(index int) (clock, int) {
 		result.isCertain = s.hasPrefix || s.followsPhrase
 	}
 	// "by 5" is a time unless a noun follows the number.
-	result.isCertain = result.isCertain || hour > 0 && s.isHourAfterDay(index, end) ||
+	result.isCertain = result.isCertain || hour > 0 && (s.isHourAfterDay(index, end) || hour <= hoursOnDial && s.isHourAfterEvent(index, end)) ||
 		s.followsWeakHourMarker(index) &&
-			(s.At(end).Kind != token.Word || s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.TemporalPrefix))
+			(s.At(end).Kind != token.Word || s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.TemporalPrefix, lexicon.Every))
 	return result, end
+}
+
+// readCompactClock reads "630 am", "jam 0900" and "eight hundred pm".
+func (s scanner) readCompactClock(index int) (clock, int) {
+	const hourFactor = 100
+	value, end := s.ReadInteger(index)
+	hour, minute := value/hourFactor, value%hourFactor
+	isAddress := s.At(end).Kind == token.Word && s.At(index-1).Normal == "at" && !s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.Every, lexicon.TemporalPrefix) // "at 221 Baker Street"
+	isMarked := s.Is(end, lexicon.Meridiem) || s.At(index-1).Kind == token.Word && s.Is(index-1, lexicon.HourMarker) && !isAddress
+	if !isMarked || hour < 1 || hour > hoursPerDay || minute >= minutesPerHour {
+		return clock{}, 0
+	}
+	return newClock(s.At(index).Text, hour, minute), end
 }
 
 func (s scanner) readDigitalClock(index int) (clock, int) {

@@ -9,7 +9,10 @@ type field uint32
 const (
 	fieldDayOffset field = 1 << iota
 	fieldWeekday
-	fieldWeeksAfter
+	// fieldDaysAfter moves the date that the other fields name: "2 hari sebelum tgl 20".
+	fieldDaysAfter
+	// fieldWeekOfMonth selects one weekday of a month: "Jumat kedua".
+	fieldWeekOfMonth
 	fieldWeekOffset
 	fieldDay
 	fieldMonth
@@ -46,6 +49,8 @@ const (
 	maxDayOfMonth = 31
 	// lastDayOfMonth is the day of "akhir bulan".
 	lastDayOfMonth = -1
+	// lastWeekOfMonth is the week of "Jumat terakhir".
+	lastWeekOfMonth = -1
 	// weekend is the weekday of "akhir pekan".
 	weekend time.Weekday = 7
 )
@@ -59,10 +64,12 @@ type Expression struct {
 	IsUnsupportedRepeat bool
 	// IsDateRange is set by "12-14 Maret", of which only the first day is stored.
 	IsDateRange bool
+	// isUntil is set by a preposition such as "sampai".
+	isUntil bool
 
 	dayOffset, weekOffset, monthOffset, yearOffset int
 	weekday                                        time.Weekday
-	weeksAfter                                     int
+	daysAfter, weekOfMonth                         int
 	day, year                                      int
 	month                                          time.Month
 	clock, endClock                                clock
@@ -76,6 +83,9 @@ func (e *Expression) has(fields field) bool { return e.fields&fields != 0 }
 
 // HasDate reports whether the expression names a day or a longer period.
 func (e *Expression) HasDate() bool { return e.has(dateFields) }
+
+// HasWeekday reports whether the expression names a day of the week.
+func (e *Expression) HasWeekday() bool { return e.has(fieldWeekday) }
 
 // HasTime reports whether the expression resolves to an instant.
 func (e *Expression) HasTime() bool { return e.has(timeFields) }
@@ -101,6 +111,17 @@ func (e *Expression) IsPeriod() bool {
 	return e.HasDate() && !e.has(^periodFields) && (e.has(fieldMonth) || e.weekOffset == 0 && e.monthOffset == 0 && e.yearOffset == 0)
 }
 
+// Narrows reports whether e selects a day within period: "Rabu" within "minggu ini", or a repeat that starts in March.
+func (e *Expression) Narrows(period *Expression) bool {
+	return e.has(fieldWeekday|fieldDay) || e.has(fieldRepeat) && period.has(fieldMonth)
+}
+
+// EndsRepeat reports whether e says how long the repeat of series lasts: "sampai Jumat", "for the next 7 days".
+func (e *Expression) EndsRepeat(series *Expression) bool {
+	namesOccurrence := series.repeat == repeatWeekly && e.has(fieldWeekday) || series.repeat == repeatMonthly && e.fields == fieldDay
+	return series.has(fieldRepeat) && e.HasDate() && (e.has(fieldSpan) || e.isUntil && !namesOccurrence)
+}
+
 // Repeat returns the interval's label, or "" for a one-time expression.
 func (e *Expression) Repeat() string { return e.repeat }
 
@@ -113,91 +134,6 @@ func (e *Expression) DayOfMonth() int {
 		return 0
 	}
 	return e.day
-}
-
-// ConflictsWith reports whether e and other cannot describe the same occurrence.
-func (e *Expression) ConflictsWith(other *Expression) bool {
-	shared := e.fields & other.fields &^ fieldRepeat
-	if shared&fieldDayOffset != 0 && e.dayOffset == other.dayOffset {
-		return shared != fieldDayOffset
-	}
-	return shared != 0 || e.has(offsetFields) && other.has(offsetFields)
-}
-
-// NamesOtherDay reports whether one of e and other is relative to today and the other is a calendar day.
-func (e *Expression) NamesOtherDay(other *Expression) bool {
-	const calendarFields = fieldWeekday | fieldDay
-	return e.has(fieldDayOffset) && other.has(calendarFields) || e.has(calendarFields) && other.has(fieldDayOffset)
-}
-
-// ListWeekdaysUntil returns the weekdays after that of the weekly repeat e and before that of last.
-func (e *Expression) ListWeekdaysUntil(last *Expression) []Expression {
-	if e.repeat != repeatWeekly || !e.has(fieldWeekday) || !last.has(fieldWeekday) || last.weekday == weekend {
-		return nil
-	}
-	var weekdays []Expression
-	for day := (e.weekday + 1) % daysPerWeek; day != last.weekday; day = (day + 1) % daysPerWeek {
-		weekdays = append(weekdays, Expression{fields: fieldWeekday, weekday: day})
-	}
-	return weekdays
-}
-
-// Merge copies the components that e lacks from other.
-func (e *Expression) Merge(other *Expression) {
-	e.copyFields(other, other.fields&^e.fields)
-	e.IsUnsupportedRepeat = e.IsUnsupportedRepeat || other.IsUnsupportedRepeat
-}
-
-// InheritDate copies the date and repeat of other, without its time, when e has no date.
-func (e *Expression) InheritDate(other *Expression) {
-	if !e.has(dateFields | fieldDelay | fieldRepeat) {
-		e.copyFields(other, other.fields&(dateFields|fieldRepeat))
-	}
-}
-
-// ShareWith completes e from another occurrence in the same list: "tiap Senin dan Kamis jam 4".
-func (e *Expression) ShareWith(other *Expression) {
-	missing := other.fields &^ e.fields
-	if e.has(fieldDayOffset | fieldWeekday | fieldDay) {
-		missing &^= fieldDayOffset | fieldWeekday | fieldDay
-	}
-	if e.HasTime() {
-		missing &^= timeFields | fieldEndClock
-	}
-	e.copyFields(other, missing)
-}
-
-func (e *Expression) copyFields(other *Expression, fields field) {
-	copyIfSet(fields&fieldDayOffset, &e.dayOffset, other.dayOffset)
-	copyIfSet(fields&fieldWeekday, &e.weekday, other.weekday)
-	copyIfSet(fields&fieldWeeksAfter, &e.weeksAfter, other.weeksAfter)
-	copyIfSet(fields&fieldWeekOffset, &e.weekOffset, other.weekOffset)
-	copyIfSet(fields&fieldDay, &e.day, other.day)
-	copyIfSet(fields&fieldMonth, &e.month, other.month)
-	copyIfSet(fields&fieldMonthOffset, &e.monthOffset, other.monthOffset)
-	copyIfSet(fields&fieldYear, &e.year, other.year)
-	copyIfSet(fields&fieldYearOffset, &e.yearOffset, other.yearOffset)
-	copyIfSet(fields&fieldClock, &e.clock, other.clock)
-	copyIfSet(fields&fieldEndClock, &e.endClock, other.endClock)
-	copyIfSet(fields&fieldDayPart, &e.dayPart, other.dayPart)
-	copyIfSet(fields&fieldDelay, &e.delay, other.delay)
-	copyIfSet(fields&fieldDuration, &e.duration, other.duration)
-	copyIfSet(fields&fieldZone, &e.zoneOffsetHours, other.zoneOffsetHours)
-	copyIfSet(fields&fieldRepeat, &e.repeat, other.repeat)
-	e.fields |= fields
-	e.IsPast = e.IsPast || other.IsPast
-}
-
-func copyIfSet[T any](selected field, target *T, value T) {
-	if selected != 0 {
-		*target = value
-	}
-}
-
-// Overlaps reports whether e and other both name a date or both name an hour.
-func (e *Expression) Overlaps(other *Expression) bool {
-	const dayFields = dateFields | fieldDelay | fieldRepeat
-	return e.has(dayFields) && other.has(dayFields) || e.HasClock() && other.HasClock()
 }
 
 // SetDefaultHour gives e a time when it has none.

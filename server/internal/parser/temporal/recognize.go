@@ -15,6 +15,8 @@ type scanner struct {
 	token.List
 	// followsPhrase is true directly after another temporal phrase.
 	followsPhrase bool
+	// followsTime is true when the latest phrase, however far back, has a time.
+	followsTime bool
 	// hasPrefix is true after a preposition such as "on" or "pada".
 	hasPrefix bool
 	// continuedFields are those of the previous phrase when only a comma or conjunction follows it: "tanggal 1 dan".
@@ -40,10 +42,16 @@ func Recognize(tokens token.List, buffer []Expression) (token.List, []Expression
 		if last >= 0 && index > previousEnd && index == skipListSeparator(tokens, previousEnd) {
 			s.continuedFields = expressions[last].fields
 		}
-		expression, end := s.readPrefixedPhrase(index)
+		if last >= 0 {
+			s.followsTime = expressions[last].HasTime()
+		}
+		expression, prefixEnd, end := s.readPrefixedPhrase(index)
 		if end == 0 {
 			index++
 			continue
+		}
+		if tokens[end-1].IsPossessive() {
+			index = prefixEnd // The preposition of "for Saturday's dinner" belongs to the noun.
 		}
 		if index == previousEnd && expression.fields == fieldDayPart && expressions[last].has(fieldDayPart) && tokens.Is(index, lexicon.DayPartPrefix) {
 			phrases[last].end, expressions[last].dayPart = end, expression.dayPart // "pagi habis subuh" is one time.
@@ -86,10 +94,12 @@ func measureProperName(tokens token.List, index int) int {
 }
 
 // readPrefixedPhrase, like every grammar rule, returns the index after its phrase, or zero when it does not match.
-func (s scanner) readPrefixedPhrase(index int) (Expression, int) {
+func (s scanner) readPrefixedPhrase(index int) (expression Expression, prefixEnd, end int) {
+	isUntil := s.Is(index, lexicon.Until)
 	for range maxPrefixCount + 1 {
-		if expression, end := s.readPhrase(index); end > 0 {
-			return expression, end
+		if expression, end = s.readPhrase(index); end > 0 {
+			expression.isUntil = isUntil
+			return expression, index, end
 		}
 		length := s.Match(index, lexicon.TemporalPrefix)
 		if length == 0 || s.Is(index+length, lexicon.FixedPhrase) {
@@ -101,7 +111,7 @@ func (s scanner) readPrefixedPhrase(index int) (Expression, int) {
 		index += length
 		s.hasPrefix = true
 	}
-	return Expression{}, 0
+	return Expression{}, 0, 0
 }
 
 // rule is a grammar rule with the classes of the words that can start its phrase. Digits count as a Cardinal.
@@ -113,18 +123,21 @@ type rule struct {
 // rules are in priority order.
 var rules = []rule{
 	{scanner.readRepeat, lexicon.NewClassSet(lexicon.Every, lexicon.RepeatPhrase, lexicon.RepeatAdjective, lexicon.ReminderInterval,
-		lexicon.UnsupportedRepeat, lexicon.PluralWeekday, lexicon.SingleTimeUnit, lexicon.Cardinal)},
+		lexicon.UnsupportedRepeat, lexicon.PluralWeekday, lexicon.WeekOfMonth, lexicon.Weekday, lexicon.WeekPrefix,
+		lexicon.SingleTimeUnit, lexicon.Cardinal)},
 	{scanner.readSpan, lexicon.NewClassSet(lexicon.SpanPrefix, lexicon.OffsetPrefix, lexicon.SingleTimeUnit, lexicon.Cardinal)},
+	{scanner.readShiftedDate, lexicon.NewClassSet(lexicon.SingleTimeUnit, lexicon.Cardinal)},
 	{scanner.readOffset, lexicon.NewClassSet(lexicon.OffsetPrefix, lexicon.SingleTimeUnit, lexicon.Fraction, lexicon.Cardinal)},
-	{scanner.readDuration, lexicon.NewClassSet(lexicon.DurationPrefix, lexicon.SingleTimeUnit, lexicon.Cardinal)},
+	{scanner.readDuration, lexicon.NewClassSet(lexicon.DurationPrefix, lexicon.SingleTimeUnit, lexicon.Fraction, lexicon.Cardinal)},
 	{scanner.readPeriodEdge, lexicon.NewClassSet(lexicon.PeriodEdge)},
+	{scanner.readWeekdayOfMonth, lexicon.NewClassSet(lexicon.WeekOfMonth, lexicon.Weekday, lexicon.WeekPrefix)},
 	{scanner.readCalendarDate, lexicon.NewClassSet(lexicon.DayMarker, lexicon.Month, lexicon.Ordinal, lexicon.Cardinal)},
 	{scanner.readClockRange, lexicon.NewClassSet(lexicon.HourMarker, lexicon.NamedHour, lexicon.MinuteWord, lexicon.Fraction, lexicon.Cardinal)},
 	{scanner.readFurtherDay, lexicon.NewClassSet(lexicon.Cardinal)},
 	{scanner.readRelativeDay, lexicon.NewClassSet(lexicon.RelativeDay, lexicon.PastDay, lexicon.PartOfToday)},
-	{scanner.readWeekday, lexicon.NewClassSet(lexicon.WeekPrefix, lexicon.Weekday, lexicon.ShortWeekday)},
+	{scanner.readWeekday, lexicon.NewClassSet(lexicon.WeekPrefix, lexicon.Weekday, lexicon.ShortWeekday, lexicon.WeekNight)},
 	{scanner.readRelativePeriod, lexicon.NewClassSet(lexicon.RelativeWeek, lexicon.RelativeMonth, lexicon.RelativeYear)},
-	{scanner.readNamedPeriod, lexicon.NewClassSet(lexicon.Month, lexicon.TimeUnit, lexicon.Cardinal)},
+	{scanner.readNamedPeriod, lexicon.NewClassSet(lexicon.Month, lexicon.ComingMonth, lexicon.TimeUnit, lexicon.Cardinal)},
 	{scanner.readDayPart, lexicon.NewClassSet(lexicon.DayPart, lexicon.DependentDayPart)},
 }
 

@@ -1,9 +1,9 @@
 package temporal
 
 import (
-	"math"
-	"strings"
 	"time"
+
+	"github.com/samber/lo"
 
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/token"
@@ -35,60 +35,6 @@ func (s scanner) readRelativeDay(index int) (Expression, int) {
 	return Expression{}, 0
 }
 
-// readWeekday reads "hari Senin", "next Monday", "Sabtu kemarin" and "malam Minggu".
-func (s scanner) readWeekday(index int) (Expression, int) {
-	direction, length := s.Lookup(index, lexicon.WeekPrefix)
-	start := index + length
-	weekday, end := s.lookupWeekday(start)
-	if end == 0 || length == 0 && !s.isWeekdayInContext(start, end) {
-		return Expression{}, 0
-	}
-	expression := Expression{fields: fieldWeekday, weekday: weekday}
-	if s.At(index).Normal == "malam" {
-		expression = Expression{fields: fieldWeekday | fieldDayPart, weekday: (weekday + daysPerWeek - 1) % daysPerWeek, dayPart: partNight}
-	}
-	if suffix, suffixLength := s.Lookup(end, lexicon.WeekSuffix); suffixLength > 0 && !s.isSequenceWord(index, end) {
-		direction, end = suffix, end+suffixLength
-	}
-	if direction.Number > 0 {
-		expression.fields |= fieldWeekOffset
-		expression.weekOffset = direction.Number
-	}
-	expression.IsPast = direction.Number < 0
-	return expression, end
-}
-
-func (s scanner) lookupWeekday(index int) (time.Weekday, int) {
-	for _, class := range []lexicon.Class{lexicon.Weekday, lexicon.ShortWeekday} {
-		if weekday, length := s.Lookup(index, class); length > 0 {
-			return time.Weekday(weekday.Number), index + length
-		}
-	}
-	return 0, 0
-}
-
-// isWeekdayInContext rejects "minggu" as a week and "sun" or "sat" as ordinary words.
-func (s scanner) isWeekdayInContext(start, end int) bool {
-	if s.isAcronym(start) {
-		return false
-	}
-	if offset, length := s.Lookup(start, lexicon.RelativeWeek); length > 0 {
-		return offset.Number == 0 && !s.followsPhrase && s.Is(start+length, lexicon.HourMarker)
-	}
-	if s.Is(start, lexicon.TimeUnit) {
-		isCounted := s.At(start-1).Kind == token.Number || s.Is(start-1, lexicon.Cardinal)
-		return s.followsPhrase || !isCounted && !s.Is(end, lexicon.Ordinal)
-	}
-	return s.Is(start, lexicon.Weekday) || s.hasPrefix && s.At(start-1).Normal != "the" || s.followsPhrase ||
-		s.At(end).Kind != token.Word && s.At(start-1).Normal != "the" ||
-		s.Is(end, lexicon.HourMarker, lexicon.DayPart, lexicon.DependentDayPart, lexicon.Conjunction, lexicon.Weekday, lexicon.ShortWeekday)
-}
-
-// isAcronym reports whether the word at index is consonants in upper case after a lower-case word: "data KMS" is not "kamis".
-func (s scanner) isAcronym(index int) bool {
-	return strings.Trim(s.At(index).Text, "BCDFGHJKLMNPQRSTVWXYZ") == "" && s.At(index-1).Kind == token.Word && !s.At(index-1).IsCapitalized()
-}
-
 // isSequenceWord reports whether "lalu" at index means "then" rather than "ago" for the phrase that begins at start.
 func (s scanner) isSequenceWord(start, index int) bool {
 	return s.Is(index, lexicon.Sequence) && s.At(start-1).IsAlphanumeric() && s.At(index+1).Kind == token.Word
@@ -108,21 +54,53 @@ func (s scanner) readRelativePeriod(index int) (Expression, int) {
 	return Expression{}, 0
 }
 
-// readOffset reads "in 2 hours", "3 hari lagi", "two days ago" and "a week from Monday".
+// readOffset reads "in 2 hours", "3 hari lagi", "two days ago" and "in a month and two days".
 func (s scanner) readOffset(index int) (Expression, int) {
 	start := index + s.Match(index, lexicon.OffsetPrefix)
 	count, unit, end := s.readTimeSpan(start)
-	sign, length := s.Lookup(end, lexicon.OffsetSuffix)
-	switch {
-	case end > 0 && length > 0 && !s.isSequenceWord(index, end):
-		return newOffset(count*float64(sign.Number), unit), end + length
-	case unit == unitWeek && s.Is(end, lexicon.RangeStart) && s.Is(end+1, lexicon.Weekday):
-		weekday, weekdayEnd := s.lookupWeekday(end + 1)
-		return Expression{fields: fieldWeekday | fieldWeeksAfter, weekday: weekday, weeksAfter: int(count)}, weekdayEnd
-	case end > 0 && start > index:
-		return newOffset(count, unit), end
+	if end == 0 {
+		return Expression{}, 0
 	}
-	return Expression{}, 0
+	var days float64
+	if unit == unitWeek || unit == unitMonth {
+		if dayCount, nextUnit, nextEnd := s.readCountedUnit(end + s.Match(end, lexicon.Conjunction)); nextUnit == unitDay {
+			days, end = dayCount, nextEnd
+		}
+	}
+	sign, length := s.Lookup(end, lexicon.OffsetSuffix)
+	if length == 0 || s.isSequenceWord(index, end) {
+		if start == index {
+			return Expression{}, 0
+		}
+		sign.Number, length = 1, 0
+	}
+	expression := newOffset(count*float64(sign.Number), unit)
+	if days > 0 {
+		expression.fields |= fieldDayOffset
+		expression.dayOffset = int(days) * sign.Number
+	}
+	return expression, end + length
+}
+
+// readShiftedDate reads "a week from Monday" and "2 hari sebelum tanggal 20".
+func (s scanner) readShiftedDate(index int) (Expression, int) {
+	count, unit, end := s.readCountedUnit(index)
+	sign, length := s.Lookup(end, lexicon.DateShift)
+	if length == 0 || unit != unitDay && unit != unitWeek {
+		return Expression{}, 0
+	}
+	s.hasPrefix = true
+	start := end + length + s.Match(end+length, lexicon.Determiner)
+	expression, end := s.readWeekday(start)
+	if end == 0 {
+		expression, end = s.readCalendarDate(start)
+	}
+	if end == 0 {
+		expression, end = s.readRelativeDay(start)
+	}
+	expression.fields |= fieldDaysAfter
+	expression.daysAfter = int(count) * sign.Number * lo.Ternary(unit == unitWeek, daysPerWeek, 1)
+	return expression, end
 }
 
 // readSpan reads "the last 7 days" and "3 hari ke depan".
@@ -139,48 +117,6 @@ func (s scanner) readSpan(index int) (Expression, int) {
 	expression := newOffset(count*float64(sign.Number), unit)
 	expression.fields |= fieldSpan
 	return expression, end
-}
-
-// readDuration reads "selama 2 jam", and the "sejam" that ends "jam 3 sejam".
-func (s scanner) readDuration(index int) (Expression, int) {
-	length := s.Match(index, lexicon.DurationPrefix)
-	if length == 0 && !s.followsPhrase {
-		return Expression{}, 0
-	}
-	minutes, unit, end := s.readTimeSpan(index + length)
-	if unit != unitMinute || length == 0 && s.At(end).Kind == token.Word || s.Is(end, lexicon.OffsetSuffix) && !s.Is(end, lexicon.Sequence) {
-		return Expression{}, 0
-	}
-	return Expression{fields: fieldDuration, duration: time.Duration(minutes) * time.Minute}, end
-}
-
-// readTimeSpan reads a count and a unit. It converts hours to minutes, so "1 jam 30 menit" is 90 minutes.
-func (s scanner) readTimeSpan(index int) (count float64, unit string, end int) {
-	count, unit, end = s.readCountedUnit(index)
-	if unit != unitHour {
-		return count, unit, end
-	}
-	count *= minutesPerHour
-	if minutes, nextUnit, nextEnd := s.readCountedUnit(end + s.Match(end, lexicon.Conjunction)); nextUnit == unitMinute {
-		return count + minutes, unitMinute, nextEnd
-	}
-	percent, length := s.Lookup(end, lexicon.Fraction)
-	return count + float64(percent.Number)*minutesPerHour/100, unitMinute, end + length
-}
-
-func (s scanner) readCountedUnit(index int) (count float64, unit string, end int) {
-	if single, length := s.Lookup(index, lexicon.SingleTimeUnit); length > 0 {
-		return 1, single.Label, index + length
-	}
-	count, end = s.ReadDecimal(index)
-	value, length := s.Lookup(end, lexicon.TimeUnit)
-	if s.At(end).Text == "hr" && (s.At(index-1).Normal == "in" || s.At(index-1).Normal == "for") {
-		value.Label = unitHour // Elsewhere "hr" abbreviates "hari".
-	}
-	if length == 0 || count <= 0 || count > maxUnitCount || value.Label != unitHour && count != math.Trunc(count) {
-		return 0, "", 0
-	}
-	return count, value.Label, end + length
 }
 
 func newOffset(count float64, unit string) Expression {

@@ -1,7 +1,6 @@
 package temporal
 
 import (
-	"strings"
 	"time"
 
 	"beres/server/internal/parser/lexicon"
@@ -10,11 +9,12 @@ import (
 
 // readRepeat reads "tiap hari", "monthly" and "on Mondays". In "tiap Senin" it reads only "tiap".
 func (s scanner) readRepeat(index int) (Expression, int) {
-	if end := s.readUnsupportedRepeat(index); end > 0 {
-		return Expression{IsUnsupportedRepeat: true}, end
+	if expression, end := s.readUnsupportedRepeat(index); end > 0 {
+		expression.IsUnsupportedRepeat = true
+		return expression, end
 	}
 	if weekday, length := s.Lookup(index, lexicon.PluralWeekday); length > 0 {
-		if strings.ContainsAny(s.At(index).Text, "'’") {
+		if s.At(index).IsPossessive() {
 			return Expression{fields: fieldWeekday, weekday: time.Weekday(weekday.Number)}, index + length // "Monday's" is not a plural.
 		}
 		return Expression{fields: fieldRepeat | fieldWeekday, repeat: repeatWeekly, weekday: time.Weekday(weekday.Number)}, index + length
@@ -36,7 +36,7 @@ func (s scanner) readRepeat(index int) (Expression, int) {
 		}
 		return expression, index + length
 	}
-	if interval, length := s.Lookup(index, lexicon.ReminderInterval); length > 0 && s.Is(index-1, lexicon.Request) {
+	if interval, length := s.Lookup(index, lexicon.ReminderInterval); length > 0 && s.Is(index-1, lexicon.ReminderNoun) {
 		return newRepeat(interval.Label), index + length
 	}
 	if next > index {
@@ -50,7 +50,7 @@ func (s scanner) readRepeat(index int) (Expression, int) {
 // modifiesNoun reports whether the adjective before index belongs to the title: "weekly report".
 func (s scanner) modifiesNoun(index int) bool {
 	return s.At(index).Kind == token.Word && !s.Is(index, lexicon.TemporalPrefix, lexicon.Preposition, lexicon.HourMarker,
-		lexicon.DayMarker, lexicon.Conjunction, lexicon.TrailingFiller, lexicon.Every, lexicon.RecordNoun)
+		lexicon.DayMarker, lexicon.Conjunction, lexicon.TrailingFiller, lexicon.Every, lexicon.RecordNoun, lexicon.ReminderNoun)
 }
 
 // inferInterval returns the interval at which the phrase at index recurs, or "".
@@ -76,27 +76,29 @@ func (s scanner) inferInterval(index int) string {
 }
 
 // readUnsupportedRepeat reads "every 2 weeks", "3 bulan sekali", "every other Friday" and "tiap Senin pertama".
-func (s scanner) readUnsupportedRepeat(index int) int {
+// The expression holds the weekday, which dates the first occurrence.
+func (s scanner) readUnsupportedRepeat(index int) (Expression, int) {
 	if length := s.Match(index, lexicon.UnsupportedRepeat); length > 0 {
-		return index + length
+		return Expression{}, index + length
 	}
 	start := index + s.Match(index, lexicon.Every)
 	if count, unit, end := s.readTimeSpan(start); end > 0 && (count != 1 || unit == unitMinute) {
 		if length := s.Match(end, lexicon.Once); length > 0 || start > index {
-			return end + length
+			return Expression{}, end + length
 		}
+	}
+	ranked, rankedEnd := s.readRankedWeekday(start)
+	if length := s.Match(rankedEnd, lexicon.OfTheMonth); rankedEnd > 0 && length > 0 {
+		return ranked, rankedEnd + length
 	}
 	if start == index {
-		return 0
+		return Expression{}, 0
 	}
-	_, ordinalEnd := s.ReadOrdinal(start)
-	unitStart := max(ordinalEnd, start+s.Match(start, lexicon.Alternate))
-	if _, end := s.readWeekday(unitStart); end > 0 {
-		if length := s.Match(end, lexicon.Ordinal, lexicon.Alternate); length > 0 || unitStart > start {
-			return end + length + s.Match(end+length, lexicon.OfTheMonth)
-		}
+	prefixLength := s.Match(start, lexicon.Alternate)
+	if expression, end := s.readWeekday(start + prefixLength); end > 0 && prefixLength+s.Match(end, lexicon.Alternate) > 0 {
+		return expression, end + s.Match(end, lexicon.Alternate)
 	}
-	return 0
+	return ranked, rankedEnd
 }
 
 func newRepeat(interval string) Expression {

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"cloud.google.com/go/civil"
+	"github.com/samber/lo"
 )
 
 // The directions in which an incomplete date is searched.
@@ -67,29 +68,56 @@ func (e *Expression) findDate(today, origin civil.Date, direction int) (civil.Da
 		direction = backward
 	}
 	switch {
-	case e.has(fieldDay | fieldMonth | fieldYear):
-		return e.findCalendarDate(today, origin, direction)
-	case e.has(fieldWeekday):
-		switch {
-		case e.has(fieldWeekOffset):
-			origin, direction = getMonday(today).AddDays(e.weekOffset*daysPerWeek), forward
-		case e.IsPast && (e.dayOffset < 0 || !e.has(fieldDayOffset)):
-			origin = today.AddDays(-1)
-		case e.dayOffset > 0:
-			origin = today.AddDays(1) // "besok Senin" is never today.
+	case e.has(fieldDay), e.has(fieldMonth|fieldYear) && !e.has(fieldWeekday|fieldRepeat):
+		date, exists := e.findCalendarDate(today, origin, direction)
+		return date.AddDays(e.daysAfter), exists
+	case e.has(fieldMonth | fieldYear), e.has(fieldMonthOffset) && e.has(fieldWeekday):
+		// "every Wednesday in March" starts with that month.
+		if date, _ := e.findCalendarDate(today, origin, direction); direction == forward && clampDate(date.Year, date.Month, 1).After(origin) {
+			origin = clampDate(date.Year, date.Month, 1)
 		}
-		for origin.Weekday() != e.weekday && (e.weekday != weekend || !isWeekend(origin)) {
-			origin = origin.AddDays(direction)
-		}
-		return origin.AddDays(e.weeksAfter * daysPerWeek), true
-	case e.HasDate():
+	case e.HasDate() && !e.has(fieldWeekday):
 		origin = clampDate(today.Year+e.yearOffset, today.Month+time.Month(e.monthOffset), today.Day)
-		origin = origin.AddDays(e.dayOffset + e.weekOffset*daysPerWeek)
+		origin = origin.AddDays(e.dayOffset + e.weekOffset*daysPerWeek + e.daysAfter)
+	}
+	if e.has(fieldWeekday) {
+		return e.findWeekday(today, origin, direction).AddDays(e.daysAfter), true
 	}
 	for e.repeat == repeatWeekdays && isWeekend(origin) {
 		origin = origin.AddDays(1)
 	}
 	return origin, true
+}
+
+func (e *Expression) findWeekday(today, origin civil.Date, direction int) civil.Date {
+	switch {
+	case e.has(fieldWeekOffset):
+		origin, direction = getMonday(today).AddDays(e.weekOffset*daysPerWeek), forward
+	case e.IsPast && (e.dayOffset < 0 || !e.has(fieldDayOffset)):
+		origin = today.AddDays(-1)
+	case e.dayOffset > 0:
+		origin = today.AddDays(1) // "besok Senin" is never today.
+	}
+	weekday := origin.Weekday()
+	if e.weekday == weekend && (weekday == time.Saturday || weekday == time.Sunday) {
+		return origin
+	}
+	target := e.weekday
+	if target == weekend {
+		target = lo.Ternary(direction == forward, time.Saturday, time.Sunday)
+	}
+	date := origin.AddDays(direction * ((direction*int(target-weekday) + daysPerWeek) % daysPerWeek))
+	for e.has(fieldWeekOfMonth) && !isInWeekOfMonth(date, e.weekOfMonth) {
+		date = date.AddDays(direction * daysPerWeek)
+	}
+	return date
+}
+
+func isInWeekOfMonth(date civil.Date, week int) bool {
+	if week == lastWeekOfMonth {
+		return date.AddDays(daysPerWeek).Month != date.Month
+	}
+	return (date.Day-1)/daysPerWeek+1 == week
 }
 
 func (e *Expression) findCalendarDate(today, origin civil.Date, direction int) (civil.Date, bool) {

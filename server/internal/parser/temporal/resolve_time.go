@@ -69,11 +69,13 @@ func (e *Expression) getStartMinutes(impliedPart dayPart) (minutes int, isAmbigu
 		end := e.endClock.getMinutes(e.endClock.part)
 		return (end - getForwardDistance(e.clock.minutes, end, minutesPerHalfDay) + minutesPerDay) % minutesPerDay, false
 	}
-	if hour := e.clock.minutes / minutesPerHour; impliedPart == partNoon && hour >= firstMorningHour && hour < firstNoonHour {
-		impliedPart = partUnknown // "pack lunch at 7" is not the time of the meal.
+	hour := e.clock.minutes / minutesPerHour
+	if impliedPart == partNoon && hour >= firstMorningHour && hour < firstNoonHour || impliedPart < partNoon && hour == hoursOnDial {
+		impliedPart = partUnknown // "pack lunch at 7" is not the time of the meal, and "alarm at 12" is not midnight.
 	}
-	if part == partUnknown && (impliedPart < partEvening || e.clock.minutes >= firstEveningHour*minutesPerHour && !e.clock.is24Hour) {
-		part = impliedPart
+	if part == partUnknown && (impliedPart < partEvening || hour >= firstEveningHour && !e.clock.is24Hour) {
+		// With an explicit day, "alarm at 3 today" may still mean the afternoon.
+		return e.clock.getMinutes(impliedPart), !e.clock.is24Hour && (impliedPart == partUnknown || e.has(fieldDayOffset))
 	}
 	return e.clock.getMinutes(part), part == partUnknown && !e.clock.is24Hour
 }

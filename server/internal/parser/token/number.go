@@ -60,6 +60,20 @@ func (l List) ReadOrdinal(index int) (value, end int) {
 	return 0, index
 }
 
+// ReadSpelledYear reads "dua ribu dua puluh delapan" or "twenty twenty-eight" at index. end equals index when there is no year.
+func (l List) ReadSpelledYear(index int) (year, end int) {
+	century, length := l.Lookup(index, lexicon.Century)
+	if length == 0 {
+		return 0, index
+	}
+	const minRest = 10
+	rest, end := l.readTens(index + length)
+	if rest < minRest || l.Is(end, lexicon.Hundred, lexicon.Scale) {
+		return 0, index
+	}
+	return century.Number + rest, end
+}
+
 // ReadDecimal reads "1,5", "45.000", "setengah" or "two and a half" at index. end equals index when there is no number.
 func (l List) ReadDecimal(index int) (value float64, end int) {
 	integer, end := l.ReadInteger(index)

@@ -50,6 +50,11 @@ func (t *Token) IsTitleCase() bool {
 	return t.IsCapitalized() && strings.ContainsFunc(t.Text, unicode.IsLower) && !t.HasDigit()
 }
 
+// IsPossessive reports whether Text ends with an apostrophe and "s".
+func (t *Token) IsPossessive() bool {
+	return strings.HasSuffix(t.Text, "'s") || strings.HasSuffix(t.Text, "’s")
+}
+
 // HasDigit reports whether Text contains a digit.
 func (t *Token) HasDigit() bool {
 	return strings.ContainsFunc(t.Text, isDigit)

@@ -37,7 +37,7 @@ func TokenizeInto(buffer List, text string) List {
 			next.Separator = separator
 			tokens = append(tokens, next)
 			separator, size = 0, len(next.Text)
-			if strings.HasPrefix(text[size:], ".") && tokens.Is(len(tokens)-1, lexicon.Abbreviation) {
+			if strings.HasPrefix(text[size:], ".") && (tokens.Is(len(tokens)-1, lexicon.Abbreviation) || endsWithInitial(tokens, text[size+1:])) {
 				size++
 				tokens[len(tokens)-1].Text = text[:size]
 			}
@@ -45,6 +45,13 @@ func TokenizeInto(buffer List, text string) List {
 		text = text[size:]
 	}
 	return tokens
+}
+
+// endsWithInitial reports whether the last token is one of several dotted letters: "C. F. O.". rest follows its period.
+func endsWithInitial(tokens List, rest string) bool {
+	isInitial := func(text string) bool { return len(text) > 1 && isASCIILetter(text[0]) && text[1] == '.' }
+	last := tokens.At(len(tokens) - 1)
+	return last.Kind == Word && len(last.Text) == 1 && (isInitial(tokens.At(len(tokens)-2).Text) || isInitial(strings.TrimPrefix(rest, " ")))
 }
 
 func readToken(text string) Token {

@@ -1,0 +1,82 @@
+package parser
+
+import (
+	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/temporal"
+	"beres/server/internal/parser/token"
+)
+
+// consumeFrame returns the token count of a command that names its record, "set up a new reminder for me", and records what
+// it signals. It returns zero when there is none, or when it is no longer than minLength.
+func (c *clause) consumeFrame(minLength int) int {
+	words := c.words
+	start := words.Skip(0, lexicon.FrameVerb)
+	hasVerb := start > 0
+	if !hasVerb && !words.Is(0, lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.FrameModifier) {
+		return 0
+	}
+	start = words.Skip(start, lexicon.Determiner, lexicon.FrameModifier, lexicon.Self)
+	end := words.Skip(start, lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.EventNoun, lexicon.FrameModifier, lexicon.FrameSuffix)
+	nouns := words[start:end]
+	hasSubject := words.Is(end, lexicon.RequestLink) && !words.Is(end, lexicon.Destination) && end+1 < len(words)
+	switch {
+	case !nouns.Is(0, lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.EventNoun):
+		if hasVerb {
+			return c.consumeSurroundingFrame(start)
+		}
+		return 0
+	case end <= minLength, c.followsRequest && hasVerb && !nouns.Is(0, lexicon.ReminderNoun):
+		return 0
+	case hasSubject, nouns.Contains(lexicon.Request), nouns.Is(0, lexicon.ReminderNoun) && (end == len(words) || words.Is(end, prefixClasses...)):
+		if nouns.Is(0, lexicon.EventNoun) {
+			c.listType = TypeAppointment
+		}
+	case nouns.Is(0, lexicon.AlarmNoun) && start > minLength && (end == len(words) || words.Is(end, lexicon.Subordinator, lexicon.TrailingFiller)):
+		end = start // The alarm is its own title.
+	default:
+		return 0 // "bikin notifikasi push" and "buat acara tujuh belasan" are what to do.
+	}
+	c.isRequest, c.isPlanned, c.followsRequest = true, true, c.listType == ""
+	return end
+}
+
+// consumeSurroundingFrame handles "set a birthday reminder", whose subject starts at start.
+func (c *clause) consumeSurroundingFrame(start int) int {
+	const maxSubjectLength = 3
+	nounStart, nounEnd := c.words[:min(len(c.words), start+maxSubjectLength+1)].Find(lexicon.ReminderNoun)
+	if nounStart <= start || c.words[nounStart].Normal != "reminder" || c.words.Is(nounStart-1, lexicon.Determiner) {
+		return 0
+	}
+	c.isRequest, c.isPlanned, c.words = true, true, c.words.RemoveRange(nounStart, nounEnd)
+	return start
+}
+
+// extractLeadTime moves the "15 menit sebelumnya" of a request from words to remark.
+// Without a date of its own, "an hour before my meeting" is the title.
+func (c *clause) extractLeadTime() {
+	const maxLengthTokenCount = 4
+	suffixStart, end := c.words.Find(lexicon.LeadTimeSuffix)
+	for start := max(0, suffixStart-maxLengthTokenCount); start < suffixStart; start++ {
+		if _, lengthEnd := temporal.ReadLength(c.words, start); lengthEnd != suffixStart {
+			continue
+		}
+		followsRequest := c.words[:start].MatchSuffix(lexicon.Request, lexicon.NotifyVerb, lexicon.ReminderNoun) > 0
+		isLast := len(trimPhrases(c.words[end:], lexicon.TrailingFiller)) == 0
+		if followsRequest && isLast || !c.schedule.IsEmpty() && (followsRequest || isLast && c.words.Contains(lexicon.Request)) {
+			c.remark, c.words = c.words[start:end].String(), c.words.RemoveRange(start, end)
+		}
+		return
+	}
+}
+
+// formatBareRequest returns the title of a clause that has nothing but a request and a date: "remind me".
+func formatBareRequest(tokens token.List) string {
+	words := trimPhrases(removeTemporalTokens(tokens), lexicon.LeadingFiller, lexicon.TrailingFiller, lexicon.PoliteQuestion, lexicon.Greeting)
+	if nounStart, _ := words.Find(lexicon.ReminderNoun, lexicon.EventNoun); nounStart > 0 && words.Is(words.Skip(0, lexicon.Self, lexicon.Intent), lexicon.FrameVerb) {
+		words = words[nounStart:]
+	}
+	if len(words) == 0 {
+		return tokens.String()
+	}
+	return words.String()
+}
