@@ -7,6 +7,9 @@ import (
 	"beres/server/internal/parser/token"
 )
 
+// maxEventModifierCount bounds the words that describe an event before it: "Ana's surprise party".
+const maxEventModifierCount = 2
+
 func isAppointment(c *clause) bool {
 	if c.schedule.IsEmpty() {
 		return false
@@ -50,7 +53,6 @@ func hasEvent(words token.List, classes ...lexicon.Class) bool {
 
 // trimScheduleVerb turns "schedule a meeting" into "meeting". It returns c.words when the verb is the task itself.
 func trimScheduleVerb(c *clause) token.List {
-	const maxModifierCount = 2 // "Ana's birthday party"
 	if c.followsRequest {
 		return c.words
 	}
@@ -64,7 +66,7 @@ func trimScheduleVerb(c *clause) token.List {
 	rest := c.words[c.words.Skip(length, lexicon.Determiner, lexicon.Self):]
 	start, _ := rest.Find(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
 	// "buat kue arisan" makes something for the event.
-	modifiesOtherNoun := start > maxModifierCount || start > 0 && rest[:start].Contains(lexicon.Preposition) || start > 0 && c.words.Is(0, lexicon.MakeVerb) && !rest.Is(0, lexicon.FrameModifier)
+	modifiesOtherNoun := start > maxEventModifierCount || start > 0 && rest[:start].Contains(lexicon.Preposition) || start > 0 && c.words.Is(0, lexicon.MakeVerb) && !rest.Is(0, lexicon.FrameModifier)
 	isMeal := !rest.Is(start, lexicon.NounEvent, lexicon.TimedEvent) && !rest.Contains(lexicon.Companion) && c.words.Is(0, lexicon.CookVerb) // "make dinner"
 	if start < 0 || modifiesOtherNoun || isMeal || rest.Is(0, lexicon.TaskNoun) || rest.Is(start, lexicon.Artifact) && !c.words.Is(0, lexicon.CalendarVerb) {
 		return c.words

@@ -97,6 +97,9 @@ func joinsNames(left *openClause, right *clause) bool {
 
 // hasOwnAmount reports whether the amount of right excludes left, unlike in "beli kopi dan roti 45rb".
 func hasOwnAmount(left *openClause, right *clause, strength separator) bool {
+	if right.words.Contains(lexicon.PerUnit) && right.words[0].IsTitleCase() && left.last.words.At(len(left.last.words)-1).IsTitleCase() {
+		return false // "nalangin Budi, Sari masing-masing 30rb"
+	}
 	if strength == separatorComma {
 		return !left.isPurchase || !right.words.Is(0, lexicon.Product)
 	}
@@ -114,10 +117,11 @@ func isListEntry(left *openClause, right *clause, strength separator, listType I
 		return false
 	case !right.schedule.IsEmpty():
 		isAttendee := words[0].IsTitleCase() && (len(words) == 1 || left.head.words.Contains(lexicon.Companion))
-		isObject := left.head.words.Is(0, lexicon.EnumeratingVerb) && left.head != left.last
+		isObject := left.head.words.Is(0, lexicon.EnumeratingVerb) && left.head != left.last ||
+			left.head.words.Is(0, lexicon.PayVerb) && !startsWithAction(words) && words.Contains(lexicon.BillNoun)
 		// The event of "undang Budi dan Sari ke rapat" belongs to the verb.
 		eventStart, _ := words.Find(lexicon.NounEvent, lexicon.TimedEvent, lexicon.Preposition, lexicon.Determiner)
-		isEvent := words.Is(eventStart, lexicon.NounEvent, lexicon.TimedEvent) && hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent)
+		isEvent := eventStart <= maxEventModifierCount && words.Is(eventStart, lexicon.NounEvent, lexicon.TimedEvent) && hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent)
 		return strength == separatorComma && !isAttendee && !isObject || isEvent
 	case left.isPurchase || strength != separatorComma:
 		return false

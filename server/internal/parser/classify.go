@@ -98,6 +98,7 @@ func isRoutine(c *clause) bool {
 	}
 	return addsToShoppingList(c) || c.words.Is(0, lexicon.ReportVerb) && !c.isRequest && namesStoredData(c.words) ||
 		c.words.Is(0, lexicon.ReportVerb, lexicon.LookupVerb) && isOnlyTopic(c.words) ||
+		!startsWithVerb(c.words) && c.words.Contains(lexicon.ReportVerb, lexicon.SummaryNoun) && c.words.Contains(lexicon.Topic) || // "weekly recap of my spending"
 		c.isRequest && len(c.words) > 1 && !startsWithVerb(c.words) && isOnlyTopic(c.words) // "ingetin tagihan yang belum dibayar"
 }
 

@@ -21,7 +21,7 @@ func (c *clause) consumeFrame(minLength int) int {
 	hasSubject := words.Is(end, lexicon.RequestLink) && !words.Is(end, lexicon.Destination) && end+1 < len(words)
 	switch {
 	case !nouns.Is(0, lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.EventNoun):
-		if hasVerb {
+		if hasVerb && minLength == 0 {
 			return c.consumeSurroundingFrame(start)
 		}
 		return 0
@@ -62,7 +62,7 @@ func (c *clause) extractLeadTime() {
 		}
 		followsRequest := c.words[:start].MatchSuffix(lexicon.Request, lexicon.NotifyVerb, lexicon.ReminderNoun) > 0
 		isLast := len(trimPhrases(c.words[end:], lexicon.TrailingFiller)) == 0
-		if followsRequest && isLast || !c.schedule.IsEmpty() && (followsRequest || isLast && c.words.Contains(lexicon.Request)) {
+		if followsRequest && isLast || !c.schedule.IsEmpty() && (followsRequest || isLast && c.words.Contains(lexicon.Request, lexicon.ReminderNoun, lexicon.AlarmNoun)) {
 			c.remark, c.words = c.words[start:end].String(), c.words.RemoveRange(start, end)
 		}
 		return

@@ -17,11 +17,11 @@ func (c *clause) extractDestination() {
 	before, after := c.words[:start], c.words[end:]
 	before = before[before.Match(0, lexicon.AddVerb):]
 	before = trimPhrases(before[:len(before)-before.MatchSuffix(lexicon.AddVerb)], lexicon.DestinationLink)
-	if len(before) > 0 && after.At(0).IsAlphanumeric() && listType != TypeAppointment {
-		switch {
-		case after.Is(0, lexicon.Subordinator, lexicon.Self):
-			c.remark, after = joinText(c.remark, after.String()), nil // "because I'm out of it"
-		case !after.Is(0, lexicon.Purpose, lexicon.Conjunction, lexicon.TrailingFiller, lexicon.TrailingRequest, lexicon.Thanks):
+	if len(before) > 0 && listType != TypeAppointment {
+		switch reason := trimSymbols(after); {
+		case reason.Is(0, lexicon.Subordinator, lexicon.Self):
+			c.remark, after = joinText(c.remark, reason.String()), nil // "because I'm out of it"
+		case after.At(0).IsAlphanumeric() && !after.Is(0, lexicon.Purpose, lexicon.Conjunction, lexicon.TrailingFiller, lexicon.TrailingRequest, lexicon.Thanks):
 			return // The words name another list or a place: "ke daftar kontak", "go to the grocery store".
 		}
 	}

@@ -74,7 +74,7 @@ func (m *message) readGoal(c *clause) (Item, bool) {
 	words := slices.DeleteFunc(slices.Clone(c.tokens), func(t token.Token) bool {
 		return t.Kind == token.Temporal && c.schedule.Repeat() == "" && m.expressions[t.Value].HasDate()
 	})
-	if _, end := words.Find(lexicon.GoalMarker); end >= 0 && c.listType != TypeGoal {
+	if _, end := words.Find(lexicon.GoalMarker); end >= 0 && (c.listType != TypeGoal || words.At(end).IsSymbol(":")) {
 		words = words[end:]
 	}
 	words = trimPhrases(words, lexicon.Self, lexicon.Intent, lexicon.Copula, lexicon.Purpose, lexicon.RequestLink, lexicon.TrailingFiller)

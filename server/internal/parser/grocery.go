@@ -15,7 +15,7 @@ func (m *message) readGroceries(c *clause) []Item {
 	occasionStart := len(c.words) - c.words[verbEnd:].MatchSuffix(lexicon.Occasion)
 	products := trimPhrases(c.words[verbEnd:occasionStart], lexicon.OutOfStock)
 	if !isList && (c.hasAmount() || !products.Contains(lexicon.Product, lexicon.Brand, lexicon.GroceryUnit, lexicon.GroceryCue)) ||
-		verbEnd == 0 && !c.hasDestination && startsWithAction(products) {
+		verbEnd == 0 && !c.hasDestination && startsWithAction(products) && products.Match(0, lexicon.DurableGood) < len(products) {
 		return nil
 	}
 	entries := splitEntries(joinRestockQuantity(products))

@@ -86,6 +86,9 @@ func endsGoalList(heading *clause, next segment) bool {
 // readHeading separates "belanja:" or "to do hari ini" from the rest of line. heading is nil when there is none.
 func (m *message) readHeading(line token.List, hasNextLine bool) (heading *clause, body token.List) {
 	end := line.FindSymbol(":")
+	if length := line.Match(0, lexicon.Heading); length > 0 && line.At(length).IsSymbol("-–—") {
+		end = length // "belanja - susu, telur"
+	}
 	hasColon := end >= 0
 	if hasColon {
 		body = line[end+1:]

@@ -38,9 +38,11 @@ func isMemory(c *clause) bool {
 	statesFact := words.Contains(lexicon.Attribute, lexicon.PersonalTrait, lexicon.Copula) ||
 		words.Contains(lexicon.Predicate) && (c.listType == TypeMemory || words[0].IsTitleCase())
 	startsWithSubject := words.Is(0, lexicon.Attribute) || words.Is(1, lexicon.Predicate, lexicon.PersonalTrait, lexicon.Copula)
-	isLoan := c.hasAmount() && words.Contains(lexicon.BorrowVerb, lexicon.LendVerb)
-	isAction := c.isPlanned || isLoan || startsWithVerb(words) && !startsWithSubject
-	isEvent := !c.schedule.IsEmpty() && !words.Contains(lexicon.Attribute, lexicon.OpeningHours) &&
+	isMoneyRecord := c.hasAmount() && (words.Contains(lexicon.BorrowVerb, lexicon.LendVerb) || Repeat(c.schedule.Repeat()) == RepeatMonthly)
+	isAboutUser := c.isSelfSubject && words.Contains(lexicon.Attribute) && !words.Is(0, lexicon.EntryVerb, lexicon.ModifierVerb) // "I wear size 42"
+	isAction := c.isPlanned || isMoneyRecord || startsWithVerb(words) && !startsWithSubject && !isAboutUser
+	isHabit := c.schedule.Repeat() != "" && startsWithPerson(words)
+	isEvent := !c.schedule.IsEmpty() && !isHabit && !words.Contains(lexicon.Attribute, lexicon.OpeningHours) &&
 		hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
 	return !isAction && !isEvent && (statesFact || c.listType == TypeMemory && !c.schedule.IsRelative() && !c.schedule.HasClock())
 }
@@ -59,14 +61,16 @@ func statesIdentifier(words token.List) bool {
 // isFactAboutName reports whether words is a name and a statement about that person: "Budi suka kopi".
 func isFactAboutName(words token.List) bool {
 	length := measureName(words)
-	return (words.At(0).IsTitleCase() && words[0].IsUnlisted() || words.Is(0, lexicon.Honorific, lexicon.Relative)) && length+1 < len(words) &&
+	return startsWithPerson(words) && length+1 < len(words) &&
 		words.Is(length, lexicon.PersonalTrait, lexicon.PersonalAttribute, lexicon.Copula)
 }
 
 // findSubject returns the bounds of the person or thing that a fact is about.
 func findSubject(words token.List) (start, end int) {
 	limit := 1
-	for limit < len(words) && !startsFact(words, limit) {
+	// In "the password at the cafe is ...", the preposition belongs to the subject.
+	copulaStart, _ := words.Find(lexicon.Copula)
+	for limit < len(words) && (!startsFact(words, limit) || limit < copulaStart && words.Is(limit, lexicon.Preposition)) {
 		limit++
 	}
 	for index := range min(limit, len(words)-1) {
@@ -82,7 +86,7 @@ func findSubject(words token.List) (start, end int) {
 			continue // "cucu saya Alif" is about Alif.
 		}
 		if isName || isOwner || words.Is(index, lexicon.Relative, lexicon.Honorific) {
-			return index, index + measureName(words[index:min(limit, len(words)-1)])
+			return index, index + measureNames(words[index:min(limit, len(words)-1)])
 		}
 	}
 	startsWithThing := words.Is(0, lexicon.Attribute, lexicon.DurableGood)

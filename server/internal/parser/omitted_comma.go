@@ -39,7 +39,7 @@ func (m *message) startsScheduledEntry(line token.List, index int, previous *tem
 	const maxPhraseCount = 3 // "besok pagi jam 7"
 	actionIndex, phraseIndex := index, index
 	switch {
-	case line[0].Kind == token.Temporal && line[index-1].IsAlphanumeric() && !line.Is(index-1, lexicon.Preposition, lexicon.Self, lexicon.Request):
+	case line[0].Kind == token.Temporal && line[index-1].IsAlphanumeric() && !line.Is(index-1, lexicon.Preposition, lexicon.Determiner, lexicon.Self, lexicon.Request):
 		for actionIndex < index+maxPhraseCount && line.At(actionIndex).Kind == token.Temporal {
 			actionIndex++
 		}

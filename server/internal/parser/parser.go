@@ -43,6 +43,10 @@ func (m *message) interpretClause(c *clause, opensLine bool) {
 	if isSmallTalk(c) {
 		return
 	}
+	if isThanksForSomething(c) {
+		m.addRemark(c)
+		return
+	}
 	if report := m.readReport(c); report != nil {
 		if m.result.Report == nil {
 			m.result.Report = report
@@ -58,8 +62,8 @@ func (m *message) interpretClause(c *clause, opensLine bool) {
 		m.result.Updates = append(m.result.Updates, splitByProduct(update)...)
 		return
 	}
-	if m.isRemark(c) {
-		m.remarks = append(m.remarks, joinText(c.remark, c.tokens.String()))
+	if m.isComment(c) {
+		m.addRemark(c)
 		return
 	}
 	if opensLine && c.opensWithSchedule && (c.schedule.HasDate() || c.schedule.Repeat() != "") {

@@ -27,6 +27,5 @@ func isPaidByOther(words token.List) bool {
 		return false
 	}
 	object := words[words.Skip(verbStart+length, lexicon.Purpose):]
-	isPerson := words.Is(0, lexicon.Honorific, lexicon.Relative) || words[0].IsUnlisted() && words[0].IsTitleCase()
-	return isPerson || words[0].IsUnlisted() && (object.Is(0, lexicon.Self) || object.At(0).Normal == "my" || words.Is(verbStart, lexicon.GiveVerb))
+	return startsWithPerson(words) || words[0].IsUnlisted() && (object.Is(0, lexicon.Self) || object.At(0).Normal == "my" || words.Is(verbStart, lexicon.GiveVerb))
 }

@@ -7,7 +7,11 @@ import (
 	"beres/server/internal/parser/token"
 )
 
-const maxNameWordCount = 4
+const (
+	maxNameWordCount = 4
+	// maxNameListLength is in tokens, and fits about six names with their separators.
+	maxNameListLength = 12
+)
 
 // findBorrower reads the name in "Sari 1jt" or "1jt ke Sari", and returns the other words as rest.
 func findBorrower(words token.List) (name, rest token.List) {
@@ -19,8 +23,22 @@ func findBorrower(words token.List) (name, rest token.List) {
 	if !words.At(start).IsCapitalized() && !words.Is(start, lexicon.Honorific, lexicon.Self, lexicon.Relative) {
 		start += findLikeliestName(words[start:])
 	}
-	end := start + measureName(words[start:])
+	end := start + measureNames(words[start:])
 	return words[start:end], words.RemoveRange(start, end)
+}
+
+// measureNames is measureName for a list: "Budi, Sari dan Tono".
+func measureNames(words token.List) int {
+	length := measureName(words)
+	for length > 0 && length < maxNameListLength {
+		strength, separatorLength := matchSeparator(words, length)
+		next := length + separatorLength
+		if strength == separatorNone || strength > separatorComma || !startsWithPerson(words[next:]) && !words.At(next).IsUnlisted() && !words.At(next).IsTitleCase() {
+			break
+		}
+		length = next + measureName(words[next:])
+	}
+	return length
 }
 
 // findLikeliestName returns the index of a capitalized word, else of an honorific, relative or unlisted word, else zero.
@@ -41,8 +59,8 @@ func measureName(words token.List) int {
 	if words.At(0).Kind != token.Word {
 		return 0
 	}
-	length := 1
-	if words.Is(0, lexicon.Honorific, lexicon.BusinessNoun) && (words.At(1).IsUnlisted() || words.At(1).IsCapitalized()) {
+	length := max(1, words.Match(0, lexicon.Honorific))
+	if length == 1 && words.Is(0, lexicon.Honorific, lexicon.BusinessNoun) && (words.At(1).IsUnlisted() || words.At(1).IsCapitalized()) {
 		length++
 	}
 	for length < maxNameWordCount && words.At(length).IsTitleCase() && trimPossessive(words[length-1].Text) == words[length-1].Text {
@@ -53,7 +71,8 @@ func measureName(words token.List) int {
 
 // isPersonName reports whether words can name somebody other than the user.
 func isPersonName(words token.List) bool {
-	if len(words) == 0 || len(words) > maxNameWordCount || words[0].Kind != token.Word || words.Is(0, lexicon.Self, lexicon.PayVerb) {
+	firstEnd, _, _ := findSeparator(words, 0) // Several names may be listed.
+	if len(words) == 0 || firstEnd > maxNameWordCount || len(words) > maxNameListLength || words[0].Kind != token.Word || words.Is(0, lexicon.Self, lexicon.PayVerb) {
 		return false
 	}
 	_, overflow := splitTitle(words.String())
@@ -74,4 +93,9 @@ func trimRole(name token.List) token.List {
 		return rest
 	}
 	return name
+}
+
+// startsWithPerson reports whether words starts with an honorific, a relative or a capitalized unlisted word.
+func startsWithPerson(words token.List) bool {
+	return words.Is(0, lexicon.Honorific, lexicon.Relative) || words.At(0).IsUnlisted() && words[0].IsTitleCase()
 }

@@ -54,7 +54,7 @@ func measureFirstProduct(words token.List) int {
 		isCompound := length == 1 && words.Is(index, lexicon.CompoundPrefix)
 		index = words.Skip(index+length, lexicon.Brand, lexicon.CompoundSuffix)
 		next := skipQuantity(words, index)
-		if words.Is(next, lexicon.Product) && words[next].Separator == ' ' && (!isCompound || next > index) {
+		if words.Is(next, lexicon.Product) && words[next].Separator == ' ' && (!isCompound || next > index || words.Is(next, lexicon.Staple)) {
 			if isQuantityFirst {
 				return index
 			}

@@ -59,7 +59,7 @@ func (m *message) readAdvance(c *clause) (Item, bool) {
 // buildReceivable takes the title from rest, which holds the words of c other than name and the verb.
 func (m *message) buildReceivable(c *clause, name, rest token.List) (Item, bool) {
 	name = trimRole(name)
-	if !isPersonName(name) || name.Contains(lexicon.BillNoun) && !name.Is(0, lexicon.Honorific, lexicon.Relative) {
+	if end, _, _ := findSeparator(name, 0); end == 0 || !isPersonName(name) || name.Contains(lexicon.BillNoun) && !name.Is(0, lexicon.Honorific, lexicon.Relative) {
 		return Item{}, false
 	}
 	purpose := trimPhrases(removeAmount(rest),
@@ -76,12 +76,13 @@ func splitByBorrower(item Item, c *clause) []Item {
 	if item.Type != TypeReceivable || !c.words.Contains(lexicon.PerUnit) {
 		return []Item{item}
 	}
-	names := token.Tokenize(item.PersonName)
-	end, next, _ := findSeparator(names, 0)
-	if end == 0 || next == len(names) {
-		return []Item{item}
+	var items []Item
+	for names := token.Tokenize(item.PersonName); len(names) > 0; {
+		end, next, _ := findSeparator(names, 0)
+		item.PersonName, names = names[:end].String(), names[next:]
+		if end > 0 {
+			items = append(items, item)
+		}
 	}
-	first, second := item, item
-	first.PersonName, second.PersonName = names[:end].String(), names[next:].String()
-	return []Item{first, second}
+	return items
 }

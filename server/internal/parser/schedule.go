@@ -80,7 +80,8 @@ func (c *clause) addExpression(expression *temporal.Expression, gap token.List, 
 		c.otherSchedules = append(append(c.otherSchedules, between...), *expression)
 		return
 	}
-	isAdjacent := !current.IsEmpty() && isScheduleSeparator(gap)
+	isSlashed := len(gap) == 1 && gap[0].IsSymbol("/") && current.HasWeekday() && expression.HasWeekday() // "Mon/Wed/Fri"
+	isAdjacent := !current.IsEmpty() && (isSlashed || isScheduleSeparator(gap))
 	hasConflict := current.ConflictsWith(expression) || len(trimSymbols(gap)) > 0 && current.NamesOtherDay(expression)
 	// Only weekdays are listed without a separator: "senin rabu jumat".
 	isListed := isAdjacent && (len(gap) > 0 || current.HasWeekday() && expression.HasWeekday())

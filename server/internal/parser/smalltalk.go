@@ -1,10 +1,6 @@
 package parser
 
 import (
-	"strings"
-
-	"cloud.google.com/go/civil"
-
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/token"
 )
@@ -65,25 +61,4 @@ func isAcknowledgement(c *clause) bool {
 	}
 	return len(words) > 1 && c.schedule.IsEmpty() && !words.Is(0, lexicon.Verb, lexicon.Request) &&
 		words.Skip(0, lexicon.Acknowledgement, lexicon.Pleasantry, lexicon.TrailingFiller, lexicon.Greeting, lexicon.Thanks) == len(words)
-}
-
-// isRemark reports whether c is a comment with nothing to do or keep: "hari ini panas banget", "it was nice talking to you".
-func (m *message) isRemark(c *clause) bool {
-	if c.isRequest || c.listType != "" || c.hasAmount() || c.schedule.HasClock() || c.schedule.Repeat() != "" {
-		return false
-	}
-	thanksForSomething := c.words.Is(0, lexicon.ThanksLink) && c.tokens.Contains(lexicon.Thanks)
-	if !thanksForSomething && !c.words.Contains(lexicon.Comment) && !c.words.Is(0, lexicon.CommentOpener) {
-		return false
-	}
-	if date := getDate(c.schedule.Resolve(m.now, 0)); date.After(civil.DateOf(m.now)) && !c.words.Contains(lexicon.Greeting) {
-		return false
-	}
-	content := c.words.RemovePhrases(lexicon.Comment, lexicon.CommentOpener, lexicon.Greeting)
-	if thanksForSomething {
-		return !content.Contains(lexicon.Request, lexicon.Intent)
-	}
-	mayBeTask := c.isPlanned || startsWithAction(c.words) || c.words[0].IsUnlisted() && !strings.HasSuffix(c.words[0].Text, "nya")
-	return (!mayBeTask || c.words.Is(0, lexicon.Comment, lexicon.CommentOpener)) && !content.Contains(lexicon.Intent, lexicon.EntryVerb, lexicon.ModifierVerb,
-		lexicon.NounEvent, lexicon.TimedEvent, lexicon.TaskNoun, lexicon.Product, lexicon.BillNoun, lexicon.DurableGood, lexicon.PersonalTrait, lexicon.Attribute)
 }

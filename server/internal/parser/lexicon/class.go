@@ -195,6 +195,7 @@ var (
 	GroceryUnit     = declareClass("groceryUnit")
 	GroceryCue      = declareClass("groceryCue")
 	CompoundPrefix  = declareClass("compoundPrefix")
+	Staple          = declareClass("staple")
 	CompoundSuffix  = declareClass("compoundSuffix")
 	Product         = declareClass("product")
 	Brand           = declareClass("brand")
@@ -279,6 +280,7 @@ var (
 	Honorific    = declareClass("honorific")
 	BusinessNoun = declareClass("businessNoun")
 	Relative     = declareClass("relative")
+	GivenName    = declareClass("givenName")
 	City         = declareClass("city")
 )
 

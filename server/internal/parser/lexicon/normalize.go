@@ -115,3 +115,14 @@ func listTypos(word string) []string {
 	}
 	return typos
 }
+
+// listShortTypos returns word without its first vowel, as chat abbreviates "minum", and with its first two inner letters swapped.
+// They are derived only for the classes that decide an item's type, where a wrong guess costs less than a missed word.
+func listShortTypos(word string) []string {
+	const minLength, vowels = 5, "aeiou"
+	isVowel := func(index int) bool { return strings.IndexByte(vowels, word[index]) >= 0 }
+	if len(word) < minLength || isVowel(0) || !isVowel(1) || isVowel(2) || !isVowel(3) {
+		return nil
+	}
+	return []string{word[:1] + word[2:], word[:1] + word[2:3] + word[1:2] + word[3:]}
+}

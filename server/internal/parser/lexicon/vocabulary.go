@@ -35,6 +35,11 @@ func buildVocabulary(phrases []phrase) *vocabulary {
 	for _, word := range words {
 		v.addForms(v.normalForms[word].Normal, listTypos(word)...)
 	}
+	for _, p := range phrases {
+		if len(p.words) == 1 && (p.class == verbRoot || p.class == Product || p.class == NounEvent || p.class == BillNoun) {
+			v.addForms(v.normalForms[p.words[0]].Normal, listShortTypos(p.words[0])...)
+		}
+	}
 	for _, word := range v.words {
 		word.Node = v.root.findChild(word.ID)
 	}

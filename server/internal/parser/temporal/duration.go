@@ -12,7 +12,7 @@ import (
 func (s scanner) readDuration(index int) (Expression, int) {
 	length := s.Match(index, lexicon.DurationPrefix)
 	minutes, unit, end := s.readTimeSpan(index + length)
-	if unit != unitMinute || s.Is(end, lexicon.OffsetSuffix, lexicon.LeadTimeSuffix) && !s.Is(end, lexicon.Sequence) {
+	if unit != unitMinute || s.Is(end, lexicon.LeadTimeSuffix) || s.Is(end, lexicon.OffsetSuffix) && !s.Is(end, lexicon.Sequence) {
 		return Expression{}, 0
 	}
 	namesNextHour := s.At(end).Kind == token.Number && s.Is(end-1, lexicon.HourMarker) // "kelas 3 jam 10"

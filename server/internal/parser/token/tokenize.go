@@ -35,6 +35,9 @@ func TokenizeInto(buffer List, text string) List {
 		default:
 			next := readToken(text)
 			next.Separator = separator
+			if next.node.CanReach(lexicon.GivenName) && isNameInSentence(tokens.At(len(tokens)-1), &next) {
+				next.node, next.wordID = nil, 0
+			}
 			tokens = append(tokens, next)
 			separator, size = 0, len(next.Text)
 			if strings.HasPrefix(text[size:], ".") && (tokens.Is(len(tokens)-1, lexicon.Abbreviation) || endsWithInitial(tokens, text[size+1:])) {
@@ -45,6 +48,11 @@ func TokenizeInto(buffer List, text string) List {
 		text = text[size:]
 	}
 	return tokens
+}
+
+// isNameInSentence reports whether word is capitalized without starting a sentence, or is possessive: "call Dan", "dan's".
+func isNameInSentence(previous, word *Token) bool {
+	return word.IsTitleCase() && previous.Kind == Word && !previous.IsCapitalized() || word.IsPossessive()
 }
 
 // endsWithInitial reports whether the last token is one of several dotted letters: "C. F. O.". rest follows its period.
@@ -72,6 +80,7 @@ func readToken(text string) Token {
 
 // readWord keeps digits inside a code ("A3") and dots inside an address, but splits "jam9" and "Rp5.000".
 func readWord(text string) Token {
+	const maxGradeLength = 2
 	size := 0
 	for size < len(text) && isASCIILetter(text[size]) {
 		size++
@@ -84,10 +93,12 @@ func readWord(text string) Token {
 	}
 	word, rest := lexicon.Normalize(text[:size]), text[size:]
 	switch {
+	case size <= maxGradeLength && strings.HasPrefix(rest, "+") && text[size-1] <= 'Z' && !startsWith(rest[1:], isAlphanumeric):
+		size++ // "O+"
 	case strings.HasPrefix(rest, "://"):
 		size = measureRun(text, func(r rune) bool { return unicode.IsGraphic(r) && !unicode.IsSpace(r) }, "")
-	case startsWith(rest, isDigit) && !word.Node.CanReach(lexicon.NumberPrefix), continuesAddress(rest):
-		size = measureRun(text, func(r rune) bool { return isLetter(r) || isDigit(r) }, ".@_'’")
+	case startsWith(rest, isDigit) && !word.Node.CanReach(lexicon.NumberPrefix) && !startsWithAmount(rest), continuesAddress(rest):
+		size = measureRun(text, isAlphanumeric, ".@_'’")
 	default:
 		return newToken(Word, text[:size], word)
 	}
@@ -96,6 +107,13 @@ func readWord(text string) Token {
 
 func newToken(kind Kind, text string, word lexicon.Word) Token {
 	return Token{Kind: kind, Text: text, Normal: word.Normal, wordID: word.ID, node: word.Node}
+}
+
+// startsWithAmount recognizes the "45rb" of "makan45rb". "k" is left out, because "4k" ends many codes.
+func startsWithAmount(text string) bool {
+	text = text[measureRun(text, isDigit, ".,"):]
+	size := measureRun(text, isLetter, "")
+	return size > 1 && lexicon.Normalize(text[:size]).Node.CanReach(lexicon.Scale)
 }
 
 // continuesAddress separates ".pdf" and "@mail" from a sentence typed without a space: ".besok".
@@ -136,6 +154,10 @@ func isASCIILetter(b byte) bool {
 
 func isLetter(r rune) bool {
 	return unicode.IsLetter(r) || r > unicode.MaxLatin1 && unicode.IsMark(r)
+}
+
+func isAlphanumeric(r rune) bool {
+	return isLetter(r) || isDigit(r)
 }
 
 func isEmoji(r rune) bool {

@@ -1,0 +1,43 @@
+package parser
+
+import (
+	"strings"
+
+	"cloud.google.com/go/civil"
+
+	"beres/server/internal/parser/lexicon"
+)
+
+// contentClasses name something to do or keep.
+var contentClasses = []lexicon.Class{
+	lexicon.Intent, lexicon.EntryVerb, lexicon.ModifierVerb, lexicon.NounEvent, lexicon.TimedEvent, lexicon.TaskNoun,
+	lexicon.Product, lexicon.BillNoun, lexicon.DurableGood, lexicon.PersonalTrait, lexicon.Attribute,
+}
+
+// isThanksForSomething recognizes "makasih udah diingetin bayar listrik", whose words would otherwise be a request.
+func isThanksForSomething(c *clause) bool {
+	start := c.tokens.Skip(0, lexicon.LeadingFiller)
+	for c.tokens.At(start).IsSymbol(",") {
+		start = c.tokens.Skip(start+1, lexicon.LeadingFiller)
+	}
+	length := c.tokens.Match(start, lexicon.Thanks)
+	// "alhamdulillah udah bayar kos" reports a payment.
+	return length > 0 && c.tokens[start].Normal != "alhamdulillah" && c.schedule.IsEmpty() && !c.hasAmount() &&
+		c.tokens.Is(c.tokens.Skip(start+length, lexicon.TrailingFiller, lexicon.Addressee), lexicon.ThanksLink)
+}
+
+// isComment reports whether c is a feeling or opinion with nothing to do or keep: "hari ini panas banget".
+func (m *message) isComment(c *clause) bool {
+	words := c.words
+	if c.isRequest || c.listType != "" || !words.Is(0, lexicon.CommentOpener) && !words.Contains(lexicon.Comment) ||
+		c.hasAmount() || c.schedule.HasClock() || c.schedule.Repeat() != "" || getDate(c.schedule.Resolve(m.now, 0)).After(civil.DateOf(m.now)) {
+		return false
+	}
+	mayBeTask := c.isPlanned || startsWithAction(words) || words[0].IsUnlisted() && !strings.HasSuffix(words[0].Text, "nya")
+	return (!mayBeTask || words.Is(0, lexicon.Comment, lexicon.CommentOpener)) &&
+		!words.RemovePhrases(lexicon.Comment, lexicon.CommentOpener).Contains(contentClasses...)
+}
+
+func (m *message) addRemark(c *clause) {
+	m.remarks = append(m.remarks, joinText(c.remark, c.tokens.String()))
+}
