@@ -16,13 +16,16 @@ type buffers struct {
 	expressions []temporal.Expression
 	clauses     []clause
 	words       token.List
+	lines       []token.List
+	// segments holds those of the current line.
+	segments []segment
 }
 
 var messagePool = sync.Pool{New: func() any { return new(message) }}
 
 // release returns m to messagePool with empty buffers.
 func (m *message) release() {
-	*m = message{buffers: buffers{m.tokens[:0], m.expressions[:0], m.clauses[:0], m.words[:0]}}
+	*m = message{buffers: buffers{m.tokens[:0], m.expressions[:0], m.clauses[:0], m.words[:0], m.lines[:0], m.segments[:0]}}
 	messagePool.Put(m)
 }
 

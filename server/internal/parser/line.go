@@ -12,8 +12,8 @@ import (
 const maxHeadingWordCount = 5
 
 // splitLines returns the non-empty lines of tokens. A line of details is appended to the line that it describes.
-func splitLines(tokens token.List) []token.List {
-	var lines []token.List
+func splitLines(tokens token.List, buffer []token.List) []token.List {
+	lines := buffer[:0]
 	for len(tokens) > 0 {
 		end := tokens.FindKind(token.LineBreak)
 		if end < 0 {

@@ -29,7 +29,8 @@ func Parse(text string, now time.Time) Result {
 	m.tokens = token.TokenizeInto(m.tokens, text)
 	tokens := amount.Recognize(replaceListMarkers(trimGreeting(m.tokens)))
 	tokens, m.expressions = temporal.Recognize(tokens, m.expressions)
-	m.interpretLines(splitLines(tokens))
+	m.lines = splitLines(tokens, m.lines)
+	m.interpretLines(m.lines)
 	if len(m.result.Items) == 0 && len(m.result.Updates) == 0 && m.result.Report == nil {
 		m.result.SmallTalk = classifySmallTalk(token.Tokenize(text), len(m.remarks) > 0)
 	} else if len(m.result.Items) > 0 {

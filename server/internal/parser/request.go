@@ -13,6 +13,12 @@ var prefixClasses = []lexicon.Class{
 
 // trimWords removes requests and filler from both ends of words, and records what they signal.
 func (c *clause) trimWords() {
+	c.trimPrefixes()
+	c.trimSuffixes()
+	c.isPlanned = c.isPlanned || c.isRequest
+}
+
+func (c *clause) trimPrefixes() {
 	for {
 		c.words = trimSymbols(c.words)
 		length := c.consumePrefix()
@@ -22,6 +28,9 @@ func (c *clause) trimWords() {
 		c.isInfinitive = c.words[length-1].Normal == "to"
 		c.words = c.words[length:]
 	}
+}
+
+func (c *clause) trimSuffixes() {
 	for {
 		length := c.words.MatchSuffix(lexicon.TrailingFiller, lexicon.Thanks, lexicon.TrailingRequest, lexicon.Conjunction)
 		if c.isPolite {
@@ -36,7 +45,6 @@ func (c *clause) trimWords() {
 		c.isRequest = c.isRequest || c.words.Is(len(c.words)-length, lexicon.TrailingRequest)
 		c.words = trimSymbols(c.words[:len(c.words)-length])
 	}
-	c.isPlanned = c.isPlanned || c.isRequest
 }
 
 // endsWithCompanionName recognizes a person whose name is also a filler or conjunction: "bareng bestie", "coffee with dan".

@@ -153,12 +153,12 @@ func isScheduleSeparator(gap token.List) bool {
 }
 
 func isOnlyPrefix(tokens token.List) bool {
-	if len(tokens) == 0 {
-		return true
+	if len(tokens) == 0 || tokens[len(tokens)-1].IsUnlisted() {
+		return len(tokens) == 0
 	}
 	prefix := clause{words: tokens}
-	prefix.trimWords()
-	return len(prefix.words) == 0
+	prefix.trimPrefixes()
+	return len(trimPhrases(prefix.words, lexicon.TrailingFiller, lexicon.TrailingRequest)) == 0
 }
 
 // applySchedule sets the due, repeat and warning fields of item. It returns the resolved occurrence.

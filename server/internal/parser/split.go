@@ -32,12 +32,13 @@ func (m *message) splitClauses(line token.List, listType ItemType) []segment {
 		listType = TypeTask // "besok:" starts a list.
 	}
 	// Conjunctions bind first, so that a comma is judged by all of "lunch sama Dina jam 1".
-	segments := m.joinSegments(line, m.readSegments(line), separatorConjunction, listType)
+	m.segments = m.readSegments(line)
+	segments := m.joinSegments(line, m.segments, separatorConjunction, listType)
 	return m.joinSegments(line, segments, separatorSentence, listType)
 }
 
 func (m *message) readSegments(line token.List) []segment {
-	var segments []segment
+	segments := m.segments[:0]
 	start, strength, exclamation := 0, separatorNone, ""
 	for index := start; index < len(line); {
 		end, next, nextStrength := findSeparator(line, index)

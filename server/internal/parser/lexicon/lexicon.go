@@ -13,14 +13,15 @@ type Value struct {
 type Node struct {
 	// reachable holds the classes of the phrases that end at or below this node.
 	reachable ClassSet
-	// below holds the classes of the phrases that continue past this node.
-	below ClassSet
-	// terminal holds the classes of entries.
+	// terminal holds the classes of the phrases that end at this node.
 	terminal ClassSet
+	// childFilter is a Bloom filter of childIDs, which spares most searches.
+	childFilter uint64
 	// childIDs is sorted, and holds the word of each of children.
 	childIDs []WordID
 	children []*Node
-	entries  []entry
+	// entries holds the phrases that have a value.
+	entries []entry
 }
 
 type entry struct {
@@ -28,9 +29,9 @@ type entry struct {
 	value Value
 }
 
-// GetChild returns the node reached by appending word, or nil when no phrase of class continues.
-func (n *Node) GetChild(word WordID, class Class) *Node {
-	if !n.below.Has(class) {
+// GetChild returns the node reached by appending word, or nil.
+func (n *Node) GetChild(word WordID) *Node {
+	if n.childFilter&(1<<(word%bitsPerWord)) == 0 {
 		return nil
 	}
 	return n.findChild(word)
@@ -58,14 +59,14 @@ func (n *Node) IsTerminal(class Class) bool {
 	return n.terminal.Has(class)
 }
 
-// GetValue returns the value of the phrase of class that ends at n.
-func (n *Node) GetValue(class Class) (Value, bool) {
-	for _, candidate := range n.entries {
-		if candidate.class == class {
-			return candidate.value, true
+// GetValue returns the value of the phrase of class that ends at n, or the zero Value.
+func (n *Node) GetValue(class Class) Value {
+	for index := range n.entries {
+		if n.entries[index].class == class {
+			return n.entries[index].value
 		}
 	}
-	return Value{}, false
+	return Value{}
 }
 
 func (n *Node) insertPhrase(words []WordID, class Class, value Value) {
@@ -74,11 +75,13 @@ func (n *Node) insertPhrase(words []WordID, class Class, value Value) {
 		index, exists := slices.BinarySearch(node.childIDs, word)
 		if !exists {
 			node.childIDs, node.children = slices.Insert(node.childIDs, index, word), slices.Insert(node.children, index, &Node{})
+			node.childFilter |= 1 << (word % bitsPerWord)
 		}
-		node.below.add(class)
 		node = node.children[index]
 		node.reachable.add(class)
 	}
+	if value != (Value{}) && !node.terminal.Has(class) {
+		node.entries = append(node.entries, entry{class, value})
+	}
 	node.terminal.add(class)
-	node.entries = append(node.entries, entry{class, value})
 }

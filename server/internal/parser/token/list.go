@@ -17,7 +17,7 @@ var outOfRange Token
 
 // At returns the token at index for reading. Its Kind is None when index is out of range.
 func (l List) At(index int) *Token {
-	if index < 0 || index >= len(l) {
+	if uint(index) >= uint(len(l)) {
 		return &outOfRange
 	}
 	return &l[index]
@@ -25,38 +25,36 @@ func (l List) At(index int) *Token {
 
 // Lookup returns the value and token count of the longest phrase of class that starts at index.
 func (l List) Lookup(index int, class lexicon.Class) (value lexicon.Value, length int) {
-	node, length := l.findTerminal(index, class)
-	if length > 0 {
-		value, _ = node.GetValue(class)
+	node := l.At(index).node
+	for end := index + 1; node.CanReach(class); end++ {
+		if node.IsTerminal(class) {
+			value, length = node.GetValue(class), end-index
+		}
+		node = node.GetChild(l.At(end).wordID)
 	}
 	return value, length
 }
 
-// findTerminal returns the last trie node and the token count of the longest phrase of class that starts at index.
-func (l List) findTerminal(index int, class lexicon.Class) (terminal *lexicon.Node, length int) {
-	node := l.At(index).node
-	for end := index + 1; node.CanReach(class); end++ {
-		if node.IsTerminal(class) {
-			terminal, length = node, end-index
-		}
-		node = node.GetChild(l.At(end).wordID, class)
-	}
-	return terminal, length
-}
-
 // Match returns the token count of the longest phrase of any of classes that starts at index.
-func (l List) Match(index int, classes ...lexicon.Class) int {
-	node, longest := l.At(index).node, 0
-	if node == nil {
-		return 0
-	}
-	for _, class := range classes {
-		if node.CanReach(class) {
-			_, length := l.findTerminal(index, class)
-			longest = max(longest, length)
+func (l List) Match(index int, classes ...lexicon.Class) (length int) {
+	node := l.At(index).node
+	for end := index + 1; node != nil; end++ {
+		canReach := false
+		for _, class := range classes {
+			if !node.CanReach(class) {
+				continue
+			}
+			if canReach = true; node.IsTerminal(class) {
+				length = end - index
+				break
+			}
 		}
+		if !canReach {
+			break
+		}
+		node = node.GetChild(l.At(end).wordID)
 	}
-	return longest
+	return length
 }
 
 // CanStart reports whether the token at index is the first word of any phrase of classes. It is a fast filter for Match.
@@ -67,7 +65,7 @@ func (l List) CanStart(index int, classes *lexicon.ClassSet) bool {
 // MatchSuffix returns the token count of the longest phrase of any of classes that ends the list.
 func (l List) MatchSuffix(classes ...lexicon.Class) int {
 	for length := min(len(l), maxSuffixLength); length > 0; length-- {
-		if l.Match(len(l)-length, classes...) == length {
+		if l[len(l)-length].canStart(classes) && l.Match(len(l)-length, classes...) == length {
 			return length
 		}
 	}
@@ -92,9 +90,8 @@ func (l List) Skip(index int, classes ...lexicon.Class) int {
 
 // Find returns the bounds of the first phrase of any of classes. Both are -1 when there is none.
 func (l List) Find(classes ...lexicon.Class) (start, end int) {
-	set := lexicon.NewClassSet(classes...)
 	for index := range l {
-		if !l.CanStart(index, &set) {
+		if !l[index].canStart(classes) {
 			continue
 		}
 		if length := l.Match(index, classes...); length > 0 {

@@ -12,14 +12,10 @@ const digitGroupLength = 3
 // ReadInteger reads digits, or number words below 1,000, at index. end equals index when there is no integer.
 func (l List) ReadInteger(index int) (value, end int) {
 	if l.At(index).Kind == Number {
-		if strings.ContainsAny(l[index].Text, ".,:/") {
-			return 0, index // ParseInt would allocate an error.
-		}
-		parsed, err := strconv.ParseInt(l[index].Text, 10, 32)
-		if err != nil {
+		if l[index].Value < 0 {
 			return 0, index
 		}
-		return int(parsed), index + 1
+		return int(l[index].Value), index + 1
 	}
 	value, end = l.readTens(index)
 	if length := l.Match(end, lexicon.Hundred); length > 0 {
@@ -90,6 +86,9 @@ func (l List) ReadDecimal(index int) (value float64, end int) {
 
 // parseDecimal accepts both locales: "." or "," separates thousands when exactly three digits follow it.
 func parseDecimal(text string) (float64, error) {
+	if strings.ContainsAny(text, ":/") {
+		return 0, strconv.ErrSyntax
+	}
 	groups := strings.FieldsFunc(text, func(r rune) bool { return r == '.' || r == ',' })
 	for index := 1; index < len(groups); index++ {
 		if len(groups[index]) != digitGroupLength {

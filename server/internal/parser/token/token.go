@@ -34,9 +34,22 @@ type Token struct {
 	Text string
 	// Normal is the form that the lexicon lists.
 	Normal string
-	// Value is the minor units of an Amount, or the index of a Temporal token's expression.
+	// Value is the minor units of an Amount, the index of a Temporal token's expression,
+	// or the value of a Number. It is -1 for a Number that is not a 32-bit integer.
 	Value int64
 	node  *lexicon.Node
+}
+
+// canStart is an inlined filter that spares most calls of List.Match.
+func (t *Token) canStart(classes []lexicon.Class) bool {
+	if t.node != nil {
+		for _, class := range classes {
+			if t.node.CanReach(class) {
+				return true
+			}
+		}
+	}
+	return false
 }
 
 // IsCapitalized reports whether the token is a word that starts with an upper-case letter.

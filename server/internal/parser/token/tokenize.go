@@ -1,6 +1,7 @@
 package token
 
 import (
+	"strconv"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -73,9 +74,21 @@ func readToken(text string) Token {
 	case isEmoji(first), startsWith(text[size:], isEmojiModifier):
 		kind, size = Emoji, size+measureRun(text[size:], isEmoji, "")
 	case isDigit(first):
-		kind, size = Number, measureRun(text, isDigit, ".,:/")
+		return readNumber(text)
 	}
 	return newToken(kind, text[:size], lexicon.Lookup(text[:size]))
+}
+
+func readNumber(text string) Token {
+	text = text[:measureRun(text, isDigit, ".,:/")]
+	number := newToken(Number, text, lexicon.Lookup(text))
+	number.Value = -1
+	if !strings.ContainsAny(text, ".,:/") { // ParseInt would allocate an error.
+		if value, err := strconv.ParseInt(text, 10, 32); err == nil {
+			number.Value = value
+		}
+	}
+	return number
 }
 
 // readWord keeps digits inside a code ("A3") and dots inside an address, but splits "jam9" and "Rp5.000".
