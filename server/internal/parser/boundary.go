@@ -9,7 +9,7 @@ import (
 // The cases run from the strongest evidence to the weakest.
 func startsNewItem(left *openClause, right *clause, strength separator, listType ItemType) bool {
 	switch {
-	case strength == separatorConjunction && joinsNames(left, right):
+	case strength == separatorConjunction && joinsNames(left, right), strength <= separatorComma && isSubjectOf(left, right):
 		return false
 	case len(right.words) == 0, continuesDate(left, right), isDetail(left, right), sharesDestination(left.head, right):
 		return false
@@ -95,6 +95,13 @@ func joinsNames(left *openClause, right *clause) bool {
 		(!right.hasAmount() || len(left.head.words) == 1)
 }
 
+// isSubjectOf reports whether left is only the name of the person that right is about: "Budi - pinjam 50rb".
+func isSubjectOf(left *openClause, right *clause) bool {
+	words := left.head.words
+	return left.head == left.last && left.schedule.IsEmpty() && startsWithPerson(words) && measureName(words) == len(words) &&
+		right.words.Is(0, lexicon.BorrowVerb, lexicon.PersonalTrait)
+}
+
 // hasOwnAmount reports whether the amount of right excludes left, unlike in "beli kopi dan roti 45rb".
 func hasOwnAmount(left *openClause, right *clause, strength separator) bool {
 	if right.words.Contains(lexicon.PerUnit) && right.words[0].IsTitleCase() && left.last.words.At(len(left.last.words)-1).IsTitleCase() {
@@ -117,7 +124,7 @@ func isListEntry(left *openClause, right *clause, strength separator, listType I
 		return false
 	case !right.schedule.IsEmpty():
 		isAttendee := words[0].IsTitleCase() && (len(words) == 1 || left.head.words.Contains(lexicon.Companion))
-		isObject := left.head.words.Is(0, lexicon.EnumeratingVerb) && left.head != left.last ||
+		isObject := left.head != left.last && (left.head.words.Is(0, lexicon.EnumeratingVerb) || !startsWithAction(left.head.words)) ||
 			left.head.words.Is(0, lexicon.PayVerb) && !startsWithAction(words) && words.Contains(lexicon.BillNoun)
 		// The event of "undang Budi dan Sari ke rapat" belongs to the verb.
 		eventStart, _ := words.Find(lexicon.NounEvent, lexicon.TimedEvent, lexicon.Preposition, lexicon.Determiner)

@@ -21,7 +21,11 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 	}
 	isTarget := c.listType == TypeSavingsGoal || c.listType == TypeGoal || c.words.Contains(lexicon.GoalMarker, lexicon.SavingsTarget) ||
 		c.words.Is(0, lexicon.UntensedSaving) && !isSpent(c) && c.schedule.IsEmpty() && getAmountMinor(c.words) >= minImpliedTargetMinor
-	if !isSavings(c, amountIndex, isTarget) || !isTarget && (c.isRequest || c.schedule.Repeat() != "" || c.words.Contains(lexicon.Withdrawal)) {
+	// "nabung 100rb buat hp dan 200rb buat motor"
+	isElliptical := amountIndex == 0 && c.words.Is(1, lexicon.Purpose, lexicon.SavingsFiller) && c.schedule.IsEmpty()
+	isTarget = isTarget || isElliptical && m.getPreviousType() == TypeSavingsGoal
+	continuesDeposits := isElliptical && m.getPreviousType() == TypeSavingsDeposit
+	if !continuesDeposits && !isSavings(c, amountIndex, isTarget) || !isTarget && (c.isRequest || c.schedule.Repeat() != "" || c.words.Contains(lexicon.Withdrawal)) {
 		return Item{}, false
 	}
 	purpose := trimPhrases(removeAmount(removeTemporalTokens(c.words)),

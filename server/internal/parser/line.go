@@ -60,6 +60,7 @@ func (m *message) interpretLines(lines []token.List) {
 		previousItemCount := len(m.result.Items)
 		segments := m.splitClauses(body, heading.listType)
 		m.shareDateWithDayParts(segments)
+		restoreOmittedVerbs(segments)
 		for _, c := range segments {
 			if c.strength != separatorNone && endsGoalList(heading, c) {
 				heading = &clause{}
@@ -121,7 +122,7 @@ func (m *message) readHeading(line token.List, hasNextLine bool) (heading *claus
 		m.sharedDate = heading.schedule
 	}
 	if start != 0 || nameEnd < len(heading.words) {
-		heading.remark = heading.words.String()
+		heading.remark = joinText(heading.remark, heading.words.String())
 	}
 	return heading, body
 }

@@ -23,6 +23,9 @@ func (m *message) readMoney(c *clause) (Item, bool) {
 		c.words.Contains(lexicon.BorrowVerb, lexicon.LendVerb) && !c.words.Is(verbIndex, lexicon.PayVerb, lexicon.SpentVerb) {
 		return m.readReceivable(c)
 	}
+	if nameLength := measureName(c.words); startsWithPerson(c.words) && c.words.Is(nameLength, lexicon.WeakBorrowVerb) {
+		return m.buildReceivable(c, c.words[:nameLength], c.words[c.words.Skip(nameLength, lexicon.WeakBorrowVerb):])
+	}
 	if item, ok := m.readAdvance(c); ok {
 		return item, true
 	}

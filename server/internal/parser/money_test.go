@@ -80,3 +80,61 @@ func TestDepositDependsOnTheWordsAroundTheAmount(t *testing.T) {
 		"paid 250k toward the rent":     "expense|paid toward the rent|250000|Jan 11",
 	})
 }
+
+func TestMoneyOfSomebodyElseIsNoExpense(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"Nina paid for my lunch 60k": "task|Nina paid for my lunch 60k",
+		"Fina nitip 100rb":           "task|Fina nitip 100rb",
+		"mama kasih uang 500rb":      "task|mama kasih uang 500rb",
+		"ditraktir bos makan 200rb":  "task|ditraktir bos makan 200rb",
+	})
+}
+
+func TestIncomeNounDependsOnItsModifier(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"gaji 8jt masuk": "task|gaji 8jt masuk",
+		"gaji ART 2jt":   "expense|gaji ART|2000000|Jan 11",
+	})
+}
+
+func TestBonIsADebtOnlyAfterAName(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"Mang Asep bon kopi 12rb": "receivable|Mang Asep|kopi|12000",
+		"bon bensin 50rb":         "expense|bon bensin|50000|Jan 11",
+	})
+}
+
+func TestBorrowerNameOmitsTheRole(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"lent my cousin Dita 2jt":    "receivable|Dita|2000000",
+		"temen gw Andi pinjem 250rb": "receivable|Andi|250000",
+		"piutang toko Makmur 3jt":    "receivable|toko Makmur|3000000",
+	})
+}
+
+func TestBorrowerList(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"nalangin Budi, Sari, Tono masing-masing 30rb": "receivable|Budi|30000; receivable|Sari|30000; receivable|Tono|30000",
+		"piutang\n- andi 200rb\n- Bu Eka 75rb":         "receivable|andi|200000; receivable|Bu Eka|75000",
+	})
+}
+
+func TestLargeAmountToSaveIsAGoal(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"save 20jt for a laptop": "savingsGoal|laptop|20000000",
+		"save 500k for a laptop": "savingsDeposit|laptop|500000",
+	})
+}
+
+func TestSavingsContinueWithoutAVerb(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"nabung 100rb buat hp dan 200rb buat motor":     "savingsDeposit|hp|100000; savingsDeposit|motor|200000",
+		"target nabung 5jt buat hp dan 20jt buat motor": "savingsGoal|hp|5000000; savingsGoal|motor|20000000",
+	})
+}
+
+func TestAmountMayFollowAWordWithoutASpace(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"parkir2rb bensin20rb": "expense|parkir|2000|Jan 11; expense|bensin|20000|Jan 11",
+	})
+}

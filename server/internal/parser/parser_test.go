@@ -154,6 +154,7 @@ func TestSmallTalk(t *testing.T) {
 		"gak jadi deh":               parser.SmallTalkThanks,
 		"oke sip":                    parser.SmallTalkThanks,
 		"👍":                          parser.SmallTalkThanks,
+		"aku lagi sedih":             "",
 		"...":                        "",
 	} {
 		t.Run(text, func(t *testing.T) {

@@ -20,7 +20,7 @@ func splitEntries(words token.List) []token.List {
 	hasCommas := words.FindSymbol(",") >= 0
 	for index := 0; index < len(words); {
 		end, next, _ := findSeparator(words, index)
-		for continuesRecipients(words[index:end], words[next:]) {
+		for continuesEntry(words[index:end], words[next:]) {
 			end, next, _ = findSeparator(words, next)
 		}
 		rest := trimPhrases(words[index:end], lexicon.EntryFiller, lexicon.TrailingFiller)
@@ -36,9 +36,9 @@ func splitEntries(words token.List) []token.List {
 	return entries
 }
 
-// continuesRecipients reports whether rest starts with a further name of "kopi buat Budi dan Sari".
-func continuesRecipients(entry, rest token.List) bool {
-	return rest.At(0).IsTitleCase() && !rest.Is(0, lexicon.Product, lexicon.Brand) &&
+// continuesEntry reports whether rest describes entry, as in "susu, yang full cream", or adds a name to "kopi buat Budi".
+func continuesEntry(entry, rest token.List) bool {
+	return len(entry) > 0 && rest.Is(0, lexicon.Continuation) && !rest.Is(0, lexicon.Product) || rest.At(0).IsTitleCase() && !rest.Is(0, lexicon.Product, lexicon.Brand) &&
 		entry.At(len(entry)-1).IsTitleCase() && entry.Contains(lexicon.Purpose)
 }
 

@@ -5,6 +5,7 @@ import (
 	"math/rand/v2"
 	"slices"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/samber/lo"
@@ -34,6 +35,20 @@ func TestSplicedMessagesFitTheSchema(t *testing.T) {
 			t.Fatalf("words %q", words)
 		}
 	}
+}
+
+func TestConcurrentCallsShareNoState(t *testing.T) {
+	cases := readCases(t)
+	parseAll := func() []parser.Result {
+		return lo.Map(cases, func(testCase labelledCase, _ int) parser.Result { return parser.Parse(testCase.Text, testCase.Now) })
+	}
+	expected := lo.Must(json.Marshal(parseAll()))
+
+	var group sync.WaitGroup
+	for range 4 {
+		group.Go(func() { assert.Equal(t, expected, lo.Must(json.Marshal(parseAll()))) })
+	}
+	group.Wait()
 }
 
 func TestUnknownWordIsNeverLost(t *testing.T) {

@@ -4,6 +4,7 @@ import (
 	"strings"
 
 	"cloud.google.com/go/civil"
+	"github.com/samber/lo"
 
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/temporal"
@@ -12,10 +13,11 @@ import (
 
 // readShift reads "undur rapat 1 jam" and "push the call back by 30 minutes".
 func readShift(c *clause) Update {
-	if c.isPlanned || c.schedule.HasTime() || !c.words.Contains(lexicon.PostponeVerb, lexicon.AdvanceWord) && !c.words.Is(0, lexicon.MoveVerb) {
+	if c.isPlanned || c.schedule.HasClock() || !c.words.Contains(lexicon.PostponeVerb, lexicon.AdvanceWord) && !c.words.Is(0, lexicon.MoveVerb) {
 		return Update{}
 	}
-	words := token.Tokenize(c.words.String()) // The first pass may have read the length as a duration.
+	// The first pass may have read the length as a duration, or "15 minutes later" as a time.
+	words := token.Tokenize(lo.Ternary(c.schedule.HasTime(), c.tokens, c.words).String())
 	for index := range words {
 		length, end := temporal.ReadLength(words, index)
 		if end == 0 {
@@ -29,7 +31,7 @@ func readShift(c *clause) Update {
 		if words.Contains(lexicon.AdvanceWord) {
 			length = -length
 		}
-		subject := formatSubject(words.RemoveRange(index, end), lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.AdvanceWord, lexicon.ShiftLink)
+		subject := formatSubject(words.RemoveRange(index, end), lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.AdvanceWord, lexicon.ShiftLink, lexicon.LeadingFiller)
 		return Update{Action: ActionReschedule, Subject: subject, ShiftMinutes: int(length.Minutes())}
 	}
 	return Update{}

@@ -65,6 +65,25 @@ func TestUpdates(t *testing.T) {
 	}
 }
 
+func TestShiftHasASignedLength(t *testing.T) {
+	for text, expectedMinutes := range map[string]int{
+		"undur rapat 1 jam":              60,
+		"rapat dimajuin 30 menit":        -30,
+		"tunda rapat 2 hari":             2 * 24 * 60,
+		"push the rapat back by an hour": 60,
+		"move rapat 15 minutes later":    15,
+		"move rapat 1 hour earlier":      -60,
+	} {
+		t.Run(text, func(t *testing.T) {
+			actual := parser.Parse(text, monday).Updates
+
+			require.Len(t, actual, 1)
+			actual[0].Fallback = nil
+			assert.Equal(t, parser.Update{Action: parser.ActionReschedule, Subject: "rapat", ShiftMinutes: expectedMinutes}, actual[0])
+		})
+	}
+}
+
 func TestUpdateFallbackIsTheClauseAsAnItem(t *testing.T) {
 	actual := parser.Parse("ojek bayar 20rb", monday).Updates
 

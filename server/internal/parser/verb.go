@@ -40,3 +40,20 @@ func hasVerbAffix(word string) bool {
 		(slices.ContainsFunc(verbPrefixes, func(prefix string) bool { return strings.HasPrefix(word, prefix) }) ||
 			slices.ContainsFunc(verbSuffixes, func(suffix string) bool { return strings.HasSuffix(word, suffix) }))
 }
+
+// restoreOmittedVerbs gives the second clause of "bayar listrik tgl 10 dan air tgl 15" the verb of the first.
+func restoreOmittedVerbs(segments []segment) {
+	for index := 1; index < len(segments); index++ {
+		previous, next := segments[index-1], segments[index]
+		length := previous.words.Match(0, lexicon.EntryVerb)
+		if length == 0 || next.strength > separatorComma || previous.schedule.IsEmpty() || next.schedule.IsEmpty() || next.isPlanned || next.hasAmount() {
+			continue
+		}
+		isBill := previous.words.Is(0, lexicon.PayVerb) && next.words.Skip(0, lexicon.BillNoun) == len(next.words)
+		isPerson := startsWithPerson(previous.words[length:]) && startsWithPerson(next.words) && measureName(next.words) == len(next.words)
+		if len(next.words) > 0 && (isBill || isPerson) && !startsWithAction(next.words) {
+			next.words = slices.Concat(previous.words[:length], next.words)
+			next.words[length].Separator = ' '
+		}
+	}
+}

@@ -218,6 +218,7 @@ var (
 	AmountDetail       = declareClass("amountDetail")
 	BillNoun           = declareClass("billNoun")
 	BorrowVerb         = declareClass("borrowVerb")
+	WeakBorrowVerb     = declareClass("weakBorrowVerb")
 	DebtNoun           = declareClass("debtNoun")
 	LendVerb           = declareClass("lendVerb")
 	GiveVerb           = declareClass("giveVerb")

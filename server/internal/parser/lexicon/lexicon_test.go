@@ -15,6 +15,8 @@ func TestNormalize(t *testing.T) {
 		"meeting":   {"meetnig", "meetings", "meetingnya"},
 		"battery":   {"batteries"},
 		"telur":     {"tellur"},
+		"minum":     {"mnum"},
+		"lipat":     {"lipet", "ngelipet"},
 		"express":   {"express"},
 		"hr":        {"HR"},
 		"zorblat":   {"Zorblat"},

@@ -117,7 +117,6 @@ func listTypos(word string) []string {
 }
 
 // listShortTypos returns word without its first vowel, as chat abbreviates "minum", and with its first two inner letters swapped.
-// They are derived only for the classes that decide an item's type, where a wrong guess costs less than a missed word.
 func listShortTypos(word string) []string {
 	const minLength, vowels = 5, "aeiou"
 	isVowel := func(index int) bool { return strings.IndexByte(vowels, word[index]) >= 0 }
@@ -125,4 +124,14 @@ func listShortTypos(word string) []string {
 		return nil
 	}
 	return []string{word[:1] + word[2:], word[:1] + word[2:3] + word[1:2] + word[3:]}
+}
+
+// getJakartaForm returns "lipet" for "lipat", and root itself when its last syllable does not change.
+func getJakartaForm(root string) string {
+	const minLength = 5
+	last := len(root) - 1
+	if len(root) < minLength || root[last-1] != 'a' || !strings.ContainsRune("lmnprst", rune(root[last])) {
+		return root
+	}
+	return root[:last-1] + "e" + root[last:]
 }

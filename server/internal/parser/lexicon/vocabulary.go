@@ -32,18 +32,27 @@ func buildVocabulary(phrases []phrase) *vocabulary {
 			v.root.insertPhrase(lo.Map(p.words, func(word string, _ int) WordID { return v.normalForms[word].ID }), p.class, p.value)
 		}
 	}
-	for _, word := range words {
-		v.addForms(v.normalForms[word].Normal, listTypos(word)...)
-	}
-	for _, p := range phrases {
-		if len(p.words) == 1 && (p.class == verbRoot || p.class == Product || p.class == NounEvent || p.class == BillNoun) {
-			v.addForms(v.normalForms[p.words[0]].Normal, listShortTypos(p.words[0])...)
-		}
-	}
+	v.addMisspellings(words, phrases)
 	for _, word := range v.words {
 		word.Node = v.root.findChild(word.ID)
 	}
 	return v
+}
+
+// addMisspellings registers the typos of words, and the chat spellings of the phrases that decide an item's type.
+func (v *vocabulary) addMisspellings(words []string, phrases []phrase) {
+	for _, word := range words {
+		v.addForms(v.normalForms[word].Normal, listTypos(word)...)
+	}
+	for _, p := range phrases {
+		word := p.words[0]
+		if len(p.words) == 1 && slices.Contains([]Class{verbRoot, Product, NounEvent, BillNoun}, p.class) {
+			v.addForms(v.normalForms[word].Normal, listShortTypos(word)...)
+		}
+		if root := getJakartaForm(word); p.class == verbRoot && root != word {
+			v.addForms(v.normalForms[word].Normal, listAffixedForms(root)...)
+		}
+	}
 }
 
 // addListedWords registers and returns the words of phrases. A word that is listed only

@@ -76,6 +76,9 @@ func (s scanner) readClock(index int) (clock, int) {
 		return clock{}, 0
 	}
 	suffixEnd := s.Skip(end, lexicon.HourSuffix)
+	if s.At(end).Normal == "an" && (s.At(end).Separator == 0 || s.At(index).Normal == "jam") {
+		suffixEnd++ // "jam 4an", unlike "at 4 an hour before"
+	}
 	result.isCertain = result.isCertain || start > index || s.Is(end, lexicon.OClock)
 	if meridiem, length := s.Lookup(suffixEnd, lexicon.Meridiem); length > 0 {
 		result.part, result.isCertain = dayPart(meridiem.Number), true

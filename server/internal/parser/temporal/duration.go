@@ -80,5 +80,5 @@ func (s scanner) isShortUnit(countIndex, unitIndex int) bool {
 	if s.At(unitIndex).Normal == "hari" {
 		return s.At(unitIndex).Text == "hr" && (previous == "in" || previous == "for")
 	}
-	return previous == "in" || previous == "h" || s.Is(unitIndex+1, lexicon.OffsetSuffix)
+	return previous == "in" || previous == "h" || s.Is(unitIndex+1, lexicon.OffsetSuffix) && !s.Is(countIndex-1, lexicon.MeasuredInMetres, lexicon.AddVerb)
 }

@@ -42,11 +42,9 @@ type Token struct {
 
 // canStart is an inlined filter that spares most calls of List.Match.
 func (t *Token) canStart(classes []lexicon.Class) bool {
-	if t.node != nil {
-		for _, class := range classes {
-			if t.node.CanReach(class) {
-				return true
-			}
+	for _, class := range classes {
+		if t.node == nil || t.node.CanReach(class) {
+			return t.node != nil
 		}
 	}
 	return false

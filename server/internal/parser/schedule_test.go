@@ -1,0 +1,75 @@
+package parser_test
+
+import "testing"
+
+func TestDayPartStartsTheNextEntry(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"tomorrow morning gym, afternoon groceries": "task|gym|Jan 12 08:00; task|groceries|Jan 12 15:00",
+	})
+}
+
+func TestListedHoursShareOnlyANightPart(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"tiap malam jam 11 dan jam 2 cek bayi": "task|cek bayi|Jan 11 23:00|daily; task|cek bayi|Jan 12 02:00|daily",
+		"besok pagi jam 7 dan jam 2 cek stok":  "task|cek stok|Jan 12 07:00; task|cek stok|Jan 12 14:00",
+	})
+}
+
+func TestUnsupportedRepeatIsDueOnItsWeekday(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"every second Friday at 4 payroll":   "task|every second Friday payroll|Jan 15 16:00",
+		"tiap Rabu ketiga bayar iuran":       "task|tiap Rabu ketiga bayar iuran|Jan 20",
+		"every 2 weeks remind me to descale": "task|every 2 weeks descale",
+	})
+}
+
+func TestEndOfARepeatStaysInTheTitle(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"minum obat tiap hari sampai jumat":  "task|minum obat sampai jumat|Jan 11|daily",
+		"stretch daily for the next 10 days": "task|stretch for the next 10 days|Jan 11|daily",
+		"swim every Friday in March":         "task|swim in March|Mar 5|weekly",
+	})
+}
+
+func TestNumberAfterAnUnnumberedEventIsAnHour(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"dentist 4": "appointment|dentist|Jan 11 16:00",
+		"kuis 2":    "task|kuis 2",
+	})
+}
+
+func TestLengthBesideAnEventIsItsDuration(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"30-minute call with Tom at 3": "appointment|call with Tom|Jan 11 15:00|until 15:30",
+		"rapat 2 jam besok jam 9":      "appointment|rapat|Jan 12 09:00|until 11:00",
+		"kelas 3 jam 11":               "appointment|kelas 3|Jan 11 11:00",
+	})
+}
+
+func TestActivityDecidesTheHalfOfTheDay(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"besok tidur jam 10":           "task|tidur|Jan 12 22:00",
+		"besok pel kamar tidur jam 10": "task|pel kamar tidur|Jan 12 10:00",
+		"alarm at 12":                  "task|alarm|Jan 11 12:00",
+		"alarm at 3 today":             "task|alarm|Jan 11 15:00",
+	})
+}
+
+func TestSlashListsWeekdays(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"water plants Wed/Fri": "task|water plants|Jan 13; task|water plants|Jan 15",
+	})
+}
+
+func TestPossessiveDateLeavesItsPreposition(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"buy wine for Saturday's dinner": "grocery|wine for dinner|Jan 16",
+	})
+}
+
+func TestTripToACityIsAnAppointment(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"berangkat ke Jogja jumat jam 8 malam": "appointment|berangkat ke Jogja|Jan 15 20:00",
+		"ke bank besok jam 9":                  "task|ke bank|Jan 12 09:00",
+	})
+}
