@@ -44,8 +44,10 @@ func hasEvent(words token.List, classes ...lexicon.Class) bool {
 	switch {
 	case start < 0, words.Match(start, lexicon.TaskNoun, lexicon.Verb) > end-start:
 		return false
-	case start == 0, words.Is(0, lexicon.AttendVerb):
+	case start == 0:
 		return true
+	case words.Is(0, lexicon.AttendVerb):
+		return words.Match(0, lexicon.Verb, lexicon.BuyVerb) <= words.Match(0, lexicon.AttendVerb) // Not "go shopping for the party".
 	}
 	nounStart, _ := words.Find(lexicon.TaskNoun)
 	return !startsWithVerb(words) && (nounStart < 0 || nounStart > start)

@@ -4,7 +4,6 @@ import (
 	"github.com/samber/lo"
 
 	"beres/server/internal/parser/lexicon"
-	"beres/server/internal/parser/temporal"
 	"beres/server/internal/parser/token"
 )
 
@@ -76,7 +75,11 @@ func (m *message) buildScheduledItems(c *clause, itemType ItemType) []Item {
 	}
 	title := words.String()
 	items := make([]Item, 0, 1+len(c.otherSchedules))
-	for _, schedule := range append([]temporal.Expression{c.schedule}, c.otherSchedules...) {
+	for index := range 1 + len(c.otherSchedules) {
+		schedule := c.schedule
+		if index > 0 {
+			schedule = c.otherSchedules[index-1]
+		}
 		if itemType == TypeRoutine {
 			schedule.SetDefaultHour(defaultRoutineHour)
 		}

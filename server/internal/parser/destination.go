@@ -15,13 +15,17 @@ func (c *clause) extractDestination() {
 	destination, _ := c.words.Lookup(start, lexicon.Destination)
 	listType := ItemType(destination.Label)
 	before, after := c.words[:start], c.words[end:]
+	isAddedGrocery := listType == TypeGrocery && before.Is(0, lexicon.AddVerb)
 	before = before[before.Match(0, lexicon.AddVerb):]
 	before = trimPhrases(before[:len(before)-before.MatchSuffix(lexicon.AddVerb)], lexicon.DestinationLink)
 	if len(before) > 0 && listType != TypeAppointment {
 		switch reason := trimSymbols(after); {
 		case reason.Is(0, lexicon.Subordinator, lexicon.Self):
 			c.remark, after = joinText(c.remark, reason.String()), nil // "because I'm out of it"
-		case after.At(0).IsAlphanumeric() && !after.Is(0, lexicon.Purpose, lexicon.Conjunction, lexicon.TrailingFiller, lexicon.TrailingRequest, lexicon.Thanks):
+		case !after.At(0).IsAlphanumeric(), after.Is(0, lexicon.Purpose, lexicon.Conjunction, lexicon.TrailingFiller, lexicon.TrailingRequest, lexicon.Thanks):
+		case isAddedGrocery:
+			c.remark, after = joinText(c.remark, reason.String()), nil // "ke daftar belanja lebaran"
+		default:
 			return // The words name another list or a place: "ke daftar kontak", "go to the grocery store".
 		}
 	}

@@ -5,33 +5,32 @@ import (
 	"beres/server/internal/parser/token"
 )
 
-// replaceListMarkers turns each "1.", "2)" or "a." into a line break, also inside a line. It reuses the storage of tokens.
-func replaceListMarkers(tokens token.List) token.List {
+// replaceListMarkers overwrites each "1.", "2)" or "a." with line breaks, also inside a line.
+func replaceListMarkers(tokens token.List) {
 	lastSecondEntry := len(tokens) - 1
-	for lastSecondEntry > 0 && (tokens[lastSecondEntry].Text != "2" || readListNumber(tokens, lastSecondEntry) == 0) {
+	for lastSecondEntry > 0 && (tokens[lastSecondEntry].Value != 2 || readListNumber(tokens, lastSecondEntry) == 0) {
 		lastSecondEntry--
 	}
-	result, expectedNumber := tokens[:0], 1
-	for index := 0; index < len(tokens); index++ {
-		isLineStart := len(result) == 0 || result[len(result)-1].Kind == token.LineBreak
-		number := readListNumber(tokens, index)
+	expectedNumber := 1
+	for index := range tokens {
+		isLineStart := index == 0 || tokens[index-1].Kind == token.LineBreak
+		if !isLineStart && tokens[index].Kind != token.Number {
+			continue
+		}
+		number, length := readListNumber(tokens, index), 0
 		// Inside a line, "1." needs a "2." after it, and "jam 2." ends a sentence.
-		isInline := number > 0 && number == expectedNumber && (number > 1 || index < lastSecondEntry) &&
-			result.MatchSuffix(lexicon.HourMarker, lexicon.DayMarker, lexicon.NumberLabel) == 0
-		length := 0
+		isInline := number == expectedNumber && (number > 1 || index < lastSecondEntry) &&
+			tokens[:index].MatchSuffix(lexicon.HourMarker, lexicon.DayMarker, lexicon.NumberLabel) == 0
 		switch {
 		case isInline, isLineStart && number > 0:
 			length, expectedNumber = 2, number+1
-		case isLineStart:
+		case index == 0 || tokens[index-1].Text == "\n": // Not after a marker: "1. 2 isi ulang".
 			length = matchOtherMarker(tokens[index:])
 		}
-		if length == 0 {
-			result = append(result, tokens[index])
-			continue
+		for offset := range length {
+			tokens[index+offset] = token.Token{Kind: token.LineBreak}
 		}
-		result, index = append(result, token.Token{Kind: token.LineBreak, Text: "\n"}), index+length-1
 	}
-	return result
 }
 
 // readListNumber returns the number of the "1." or "2)" at index, or zero.

@@ -138,3 +138,11 @@ func TestAmountMayFollowAWordWithoutASpace(t *testing.T) {
 		"parkir2rb bensin20rb": "expense|parkir|2000|Jan 11; expense|bensin|20000|Jan 11",
 	})
 }
+
+func TestDateOfWhatWasBoughtStaysInTheTitle(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"beli tiket buat sabtu 150rb":             "expense|beli tiket buat sabtu|150000|Jan 11",
+		"paid 2jt for next month's rent":          "expense|paid for next month's rent|2000000|Jan 11",
+		"paid deposit 1jt for the trip next week": "expense|paid deposit for the trip next week|1000000|Jan 11",
+	})
+}

@@ -27,7 +27,9 @@ func Parse(text string, now time.Time) Result {
 	m.now, m.result.Items = now, []Item{}
 
 	m.tokens = token.TokenizeInto(m.tokens, text)
-	tokens := amount.Recognize(replaceListMarkers(trimGreeting(m.tokens)))
+	tokens := trimGreeting(m.tokens)
+	replaceListMarkers(tokens)
+	tokens = amount.Recognize(tokens)
 	tokens, m.expressions = temporal.Recognize(tokens, m.expressions)
 	m.lines = splitLines(tokens, m.lines)
 	m.interpretLines(m.lines)
@@ -44,7 +46,7 @@ func (m *message) interpretClause(c *clause, opensLine bool) {
 	if isSmallTalk(c) {
 		return
 	}
-	if isThanksForSomething(c) {
+	if isThanksForSomething(c) || isAddressedGreeting(c) {
 		m.addRemark(c)
 		return
 	}

@@ -150,6 +150,7 @@ func TestSmallTalk(t *testing.T) {
 		"Good evening!":              parser.SmallTalkGreeting,
 		"makasih yaa udah diingetin": parser.SmallTalkThanks,
 		"thanks for your help":       parser.SmallTalkThanks,
+		"makasih Rina":               parser.SmallTalkThanks,
 		"no thanks":                  parser.SmallTalkThanks,
 		"gak jadi deh":               parser.SmallTalkThanks,
 		"oke sip":                    parser.SmallTalkThanks,

@@ -14,6 +14,15 @@ var contentClasses = []lexicon.Class{
 	lexicon.Product, lexicon.BillNoun, lexicon.DurableGood, lexicon.PersonalTrait, lexicon.Attribute,
 }
 
+// isAddressedGreeting recognizes "makasih Rina".
+func isAddressedGreeting(c *clause) bool {
+	if c.isPlanned || c.listType != "" || !c.tokens.Is(c.tokens.Skip(0, lexicon.LeadingFiller), lexicon.Greeting, lexicon.Thanks) {
+		return false
+	}
+	rest := trimSymbols(c.words.RemovePhrases(lexicon.Pleasantry, lexicon.StopWord, lexicon.TrailingFiller))
+	return len(rest) == 1 && rest[0].IsUnlisted() && c.schedule.IsEmpty() && c.tokens.FindSymbol(",.") < 0 && !startsWithAction(c.words)
+}
+
 // isThanksForSomething recognizes "makasih udah diingetin bayar listrik", whose words would otherwise be a request.
 func isThanksForSomething(c *clause) bool {
 	start := c.tokens.Skip(0, lexicon.LeadingFiller)

@@ -114,7 +114,8 @@ func (c *clause) consumeUnlistedPrefix() int {
 		return 1
 	case words.Is(0, lexicon.StepWord) && len(words) > 2 && c.listType != TypeMemory && startsWithVerb(words[1:]) && !words.Is(1, lexicon.TimedEvent):
 		return 1
-	case words.Is(0, lexicon.NotifyVerb) && (c.remark != "" || c.schedule.HasClock() || words.Contains(lexicon.LeadTimeSuffix)) && !words.Contains(lexicon.Topic, lexicon.QuestionOpener):
+	case words.Is(0, lexicon.NotifyVerb) && (c.remark != "" || c.schedule.HasClock() || words.Contains(lexicon.LeadTimeSuffix)) &&
+		!words.Contains(lexicon.Topic, lexicon.QuestionOpener):
 		c.isRequest, c.isPlanned = true, true
 		return words.Match(0, lexicon.NotifyVerb)
 	case words.Is(0, lexicon.NeedVerb) && (startsWithVerb(words[1:]) || words.Is(words.Skip(1, lexicon.Determiner), lexicon.NounEvent)):

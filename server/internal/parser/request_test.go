@@ -64,6 +64,10 @@ func TestReasonAfterADestinationBecomesNotes(t *testing.T) {
 	})
 }
 
+func TestNameOfAShoppingListBecomesNotes(t *testing.T) {
+	assertPhrasings(t, map[string]string{"tambahkan kurma ke daftar belanja lebaran": "grocery|kurma|notes lebaran"})
+}
+
 func TestUnknownListStaysInTheTitle(t *testing.T) {
 	assertPhrasings(t, map[string]string{
 		"tambahkan Rudi ke daftar tamu": "task|tambahkan Rudi ke daftar tamu",

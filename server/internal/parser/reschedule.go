@@ -64,6 +64,9 @@ func (m *message) readReschedule(c *clause) Update {
 // readTarget returns the new date and time of a reschedule, or an empty expression.
 func readTarget(c *clause) (target temporal.Expression) {
 	verbStart, verbEnd := c.tokens.Find(lexicon.MoveVerb, lexicon.PostponeVerb)
+	if verbStart > 0 && c.tokens[verbStart].IsTitleCase() && c.tokens[verbStart-1].IsCapitalized() {
+		return target // "PT Maju" is a name.
+	}
 	isEvent := c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
 	if verbStart < 0 {
 		if c.words.At(len(c.words)-1).Normal == "jadi" && c.tokens.At(len(c.tokens)-1).Kind == token.Temporal &&

@@ -55,8 +55,15 @@ func (m *message) belongsToTitle(tokens token.List, index int, merged *temporal.
 }
 
 // describesNoun reports whether the date at index says which thing is meant, and not when the item is due:
-// "kirim notulen rapat kemarin", "review Monday's notes tomorrow".
+// "kirim notulen rapat kemarin", "review Monday's notes tomorrow", "paid 2jt for next month's rent".
 func (m *message) describesNoun(tokens token.List, index int) bool {
+	if expression := &m.expressions[tokens[index].Value]; tokens.FindKind(token.Amount) >= 0 && expression.HasDate() && !expression.IsPast {
+		isSpent := tokens.Contains(lexicon.SpentVerb, lexicon.DonePrefix) && !tokens.Contains(lexicon.Reimbursement, lexicon.Promise)
+		isForThatDay := (isSpent || tokens.Is(0, lexicon.BuyVerb)) && token.Tokenize(tokens[index].Text).Is(0, lexicon.Purpose)
+		if isForThatDay || isSpent && (expression.IsAfterToday() || tokens[index].IsPossessive()) {
+			return true
+		}
+	}
 	if tokens[index].IsPossessive() {
 		last := len(tokens) - 1
 		return index < last && tokens[last].Kind == token.Temporal && m.expressions[tokens[last].Value].HasDate()

@@ -48,9 +48,7 @@ func isSmallTalk(c *clause) bool {
 		return false
 	}
 	rest := c.words.RemovePhrases(lexicon.Greeting, lexicon.Thanks, lexicon.Pleasantry, lexicon.StopWord, lexicon.TrailingFiller)
-	rest = trimSymbols(rest)
-	isAddressee := len(rest) == 1 && c.tokens.FindSymbol(",.") < 0 && rest[0].IsUnlisted() // "makasih Rina"
-	return len(rest) == 0 || isAddressee
+	return len(trimSymbols(rest)) == 0
 }
 
 // isAcknowledgement reports whether c is one listed acknowledgement, or several conversational words and nothing else.

@@ -101,6 +101,7 @@ func TestBoughtGroceriesAreCompletedSeparately(t *testing.T) {
 func TestItemsThatResembleUpdatesOrReports(t *testing.T) {
 	for text, expected := range map[string]parser.ItemType{
 		"udah bayar listrik 350rb":       parser.TypeExpense,
+		"invoice PT Maju besok jam 10":   parser.TypeTask,
 		"hapus foto lama":                parser.TypeTask,
 		"lampu udah mati ganti":          parser.TypeTask,
 		"selesai rapat telepon Budi":     parser.TypeTask,

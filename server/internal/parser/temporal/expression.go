@@ -99,6 +99,11 @@ func (e *Expression) HasEnd() bool { return e.has(fieldEndClock | fieldDuration)
 // IsRelative reports whether the expression counts from now: "besok", "last week".
 func (e *Expression) IsRelative() bool { return e.has(offsetFields) }
 
+// IsAfterToday reports whether the expression counts forward by a day or more: "besok", "next week".
+func (e *Expression) IsAfterToday() bool {
+	return max(e.dayOffset, e.weekOffset, e.monthOffset, e.yearOffset) > 0
+}
+
 // IsEmpty reports whether the expression specifies nothing.
 func (e *Expression) IsEmpty() bool { return e.fields == 0 }
 

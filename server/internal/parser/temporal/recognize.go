@@ -72,7 +72,10 @@ func skipListSeparator(tokens token.List, index int) int {
 }
 
 func collapsePhrases(tokens token.List, phrases []bounds) token.List {
-	result, start := tokens[:0], 0
+	if len(phrases) == 0 {
+		return tokens
+	}
+	result, start := tokens[:phrases[0].start], phrases[0].start
 	for index, phrase := range phrases {
 		result = append(result, tokens[start:phrase.start]...)
 		result = append(result, tokens[phrase.start:phrase.end].Collapse(token.Temporal, int64(index)))
@@ -122,9 +125,10 @@ type rule struct {
 
 // rules are in priority order.
 var rules = []rule{
+	{scanner.readUnsupportedRepeat, lexicon.NewClassSet(lexicon.Every, lexicon.UnsupportedRepeat, lexicon.WeekOfMonth, lexicon.Weekday,
+		lexicon.WeekPrefix, lexicon.SingleTimeUnit, lexicon.Cardinal)},
 	{scanner.readRepeat, lexicon.NewClassSet(lexicon.Every, lexicon.RepeatPhrase, lexicon.RepeatAdjective, lexicon.ReminderInterval,
-		lexicon.UnsupportedRepeat, lexicon.PluralWeekday, lexicon.WeekOfMonth, lexicon.Weekday, lexicon.WeekPrefix,
-		lexicon.SingleTimeUnit, lexicon.Cardinal)},
+		lexicon.PluralWeekday, lexicon.SingleTimeUnit)},
 	{scanner.readSpan, lexicon.NewClassSet(lexicon.SpanPrefix, lexicon.OffsetPrefix, lexicon.SingleTimeUnit, lexicon.Cardinal)},
 	{scanner.readShiftedDate, lexicon.NewClassSet(lexicon.SingleTimeUnit, lexicon.Cardinal)},
 	{scanner.readOffset, lexicon.NewClassSet(lexicon.OffsetPrefix, lexicon.SingleTimeUnit, lexicon.Fraction, lexicon.Cardinal)},

@@ -9,10 +9,6 @@ import (
 
 // readRepeat reads "tiap hari", "monthly" and "on Mondays". In "tiap Senin" it reads only "tiap".
 func (s scanner) readRepeat(index int) (Expression, int) {
-	if expression, end := s.readUnsupportedRepeat(index); end > 0 {
-		expression.IsUnsupportedRepeat = true
-		return expression, end
-	}
 	if weekday, length := s.Lookup(index, lexicon.PluralWeekday); length > 0 {
 		if s.At(index).IsPossessive() {
 			return Expression{fields: fieldWeekday, weekday: time.Weekday(weekday.Number)}, index + length // "Monday's" is not a plural.
@@ -77,7 +73,13 @@ func (s scanner) inferInterval(index int) string {
 
 // readUnsupportedRepeat reads "every 2 weeks", "3 bulan sekali", "every other Friday" and "tiap Senin pertama".
 // The expression holds the weekday, which dates the first occurrence.
-func (s scanner) readUnsupportedRepeat(index int) (Expression, int) {
+func (s scanner) readUnsupportedRepeat(index int) (expression Expression, end int) {
+	expression, end = s.readUnsupportedInterval(index)
+	expression.IsUnsupportedRepeat = true
+	return expression, end
+}
+
+func (s scanner) readUnsupportedInterval(index int) (Expression, int) {
 	if length := s.Match(index, lexicon.UnsupportedRepeat); length > 0 {
 		return Expression{}, index + length
 	}

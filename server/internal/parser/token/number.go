@@ -2,7 +2,6 @@ package token
 
 import (
 	"strconv"
-	"strings"
 
 	"beres/server/internal/parser/lexicon"
 )
@@ -74,8 +73,8 @@ func (l List) ReadSpelledYear(index int) (year, end int) {
 func (l List) ReadDecimal(index int) (value float64, end int) {
 	integer, end := l.ReadInteger(index)
 	if end == index && l.At(index).Kind == Number {
-		parsed, err := parseDecimal(l[index].Text)
-		if err != nil {
+		parsed, ok := parseDecimal(l[index].Text)
+		if !ok {
 			return 0, index
 		}
 		return parsed, index + 1
@@ -85,15 +84,22 @@ func (l List) ReadDecimal(index int) (value float64, end int) {
 }
 
 // parseDecimal accepts both locales: "." or "," separates thousands when exactly three digits follow it.
-func parseDecimal(text string) (float64, error) {
-	if strings.ContainsAny(text, ":/") {
-		return 0, strconv.ErrSyntax
-	}
-	groups := strings.FieldsFunc(text, func(r rune) bool { return r == '.' || r == ',' })
-	for index := 1; index < len(groups); index++ {
-		if len(groups[index]) != digitGroupLength {
-			groups[index] = "." + groups[index]
+func parseDecimal(text string) (value float64, ok bool) {
+	var buffer [24]byte
+	digits, hasPoint := buffer[:0], false
+	for index := range len(text) {
+		switch character := text[index]; {
+		case isDigit(rune(character)):
+			digits = append(digits, character)
+		case character != '.' && character != ',':
+			return 0, false
+		case measureRun(text[index+1:], isDigit, "") != digitGroupLength:
+			if hasPoint {
+				return 0, false
+			}
+			digits, hasPoint = append(digits, '.'), true
 		}
 	}
-	return strconv.ParseFloat(strings.Join(groups, ""), 64)
+	value, err := strconv.ParseFloat(string(digits), 64)
+	return value, err == nil
 }
