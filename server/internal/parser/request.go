@@ -11,6 +11,12 @@ var prefixClasses = []lexicon.Class{
 	lexicon.LeadingFiller, lexicon.Greeting, lexicon.Thanks,
 }
 
+// prefixWords holds every class that consumePrefix looks for, and rejects most first words with one test.
+var prefixWords = lexicon.NewClassSet(append([]lexicon.Class{
+	lexicon.PoliteQuestion, lexicon.FrameVerb, lexicon.FrameModifier, lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.Destination,
+	lexicon.SingleTimeUnit, lexicon.Copula, lexicon.RequestLink, lexicon.NoteVerb, lexicon.StepWord, lexicon.NotifyVerb, lexicon.NeedVerb,
+}, prefixClasses...)...)
+
 // trimWords removes requests and filler from both ends of words, and records what they signal.
 func (c *clause) trimWords() {
 	c.trimPrefixes()
@@ -55,6 +61,9 @@ func endsWithCompanionName(words token.List) bool {
 // consumePrefix returns the token count of the request, marker or filler that starts words, and records what it signals.
 func (c *clause) consumePrefix() int {
 	words := c.words
+	if !words.CanStart(0, &prefixWords) {
+		return c.consumePreamble()
+	}
 	length := words.Match(0, prefixClasses...)
 	if politeLength := words.Match(0, lexicon.PoliteQuestion); politeLength > 0 && politeLength >= length && startsWithCommand(words[politeLength:]) {
 		c.isPolite = true

@@ -10,9 +10,14 @@ import (
 	"beres/server/internal/parser/token"
 )
 
+// updateWords holds the classes of which every update has a word, and rejects most clauses with one pass.
+var updateWords = lexicon.NewClassSet(lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.AdvanceWord, lexicon.MoveTarget, lexicon.CancelVerb,
+	lexicon.Cancelled, lexicon.RepayVerb, lexicon.ReceivedFrom, lexicon.DonePrefix, lexicon.DoneVerb, lexicon.DoneSuffix, lexicon.PaidSuffix,
+	lexicon.SpentVerb, lexicon.PayVerb)
+
 // readUpdate reads an edit to an existing record.
 func (m *message) readUpdate(c *clause) (Update, bool) {
-	if c.isRequest || c.listType != "" || c.schedule.Repeat() != "" && !c.words.Is(0, lexicon.MoveVerb, lexicon.PostponeVerb) {
+	if c.isRequest || c.listType != "" || !c.words.CanContain(&updateWords) || c.schedule.Repeat() != "" && !c.words.Is(0, lexicon.MoveVerb, lexicon.PostponeVerb) {
 		return Update{}, false
 	}
 	for _, read := range []func(*clause) Update{readShift, m.readReschedule, readCancellation, m.readRepayment, readReceipt, readCompletion} {

@@ -32,8 +32,12 @@ var firstWords = lexicon.NewClassSet(lexicon.SlangAmount, lexicon.Currency, lexi
 
 // Recognize replaces each amount phrase with one Amount token. It reuses the storage of tokens.
 func Recognize(tokens token.List) token.List {
-	result := tokens[:0]
-	for index := 0; index < len(tokens); {
+	index := 0
+	for index < len(tokens) && !canStartAmount(tokens, index) {
+		index++
+	}
+	result := tokens[:index]
+	for index < len(tokens) {
 		rupiah, end := readAmount(result, tokens, index)
 		if rupiah < 1 || rupiah > maxRupiah || isOtherNumber(result, tokens[index:], end-index) {
 			result = append(result, tokens[index])
@@ -46,9 +50,13 @@ func Recognize(tokens token.List) token.List {
 	return result
 }
 
+func canStartAmount(tokens token.List, index int) bool {
+	return tokens[index].Kind == token.Number || tokens.CanStart(index, &firstWords)
+}
+
 // readAmount returns zero rupiah when no amount starts at index.
 func readAmount(preceding, tokens token.List, index int) (rupiah float64, end int) {
-	if tokens[index].Kind != token.Number && !tokens.CanStart(index, &firstWords) {
+	if !canStartAmount(tokens, index) {
 		return 0, index
 	}
 	if _, end := tokens.ReadSpelledYear(index); end > index {

@@ -14,10 +14,21 @@ import (
 //go:embed data/*.txt
 var dataFiles embed.FS
 
+var (
+	loadOnce         sync.Once
+	loadedVocabulary *vocabulary
+)
+
+// getVocabulary runs for every word, where sync.OnceValue is measurably slower.
+func getVocabulary() *vocabulary {
+	loadOnce.Do(loadVocabulary)
+	return loadedVocabulary
+}
+
 // The files are embedded, so a read error is a programming error that every test reports.
-var getVocabulary = sync.OnceValue(func() *vocabulary {
-	return buildVocabulary(lo.Must(readPhrases(dataFiles)))
-})
+func loadVocabulary() {
+	loadedVocabulary = buildVocabulary(lo.Must(readPhrases(dataFiles)))
+}
 
 type phrase struct {
 	words []string

@@ -55,9 +55,16 @@ func (s scanner) readTimeSpan(index int) (count float64, unit string, end int) {
 	return count + float64(percent.Number)*minutesPerHour/100, unitMinute, end + length
 }
 
+// unitWords rejects most numbers before they are read.
+var unitWords = lexicon.NewClassSet(lexicon.TimeUnit, lexicon.ShortTimeUnit)
+
 func (s scanner) readCountedUnit(index int) (count float64, unit string, end int) {
 	if single, length := s.Lookup(index, lexicon.SingleTimeUnit); length > 0 {
 		return 1, single.Label, index + length
+	}
+	const maxTokenCount = 6 // "two and a half hours"
+	if index >= len(s.List) || !s.List[index:min(len(s.List), index+maxTokenCount)].CanContain(&unitWords) {
+		return 0, "", 0
 	}
 	count, end = s.ReadDecimal(index)
 	if s.At(end).IsSymbol("-") && s.At(end).Separator == 0 && !s.Is(end+1, lexicon.HourMarker) {

@@ -62,6 +62,16 @@ func (l List) CanStart(index int, classes *lexicon.ClassSet) bool {
 	return l.At(index).node.CanReachAny(classes)
 }
 
+// CanContain is CanStart for any index. It is a fast filter for Contains.
+func (l List) CanContain(classes *lexicon.ClassSet) bool {
+	for index := range l {
+		if l[index].node.CanReachAny(classes) {
+			return true
+		}
+	}
+	return false
+}
+
 // MatchSuffix returns the token count of the longest phrase of any of classes that ends the list.
 func (l List) MatchSuffix(classes ...lexicon.Class) int {
 	for length := min(len(l), maxSuffixLength); length > 0; length-- {

@@ -8,6 +8,8 @@ import (
 
 const digitGroupLength = 3
 
+var numberWords = lexicon.NewClassSet(lexicon.Cardinal, lexicon.Hundred)
+
 // ReadInteger reads digits, or number words below 1,000, at index. end equals index when there is no integer.
 func (l List) ReadInteger(index int) (value, end int) {
 	if l.At(index).Kind == Number {
@@ -15,6 +17,9 @@ func (l List) ReadInteger(index int) (value, end int) {
 			return 0, index
 		}
 		return int(l[index].Value), index + 1
+	}
+	if !l.CanStart(index, &numberWords) {
+		return 0, index
 	}
 	value, end = l.readTens(index)
 	if length := l.Match(end, lexicon.Hundred); length > 0 {
