@@ -100,8 +100,7 @@ func isRoutine(c *clause) bool {
 		return false
 	}
 	return addsToShoppingList(c) || c.words.Is(0, lexicon.ReportVerb) && !c.isRequest && namesStoredData(c.words) ||
-		c.words.Is(0, lexicon.ReportVerb, lexicon.LookupVerb) && isOnlyTopic(c.words) ||
-		!startsWithVerb(c.words) && c.words.Contains(lexicon.ReportVerb, lexicon.SummaryNoun) && c.words.Contains(lexicon.Topic) || // "weekly recap of my spending"
+		(c.words.Is(0, lexicon.LookupVerb) || c.words.Contains(lexicon.ReportVerb, lexicon.SummaryNoun)) && isOnlyTopic(c.words) ||
 		c.isRequest && len(c.words) > 1 && !startsWithVerb(c.words) && isOnlyTopic(c.words) // "ingetin tagihan yang belum dibayar"
 }
 

@@ -10,7 +10,7 @@ import (
 // it signals. It returns zero when there is none, or when it is no longer than minLength.
 func (c *clause) consumeFrame(minLength int) int {
 	words := c.words
-	start := words.Skip(0, lexicon.FrameVerb)
+	start := skipPrefixRun(words, lexicon.FrameVerb)
 	hasVerb := start > 0
 	if !hasVerb && !words.Is(0, lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.FrameModifier) {
 		return 0

@@ -131,6 +131,7 @@ func TestRoutineTitleParsesAsItsInstruction(t *testing.T) {
 		"tiap Sabtu tambah belanja telur dan beras":              groceries,
 		"every Saturday add telur and beras to my shopping list": groceries,
 		"every Friday list unpaid bills in chat":                 {Items: []parser.Item{}, Report: &parser.Report{Kind: parser.ReportUnpaidBills}},
+		"weekly recap of my spending every Sunday":               {Items: []parser.Item{}, Report: &parser.Report{Kind: parser.ReportSpending}},
 		"tiap malam kasih tau jadwal besok":                      {Items: []parser.Item{}, Report: &parser.Report{Kind: parser.ReportAgenda, From: tomorrow, To: tomorrow}},
 	} {
 		t.Run(text, func(t *testing.T) {

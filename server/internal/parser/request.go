@@ -167,7 +167,13 @@ func isAddressedToOther(words token.List, requestLength int) bool {
 
 // startsWithCommand reports whether words starts with a request or a verb that the assistant can act on.
 func startsWithCommand(words token.List) bool {
-	words = words[words.Skip(0, lexicon.LeadingFiller):]
+	words = words[skipPrefixRun(words, lexicon.LeadingFiller):]
 	return words.Is(0, lexicon.Request, lexicon.CalendarRequest, lexicon.MemoryMarker, lexicon.AddVerb, lexicon.BuyVerb, lexicon.MoneyPrefix,
 		lexicon.ReportVerb, lexicon.LookupVerb, lexicon.ScheduleVerb, lexicon.CalendarVerb, lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.CancelVerb)
+}
+
+// skipPrefixRun is a bounded words.Skip(0, class). It runs once for each removed prefix, so an unbounded run would be quadratic.
+func skipPrefixRun(words token.List, class lexicon.Class) int {
+	const maxTokenCount = 12
+	return words[:min(len(words), maxTokenCount)].Skip(0, class)
 }

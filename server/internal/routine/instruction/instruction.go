@@ -65,5 +65,5 @@ func canPropose(text string, item parser.Item) bool {
 func hasAddRequest(text, title string) bool {
 	tokens, firstTitleToken := token.Tokenize(text), token.Tokenize(title).At(0)
 	titleIndex := slices.IndexFunc(tokens, func(t token.Token) bool { return t.Text == firstTitleToken.Text })
-	return titleIndex > 0 && tokens[:titleIndex].Contains(lexicon.AddVerb, lexicon.Request, lexicon.CalendarRequest)
+	return titleIndex > 0 && tokens[:titleIndex].Contains(lexicon.AddVerb, lexicon.Request, lexicon.CalendarRequest, lexicon.ReminderNoun, lexicon.AlarmNoun)
 }
