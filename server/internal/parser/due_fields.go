@@ -26,14 +26,20 @@ func (m *message) applySchedule(item *Item, c *clause, schedule *temporal.Expres
 // applyDeadline sets item.DueDate from every date of c. A period such as "tahun ini" gives its last day.
 func (m *message) applyDeadline(item *Item, c *clause) {
 	var deadline temporal.Expression
+	isExclusive := false
 	for _, next := range c.tokens {
 		if next.Kind == token.Temporal && !m.expressions[next.Value].IsPast {
 			deadline.Merge(&m.expressions[next.Value])
+			isExclusive = isExclusive || token.Tokenize(next.Text).Is(0, lexicon.Before)
 		}
 	}
 	switch {
 	case deadline.IsPeriod():
-		_, item.DueDate = deadline.ResolveRange(m.now, false)
+		first, last := deadline.ResolveRange(m.now, false)
+		item.DueDate = last
+		if isExclusive && first.After(civil.DateOf(m.now)) {
+			item.DueDate = first.AddDays(-1) // "sebelum Juni"
+		}
 	case deadline.Repeat() == "" && deadline.HasDate():
 		item.DueDate = getDate(deadline.Resolve(m.now, 0))
 	}

@@ -19,7 +19,9 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 	if amountIndex < 0 {
 		return Item{}, false
 	}
-	isTarget := c.listType == TypeSavingsGoal || c.listType == TypeGoal || c.words.Contains(lexicon.GoalMarker, lexicon.SavingsTarget) ||
+	markerStart, _ := c.words.Find(lexicon.GoalMarker, lexicon.SavingsTarget)
+	isMarked := markerStart >= 0 && !c.words.Is(markerStart-1, lexicon.Purpose) // "sepatu buat target 10K" only mentions a goal.
+	isTarget := c.listType == TypeSavingsGoal || c.listType == TypeGoal || isMarked ||
 		c.words.Is(0, lexicon.UntensedSaving) && !isSpent(c) && c.schedule.IsEmpty() && getAmountMinor(c.words) >= minImpliedTargetMinor
 	// "nabung 100rb buat hp dan 200rb buat motor"
 	isElliptical := amountIndex == 0 && c.words.Is(1, lexicon.Purpose, lexicon.SavingsFiller) && c.schedule.IsEmpty()

@@ -146,3 +146,14 @@ func TestDateOfWhatWasBoughtStaysInTheTitle(t *testing.T) {
 		"paid deposit 1jt for the trip next week": "expense|paid deposit for the trip next week|1000000|Jan 11",
 	})
 }
+
+func TestDeadlineBeforeAMonthExcludesIt(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"mau nabung 5jt buat laptop sebelum Juni": "savingsGoal|laptop|5000000|May 31",
+		"save up 5jt for a laptop by June":        "savingsGoal|laptop|5000000|Jun 30",
+	})
+}
+
+func TestMentionedGoalIsNoSavingsGoal(t *testing.T) {
+	assertPhrasings(t, map[string]string{"beli sepatu lari buat target 10K besok": "task|beli sepatu lari buat target 10K|Jan 12"})
+}

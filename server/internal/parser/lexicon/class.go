@@ -53,6 +53,7 @@ var (
 var (
 	TemporalPrefix    = declareClass("temporalPrefix")
 	Until             = declareClass("until")
+	Before            = declareClass("before")
 	RelativeDay       = declareClass("relativeDay")
 	PastDay           = declareClass("pastDay")
 	PartOfToday       = declareClass("partOfToday")
