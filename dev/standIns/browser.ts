@@ -65,7 +65,9 @@ const PHONE_STYLE_RULES = [
   // A phone's multiline input grows with its text.
   'textarea { field-sizing: content; }',
   // A phone detaches an inactive tab. A browser only stacks it below, where focus still reaches it.
-  '[style*="z-index: -1"] { visibility: hidden; }',
+  '[style*="z-index: -1"] { content-visibility: hidden; }',
+  // A phone keeps the layout of a covered screen. Without one, a list mounts all of its rows.
+  '[inert][style*="display: none"] { display: flex !important; content-visibility: hidden; }',
   FONT_SCALE_STYLE_RULE,
 ];
 
