@@ -19,7 +19,7 @@ func isAppointment(c *clause) bool {
 	case c.listType == TypeAppointment && (len(words) == 0 || c.schedule.HasClock() && !words.Is(0, lexicon.BuyVerb, lexicon.PayVerb, lexicon.TaskNoun)):
 		return true
 	case c.listType == TypeAppointment:
-		return !c.hasDestination && !startsWithVerb(words) || hasEvent(words, lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
+		return !c.hasDestination && !startsWithVerb(words) || hasEvent(words, lexicon.NounEvent)
 	case c.isInfinitive && len(words) == len(c.words) && !words.Is(0, lexicon.AttendVerb, lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity):
 		return false
 	case !c.schedule.HasClock():
@@ -65,12 +65,12 @@ func trimScheduleVerb(c *clause) token.List {
 	if length == 0 {
 		return c.words
 	}
-	rest := c.words[c.words.Skip(length, lexicon.Determiner, lexicon.Self):]
+	rest := c.words[c.words.Skip(length, lexicon.Determiner, lexicon.Self, lexicon.FrameSuffix):]
 	start, _ := rest.Find(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
 	// "buat kue arisan" makes something for the event.
 	modifiesOtherNoun := start > maxEventModifierCount || start > 0 && rest[:start].Contains(lexicon.Preposition) || start > 0 && c.words.Is(0, lexicon.MakeVerb) && !rest.Is(0, lexicon.FrameModifier)
 	isMeal := !rest.Is(start, lexicon.NounEvent, lexicon.TimedEvent) && !rest.Contains(lexicon.Companion) && c.words.Is(0, lexicon.CookVerb) // "make dinner"
-	if start < 0 || modifiesOtherNoun || isMeal || rest.Is(0, lexicon.TaskNoun) || rest.Is(start, lexicon.Artifact) && !c.words.Is(0, lexicon.CalendarVerb) {
+	if start < 0 || modifiesOtherNoun || isMeal || rest.Is(0, lexicon.TaskNoun) || rest.Is(start, lexicon.Artifact) && !c.words.Is(0, lexicon.CalendarVerb, lexicon.EntryCommand) {
 		return c.words
 	}
 	return rest

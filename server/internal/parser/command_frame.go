@@ -16,9 +16,12 @@ func (c *clause) consumeFrame(minLength int) int {
 		return 0
 	}
 	start = words.Skip(start, lexicon.Determiner, lexicon.FrameModifier, lexicon.Self)
-	end := words.Skip(start, lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.EventNoun, lexicon.FrameModifier, lexicon.FrameSuffix)
+	end := words.Skip(start+words.Match(start, lexicon.EventNoun), lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.FrameModifier, lexicon.FrameSuffix)
 	nouns := words[start:end]
-	hasSubject := words.Is(end, lexicon.RequestLink) && !words.Is(end, lexicon.Destination) && end+1 < len(words)
+	isLinked := words.Is(end, lexicon.RequestLink) && !startsWithDestination(words[end:]) && end+1 < len(words)
+	// The subject needs no link in "atur alarm bangun tidur jam 5".
+	hasSubject := isLinked || hasVerb && !nouns.Is(0, lexicon.EventNoun) && !c.schedule.IsEmpty() && startsWithAction(words[end:]) ||
+		words.Is(end, lexicon.Conjunction) && words.Is(end+1, lexicon.Request, lexicon.RequestLink)
 	switch {
 	case !nouns.Is(0, lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.EventNoun):
 		if hasVerb && minLength == 0 {

@@ -74,7 +74,8 @@ const maxPlannedDepositDays = 7
 
 // readGoal reads "resolusi: berhenti merokok". Times and repeats describe the goal, so they stay in the title.
 func (m *message) readGoal(c *clause) (Item, bool) {
-	if c.listType != TypeGoal && !c.words.Is(0, lexicon.GoalMarker) && (c.words.At(0).Kind == token.Word || !c.words.Is(1, lexicon.GoalMarker)) {
+	if c.listType != TypeGoal && !c.words.Is(0, lexicon.GoalMarker) && (c.words.At(0).Kind == token.Word || !c.words.Is(1, lexicon.GoalMarker)) ||
+		c.followsRequest && c.listType != TypeGoal && c.words.Match(0, lexicon.GoalMarker) == len(c.words) {
 		return Item{}, false
 	}
 	words := slices.DeleteFunc(slices.Clone(c.tokens), func(t token.Token) bool {

@@ -18,6 +18,9 @@ func (m *message) readGroceries(c *clause) []Item {
 		verbEnd == 0 && !c.hasDestination && startsWithAction(products) && products.Match(0, lexicon.DurableGood) < len(products) {
 		return nil
 	}
+	if c.listType != TypeGrocery && products.Match(0, lexicon.ProductCategory) == len(products) {
+		return nil // "beli bahan makanan" is the shopping trip.
+	}
 	entries := splitEntries(joinRestockQuantity(products))
 	if !isList && !isShoppingList(c, entries) {
 		return nil
@@ -28,6 +31,9 @@ func (m *message) readGroceries(c *clause) []Item {
 	for index, entry := range entries {
 		items[index] = template
 		items[index].Title = entry.String()
+		if start, _ := entry.Find(lexicon.Subordinator); start > 0 && start+1 < len(entry) && !entry.Is(start, lexicon.Brand) { // "bread when I go out"
+			items[index].Title, items[index].Notes = entry[:start].String(), joinText(entry[start:].String(), template.Notes)
+		}
 		if !isList && classifyPurchase(entry) == purchaseDurable {
 			items[index].Type = TypeTask
 			items[index].Title = strings.TrimSpace(c.words[verbStart:verbEnd].String() + " " + entry.String())

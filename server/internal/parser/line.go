@@ -57,11 +57,15 @@ func (m *message) interpretLines(lines []token.List) {
 		case len(body) == 0:
 			blockHeading = *heading
 		}
+		if products := m.readReferredProducts(body); products != nil {
+			m.interpretClause(products, false)
+			continue
+		}
 		previousItemCount := len(m.result.Items)
 		segments := m.splitClauses(body, heading.listType)
 		m.shareDateWithDayParts(segments)
 		restoreOmittedVerbs(segments)
-		for _, c := range segments {
+		for _, c := range foldBackgrounds(segments) {
 			if c.strength != separatorNone && endsGoalList(heading, c) {
 				heading = &clause{}
 			}

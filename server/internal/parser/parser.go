@@ -1,6 +1,7 @@
 package parser
 
 import (
+	"cmp"
 	"strings"
 	"time"
 
@@ -51,9 +52,7 @@ func (m *message) interpretClause(c *clause, opensLine bool) {
 		return
 	}
 	if report := m.readReport(c); report != nil {
-		if m.result.Report == nil {
-			m.result.Report = report
-		}
+		m.result.Report = cmp.Or(m.result.Report, report)
 		return
 	}
 	if update, ok := m.readCancellationByTime(c); ok {
@@ -63,6 +62,10 @@ func (m *message) interpretClause(c *clause, opensLine bool) {
 	if update, ok := m.readUpdate(c); ok {
 		update.Fallback = &m.buildItems(c)[0]
 		m.result.Updates = append(m.result.Updates, splitByProduct(update)...)
+		return
+	}
+	if isRecordEdit(c) {
+		m.result.Report = cmp.Or(m.result.Report, &Report{Kind: ReportUnknown})
 		return
 	}
 	if m.isComment(c) {

@@ -6,6 +6,7 @@ import (
 	"cloud.google.com/go/civil"
 
 	"beres/server/internal/parser/lexicon"
+	"beres/server/internal/parser/token"
 )
 
 // contentClasses name something to do or keep.
@@ -49,4 +50,29 @@ func (m *message) isComment(c *clause) bool {
 
 func (m *message) addRemark(c *clause) {
 	m.remarks = append(m.remarks, joinText(c.remark, c.tokens.String()))
+}
+
+// foldBackgrounds makes the statement of "school supplies are on sale, remind me to stock up" the remark of its request.
+// It reuses the storage of segments.
+func foldBackgrounds(segments []segment) []segment {
+	kept := segments[:0]
+	for index, current := range segments {
+		if index+1 < len(segments) && isBackground(current.clause, segments[index+1].clause) {
+			segments[index+1].exclamation = current.tokens.String()
+		} else {
+			kept = append(kept, current)
+		}
+	}
+	return kept
+}
+
+// isBackground reports whether c only explains request. A statement with the only date, or about an event, is an item.
+func isBackground(c, request *clause) bool {
+	if !request.followsRequest || c.isPlanned || c.listType != "" || c.hasAmount() || !c.schedule.IsEmpty() && request.schedule.IsEmpty() {
+		return false
+	}
+	copulaStart, _ := c.tokens.Find(lexicon.Copula)
+	isStatement := copulaStart > 0 && c.tokens[copulaStart].Kind == token.Word && !isQuestion(c) && !isDone(c) &&
+		!c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.PersonalTrait, lexicon.Attribute, lexicon.OutOfStock)
+	return c.words.Is(0, lexicon.Subordinator) || isStatement && !startsWithAction(c.words)
 }

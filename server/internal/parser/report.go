@@ -33,14 +33,14 @@ func (m *message) readReport(c *clause) *Report {
 func isQuestion(c *clause) bool {
 	switch {
 	case c.isRequest:
-		return c.words.Is(0, lexicon.QuestionOpener) && !c.schedule.HasTime() && len(findReportSubject(c.words)) == 0 // "remind me what I have"
+		return c.words.Is(0, lexicon.QuestionOpener) && !c.schedule.HasClock() && len(findReportSubject(c.words)) == 0 // "remind me what I have"
 	case c.isPolite && !c.words.Is(0, lexicon.ReportVerb, lexicon.LookupVerb) && !c.words.Contains(lexicon.QuestionWord),
 		c.listType == TypeMemory && !c.endsWithSymbol("?"):
 		return false
 	case c.words.Is(0, lexicon.QuestionOpener) && !c.isSelfSubject, c.endsWithSymbol("?"):
 		return true
 	}
-	if length := c.words.Match(0, lexicon.NotifyVerb); length > 0 && c.words.Is(length, lexicon.QuestionOpener) && !c.schedule.HasTime() {
+	if length := c.words.Match(0, lexicon.NotifyVerb, lexicon.LookupVerb); length > 1 && c.words.Is(length, lexicon.QuestionOpener) && !c.schedule.HasTime() {
 		return true // "tell me when the event starts"
 	}
 	// In "tanya Budi kapan rapat" the question is the object of a task.
@@ -61,7 +61,8 @@ func isReportRequest(c *clause) bool {
 			return !c.opensWithSchedule || topic == ReportAgenda
 		}
 		subject := findReportSubject(c.words)
-		namesOwnEvents := c.words.Contains(lexicon.Self, lexicon.Determiner) && subject.Match(0, lexicon.NounEvent) == len(subject)
+		isOwn := c.words.Contains(lexicon.Self, lexicon.Determiner, lexicon.StopWord) || !c.words.Is(0, lexicon.Verb)
+		namesOwnEvents := isOwn && subject.Match(0, lexicon.NounEvent) == len(subject)
 		return !c.isPlanned && (namesOwnEvents || len(subject) == 0 && c.words.Contains(lexicon.WeakTopic))
 	}
 	if c.words.Is(0, lexicon.SummaryNoun) && !c.isPlanned {

@@ -1,6 +1,8 @@
 package parser
 
 import (
+	"strings"
+
 	"beres/server/internal/parser/lexicon"
 	"beres/server/internal/parser/token"
 )
@@ -14,7 +16,7 @@ var prefixClasses = []lexicon.Class{
 // prefixWords holds every class that consumePrefix looks for, and rejects most first words with one test.
 var prefixWords = lexicon.NewClassSet(append([]lexicon.Class{
 	lexicon.PoliteQuestion, lexicon.FrameVerb, lexicon.FrameModifier, lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.Destination,
-	lexicon.SingleTimeUnit, lexicon.Copula, lexicon.RequestLink, lexicon.NoteVerb, lexicon.StepWord, lexicon.NotifyVerb, lexicon.NeedVerb,
+	lexicon.ContainerLink, lexicon.SingleTimeUnit, lexicon.Copula, lexicon.RequestLink, lexicon.NoteVerb, lexicon.StepWord, lexicon.NotifyVerb, lexicon.NeedVerb,
 }, prefixClasses...)...)
 
 // trimWords removes requests and filler from both ends of words, and records what they signal.
@@ -31,7 +33,8 @@ func (c *clause) trimPrefixes() {
 		if length == 0 {
 			break
 		}
-		c.isInfinitive = c.words[length-1].Normal == "to"
+		link := c.words[length-1].Normal
+		c.isInfinitive = link == "to" || link == "untuk" && strings.HasPrefix(c.words.At(length).Normal, "me")
 		c.words = c.words[length:]
 	}
 }
@@ -45,7 +48,8 @@ func (c *clause) trimSuffixes() {
 		if length == 0 && !c.schedule.IsEmpty() && len(c.words) > 1 && !c.words.Is(0, lexicon.Verb) {
 			length = c.words.MatchSuffix(lexicon.DateLink)
 		}
-		if length == 0 || endsWithCompanionName(c.words) {
+		// "remind me to set an alarm" has no other subject.
+		if length == 0 || endsWithCompanionName(c.words) || length == len(c.words) && c.isInfinitive {
 			break
 		}
 		c.isRequest = c.isRequest || c.words.Is(len(c.words)-length, lexicon.TrailingRequest)
@@ -111,11 +115,11 @@ func (c *clause) consumePrefix() int {
 func (c *clause) consumeUnlistedPrefix() int {
 	words := c.words
 	switch {
-	case words.Is(0, lexicon.Destination, lexicon.SingleTimeUnit):
+	case startsWithDestination(words), words.Is(0, lexicon.SingleTimeUnit):
 		return 0
 	case c.opensWithSchedule && words.Is(0, lexicon.Copula) && words.Match(0, lexicon.QuestionOpener) < 2 && !c.endsWithSymbol("?"):
 		return 1 // "tomorrow is trash day"
-	case c.isPlanned && words.Is(0, lexicon.RequestLink) && (!words.Is(0, lexicon.Verb) || startsWithAction(words[1:])):
+	case c.isPlanned && words.Is(0, lexicon.RequestLink) && (words.Match(0, lexicon.Verb) < words.Match(0, lexicon.RequestLink) || startsWithAction(words[1:])):
 		// "buat" is a link in "ingetin buat bayar kos" and the verb in "ingetin buat laporan".
 		return words.Match(0, lexicon.RequestLink)
 	case words.Is(0, lexicon.NoteVerb) && (words.At(1).IsSymbol(",:") || words.Is(1, prefixClasses...) || startsWithVerb(words[1:])):

@@ -89,3 +89,29 @@ func TestMakingAMealIsATask(t *testing.T) {
 		"bikin sarapan besok jam 6": "task|bikin sarapan|Jan 12 06:00",
 	})
 }
+
+func TestFrameNeedsNoLinkBeforeAScheduledAction(t *testing.T) {
+	assertPhrasings(t, map[string]string{"bunyikan alarm minum obat besok jam 7": "task|minum obat|Jan 12 07:00"})
+}
+
+func TestNamingPhraseIntroducesTheTitle(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"set an alarm at 9 tomorrow and name it laundry":   "task|laundry|Jan 12 09:00",
+		"buat pengingat besok dan beri judul setor sampah": "task|setor sampah|Jan 12",
+	})
+}
+
+func TestPossessiveAfterARequestStays(t *testing.T) {
+	assertPhrasings(t, map[string]string{"remind me about my exam friday": "appointment|my exam|Jan 15"})
+}
+
+func TestStatementBeforeARequestBecomesNotes(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"tyres are on sale, remind me to order two on friday": "task|order two|Jan 15|notes tyres are on sale",
+		"when it rains, remind me to cover the bike":          "task|cover the bike|notes when it rains",
+	})
+}
+
+func TestConditionAfterAGroceryBecomesNotes(t *testing.T) {
+	assertPhrasings(t, map[string]string{"buy rice whenever it is cheap": "grocery|rice|notes whenever it is cheap"})
+}

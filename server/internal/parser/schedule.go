@@ -87,7 +87,8 @@ func (c *clause) addExpression(expression *temporal.Expression, gap token.List, 
 	}
 	isSlashed := len(gap) == 1 && gap[0].IsSymbol("/") && current.HasWeekday() && expression.HasWeekday() // "Mon/Wed/Fri"
 	isAdjacent := !current.IsEmpty() && (isSlashed || isScheduleSeparator(gap))
-	hasConflict := current.ConflictsWith(expression) || len(trimSymbols(gap)) > 0 && current.NamesOtherDay(expression)
+	hasConflict := current.ConflictsWith(expression) || len(trimSymbols(gap)) > 0 && current.NamesOtherDay(expression) ||
+		c.opensWithSchedule && gap.Contains(lexicon.Purpose) && current.CouldShift(expression) // "Sabtu cetak brosur untuk bazar minggu depan"
 	// Only weekdays are listed without a separator: "senin rabu jumat".
 	isListed := isAdjacent && (len(gap) > 0 || current.HasWeekday() && expression.HasWeekday())
 	isOtherSchedule := hasConflict && isListed && len(c.otherSchedules) < maxOtherScheduleCount

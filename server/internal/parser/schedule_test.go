@@ -73,3 +73,30 @@ func TestTripToACityIsAnAppointment(t *testing.T) {
 		"ke bank besok jam 9":                  "task|ke bank|Jan 12 09:00",
 	})
 }
+
+func TestCurrentTimeOnAnotherDay(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"besok jam segini cek oven":              "task|cek oven|Jan 12 10:00",
+		"check the logs friday at the same time": "task|check the logs|Jan 15 10:00",
+	})
+}
+
+func TestAlarmIsInTheMorningFromThree(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"pasang alarm jam 1": "task|alarm|Jan 11 13:00",
+		"pasang alarm jam 5": "task|alarm|Jan 12 05:00",
+	})
+}
+
+func TestWeekOfAPurposeDoesNotMoveTheWeekday(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"Sabtu cetak brosur untuk bazar minggu depan": "task|cetak brosur untuk bazar minggu depan|Jan 16",
+	})
+}
+
+func TestDatedBirthdayIsAnAppointment(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"besok ulang tahun nenek":      "appointment|ulang tahun nenek|Jan 12",
+		"birthday gift for Ana friday": "task|birthday gift for Ana|Jan 15",
+	})
+}

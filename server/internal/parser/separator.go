@@ -49,7 +49,9 @@ func matchSeparator(line token.List, index int) (strength separator, length int)
 	}
 	isSpaced := current.Separator == ' ' && line.At(index+1).Separator == ' '
 	switch {
-	case current.IsSymbol(";.!?•|"):
+	case current.IsSymbol(".") && isInitial(line.At(index-1)) && line.At(index+1).Kind == token.Word && !startsWithVerb(line[index+1:]):
+		return separatorNone, 0
+	case current.IsSymbol(";.!?•|"), current.IsSymbol("-") && line.At(index+1).IsSymbol("-"):
 		return separatorSentence, 1
 	case current.IsSymbol(","), current.Kind == token.Emoji, current.IsSymbol("/") && isSpaced:
 		return separatorComma, 1
@@ -63,4 +65,9 @@ func matchSeparator(line token.List, index int) (strength separator, length int)
 		return separatorCompanion, 1
 	}
 	return separatorNone, 0
+}
+
+// isInitial recognizes the "c" of "John C. and his wife".
+func isInitial(word *token.Token) bool {
+	return word.Kind == token.Word && len(word.Text) == 1
 }

@@ -44,7 +44,8 @@ func (m *message) readSegments(line token.List) []segment {
 		end, next, nextStrength := findSeparator(line, index)
 		c := m.newClause(line[index:end])
 		isOnlyPeriod := len(c.words) == 1 && c.words[0].Kind == token.Temporal
-		isPrefix := (isOnlyPeriod || len(c.words) == c.words.Match(0, lexicon.CorrectionVerb, lexicon.GoalMarker)) &&
+		isOnlyAlarm := c.isRequest && len(c.words) == 1 && c.words.Is(0, lexicon.AlarmNoun) && line.Is(next, lexicon.Request, lexicon.RequestLink)
+		isPrefix := (isOnlyPeriod || isOnlyAlarm || len(c.words) == c.words.Match(0, lexicon.CorrectionVerb, lexicon.GoalMarker)) &&
 			(len(segments) == 0 || c.schedule.IsEmpty() || strength >= separatorSequence && !segments[len(segments)-1].schedule.IsEmpty())
 		isReason := index == 0 && nextStrength == separatorComma && isReason(c)
 		var action token.List

@@ -28,13 +28,24 @@ func (m *message) readUpdate(c *clause) (Update, bool) {
 	return Update{}, false
 }
 
+// isRecordEdit recognizes "repeat this event" and "clear my calendar", which are about a record and create none.
+func isRecordEdit(c *clause) bool {
+	_, end := c.words.Find(lexicon.OwnRecord)
+	// The record is no noun of its own in "change the alarm battery".
+	if c.isRequest || end < 0 || end < len(c.words) && !c.words.Is(end, lexicon.Preposition, lexicon.EditVerb) {
+		return false
+	}
+	return c.words.Is(0, lexicon.EditVerb) || c.words.MatchSuffix(lexicon.EditVerb) > 0 || c.words.Contains(lexicon.EditVerb) && !startsWithVerb(c.words)
+}
+
 // readCancellation reads "batalin rapat" and "futsal gak jadi". "cancel the free trial" names no record and is a task.
 func readCancellation(c *clause) Update {
 	verbLength := c.words.Match(0, lexicon.CancelVerb)
 	namesRecord := verbLength > 0 &&
 		(startsWithVerb(c.words[verbLength:]) || isProductName(c.words[verbLength:], false) ||
 			c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity, lexicon.RecordNoun))
-	isCancelled := c.words.Is(0, lexicon.Cancelled) || c.words.MatchSuffix(lexicon.Cancelled) > 0
+	isCancelled := c.words.Is(0, lexicon.Cancelled) || c.words.MatchSuffix(lexicon.Cancelled) > 0 ||
+		c.words.At(0).Normal == "take" && c.words.MatchSuffix(lexicon.RecordNoun) > 1 // "take soda from my list"
 	if c.isPlanned || c.words.Contains(lexicon.ExternalService) || !namesRecord && !isCancelled {
 		return Update{}
 	}

@@ -130,3 +130,17 @@ func TestCancellationByTimeHasNoFallback(t *testing.T) {
 
 	assert.Equal(t, parser.Result{Items: []parser.Item{}, Updates: []parser.Update{expected}}, parser.Parse("cancel my 3pm", monday))
 }
+
+func TestEditThatNoUpdateCanMakeCreatesNothing(t *testing.T) {
+	for _, text := range []string{"rename this reminder", "clear my calendar", "ubah pengingat itu"} {
+		result := parser.Parse(text, monday)
+		assert.Equal(t, parser.Result{Items: []parser.Item{}, Report: &parser.Report{Kind: parser.ReportUnknown}}, result, text)
+	}
+}
+
+func TestEditOfAThingNamedLikeARecordIsATask(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"change the alarm battery": "task|change the alarm battery",
+		"edit the event poster":    "task|edit the event poster",
+	})
+}

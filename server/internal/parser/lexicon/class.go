@@ -1,9 +1,9 @@
 package lexicon
 
 // Class identifies a "[section]" of the lexicon files, where each is described.
-type Class uint8
+type Class uint16
 
-const maxClassCount = 256
+const maxClassCount = 320
 
 var classesByName = map[string]Class{}
 
@@ -47,6 +47,8 @@ var (
 	ExternalService   = declareClass("externalService")
 	Cancelled         = declareClass("cancelled")
 	RecordNoun        = declareClass("recordNoun")
+	EditVerb          = declareClass("editVerb")
+	OwnRecord         = declareClass("ownRecord")
 )
 
 // The classes of data/dates.txt.
@@ -62,6 +64,7 @@ var (
 	DayPartPrefix     = declareClass("dayPartPrefix")
 	ImpliedHour       = declareClass("impliedHour")
 	NamedHour         = declareClass("namedHour")
+	CurrentTime       = declareClass("currentTime")
 	HourMarker        = declareClass("hourMarker")
 	WeakHourMarker    = declareClass("weakHourMarker")
 	UnnumberedEvent   = declareClass("unnumberedEvent")
@@ -180,7 +183,12 @@ var (
 	DetailLabel     = declareClass("detailLabel")
 	Heading         = declareClass("heading")
 	Destination     = declareClass("destination")
+	Container       = declareClass("container")
+	ContainerLink   = declareClass("containerLink")
+	ListModifier    = declareClass("listModifier")
+	ListComplement  = declareClass("listComplement")
 	AddVerb         = declareClass("addVerb")
+	AddReference    = declareClass("addReference")
 	DestinationLink = declareClass("destinationLink")
 )
 

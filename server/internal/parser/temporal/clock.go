@@ -19,6 +19,8 @@ type clock struct {
 	is24Hour bool
 	// isCertain is false for a number that only its context can make a time.
 	isCertain bool
+	// isCurrent stands for the time of typing: "besok jam segini".
+	isCurrent bool
 }
 
 // readClockRange reads "jam 9", "10am WIB" or "2 to 4pm".
@@ -60,6 +62,9 @@ func (s scanner) readZone(index int, expression *Expression) int {
 }
 
 func (s scanner) readClock(index int) (clock, int) {
+	if length := s.Match(index, lexicon.CurrentTime); length > 0 {
+		return clock{is24Hour: true, isCertain: true, isCurrent: true}, index + length
+	}
 	start := index + s.Match(index, lexicon.HourMarker)
 	if hour, length := s.Lookup(start, lexicon.NamedHour); length > 0 {
 		return clock{minutes: hour.Number * minutesPerHour, is24Hour: true, isCertain: true}, start + length

@@ -10,6 +10,7 @@ type dayPart int
 
 const (
 	partUnknown dayPart = 0
+	partMorning dayPart = 8
 	partNoon    dayPart = 12
 	partEvening dayPart = 18
 	partNight   dayPart = 19

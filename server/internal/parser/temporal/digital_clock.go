@@ -13,8 +13,9 @@ func (s scanner) readCompactClock(index int) (clock, int) {
 	const hourFactor = 100
 	value, end := s.ReadInteger(index)
 	hour, minute := value/hourFactor, value%hourFactor
-	isAddress := s.At(end).Kind == token.Word && s.At(index-1).Normal == "at" && !s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.Every, lexicon.TemporalPrefix) // "at 221 Baker Street"
-	isMarked := s.Is(end, lexicon.Meridiem) || s.At(index-1).Kind == token.Word && s.Is(index-1, lexicon.HourMarker) && !isAddress
+	isAddress := s.At(end).Kind == token.Word && s.At(index-1).Normal == "at" && !s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.Every, lexicon.TemporalPrefix, lexicon.HourSuffix) // "at 221 Baker Street"
+	isMarked := s.Is(end, lexicon.Meridiem) || s.At(index-1).Kind == token.Word && s.Is(index-1, lexicon.HourMarker) && !isAddress ||
+		s.hasPrefix && s.Is(end, lexicon.DayPart, lexicon.DayPartPrefix) || s.followsWeakHourMarker(index) && s.Is(end, lexicon.RelativeDay, lexicon.Weekday)
 	if !isMarked || hour < 1 || hour > hoursPerDay || minute >= minutesPerHour {
 		return clock{}, 0
 	}

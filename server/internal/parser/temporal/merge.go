@@ -18,6 +18,11 @@ func (e *Expression) NamesOtherDay(other *Expression) bool {
 	return e.has(fieldDayOffset) && other.has(calendarFields) || e.has(calendarFields) && other.has(fieldDayOffset)
 }
 
+// CouldShift reports whether other, such as "next week", would move the weekday that e names.
+func (e *Expression) CouldShift(other *Expression) bool {
+	return e.has(fieldWeekday) && other.fields == fieldWeekOffset
+}
+
 // ListWeekdaysUntil returns the weekdays after that of the weekly repeat e and before that of last.
 func (e *Expression) ListWeekdaysUntil(last *Expression) []Expression {
 	if e.repeat != repeatWeekly || !e.has(fieldWeekday) || !last.has(fieldWeekday) || last.weekday == weekend {

@@ -35,7 +35,7 @@ func (s scanner) readNumericDate(index int, hasMarker bool) (Expression, int) {
 		}
 		numbers = append(numbers, number)
 	}
-	if numbers[0] <= monthsPerYear && numbers[1] > monthsPerYear && (hasMarker || s.hasPrefix) {
+	if numbers[0] <= monthsPerYear && numbers[1] > monthsPerYear && (hasMarker || s.hasPrefix || s.Is(index-1, lexicon.Copula) || s.Is(end, lexicon.HourMarker)) {
 		numbers[0], numbers[1] = numbers[1], numbers[0] // "on 8/19" can only be month first.
 	}
 	expression := Expression{fields: fieldDay | fieldMonth, day: numbers[0], month: time.Month(numbers[1]), year: minYear}

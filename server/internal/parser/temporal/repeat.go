@@ -32,7 +32,7 @@ func (s scanner) readRepeat(index int) (Expression, int) {
 		}
 		return expression, index + length
 	}
-	if interval, length := s.Lookup(index, lexicon.ReminderInterval); length > 0 && s.Is(index-1, lexicon.ReminderNoun) {
+	if interval, length := s.Lookup(index, lexicon.ReminderInterval); length > 0 && s.Is(index-1, lexicon.ReminderNoun, lexicon.AlarmNoun) {
 		return newRepeat(interval.Label), index + length
 	}
 	if next > index {
@@ -46,7 +46,7 @@ func (s scanner) readRepeat(index int) (Expression, int) {
 // modifiesNoun reports whether the adjective before index belongs to the title: "weekly report".
 func (s scanner) modifiesNoun(index int) bool {
 	return s.At(index).Kind == token.Word && !s.Is(index, lexicon.TemporalPrefix, lexicon.Preposition, lexicon.HourMarker,
-		lexicon.DayMarker, lexicon.Conjunction, lexicon.TrailingFiller, lexicon.Every, lexicon.RecordNoun, lexicon.ReminderNoun)
+		lexicon.DayMarker, lexicon.Conjunction, lexicon.TrailingFiller, lexicon.Every, lexicon.RecordNoun, lexicon.ReminderNoun, lexicon.AlarmNoun)
 }
 
 // inferInterval returns the interval at which the phrase at index recurs, or "".

@@ -13,6 +13,8 @@ const (
 	secondsPerHour    = 3600
 	// A bare hour below firstMorningHour is in the afternoon.
 	firstMorningHour = 6
+	// A morning activity below firstWakingHour is in the afternoon.
+	firstWakingHour = 3
 	// An hour "malam" below firstEveningHour is after midnight.
 	firstEveningHour = 5
 	// An hour "siang" from firstNoonHour is before noon.
@@ -43,6 +45,9 @@ func (e *Expression) Resolve(now time.Time, impliedHour int) Occurrence {
 		return Occurrence{Date: date}
 	}
 	minutes, isAmbiguous := e.getStartMinutes(dayPart(impliedHour))
+	if e.clock.isCurrent {
+		minutes = now.Hour()*minutesPerHour + now.Minute()
+	}
 	start := e.getInstant(date, minutes, now.Location())
 	if !start.Before(now) || e.IsPast {
 		return e.newOccurrence(start)
@@ -70,8 +75,9 @@ func (e *Expression) getStartMinutes(impliedPart dayPart) (minutes int, isAmbigu
 		return (end - getForwardDistance(e.clock.minutes, end, minutesPerHalfDay) + minutesPerDay) % minutesPerDay, false
 	}
 	hour := e.clock.minutes / minutesPerHour
-	if impliedPart == partNoon && hour >= firstMorningHour && hour < firstNoonHour || impliedPart < partNoon && hour == hoursOnDial {
-		impliedPart = partUnknown // "pack lunch at 7" is not the time of the meal, and "alarm at 12" is not midnight.
+	if impliedPart == partNoon && hour >= firstMorningHour && hour < firstNoonHour || impliedPart < partNoon && hour == hoursOnDial ||
+		impliedPart == partMorning && hour < firstWakingHour {
+		impliedPart = partUnknown // "pack lunch at 7" is not the time of the meal, and "alarm at 12" or "at 1" is not at night.
 	}
 	if part == partUnknown && (impliedPart < partEvening || hour >= firstEveningHour && !e.clock.is24Hour) {
 		// With an explicit day, "alarm at 3 today" may still mean the afternoon.
