@@ -11,7 +11,7 @@ import (
 const maxEventModifierCount = 2
 
 func isAppointment(c *clause) bool {
-	if c.schedule.IsEmpty() {
+	if c.schedule.IsEmpty() || c.words.MatchSuffix(lexicon.AlarmNoun) > 0 {
 		return false
 	}
 	words := trimScheduleVerb(c)
@@ -65,7 +65,7 @@ func trimScheduleVerb(c *clause) token.List {
 	if length == 0 {
 		return c.words
 	}
-	rest := c.words[c.words.Skip(length, lexicon.Determiner, lexicon.Self, lexicon.FrameSuffix):]
+	rest := c.words[c.words.Skip(length, lexicon.Determiner, lexicon.Self, lexicon.FrameSuffix, lexicon.Announcement):]
 	start, _ := rest.Find(lexicon.NounEvent, lexicon.TimedEvent, lexicon.SocialActivity)
 	// "buat kue arisan" makes something for the event.
 	modifiesOtherNoun := start > maxEventModifierCount || start > 0 && rest[:start].Contains(lexicon.Preposition) || start > 0 && c.words.Is(0, lexicon.MakeVerb) && !rest.Is(0, lexicon.FrameModifier)

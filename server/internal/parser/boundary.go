@@ -21,6 +21,8 @@ func startsNewItem(left *openClause, right *clause, strength separator, listType
 		return endsFacts(right)
 	case left.hasAmount && right.hasAmount(), right.opensWithSchedule:
 		return true
+	case strength == separatorConjunction && right.words.Match(0, lexicon.DurableGood) == len(right.words) && left.last.words.MatchSuffix(lexicon.DurableGood) > 0:
+		return false // "phone" is a noun in "charge the laptop and phone".
 	case left.isPurchase && right.words.Match(0, lexicon.Product, lexicon.DurableGood) == len(right.words) && right.schedule.IsEmpty():
 		return false // "sapu" is a noun in "beli sabun, sapu".
 	case strength == separatorCompanion:

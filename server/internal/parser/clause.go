@@ -40,6 +40,7 @@ func (m *message) newClause(tokens token.List) *clause {
 	c := m.allocateClause()
 	c.tokens = tokens
 	m.extractSchedule(c)
+	c.applyRecurringFrame()
 	c.extractLeadTime()
 	c.trimWords()
 	c.extractDestination()

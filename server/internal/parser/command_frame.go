@@ -54,6 +54,22 @@ func (c *clause) consumeSurroundingFrame(start int) int {
 	return start
 }
 
+// applyRecurringFrame makes "a recurring reminder for Friday" weekly.
+func (c *clause) applyRecurringFrame() {
+	if !c.schedule.HasWeekday() {
+		return
+	}
+	start, end := c.words.Find(lexicon.Recurring)
+	recordNouns := []lexicon.Class{lexicon.ReminderNoun, lexicon.AlarmNoun, lexicon.EventNoun, lexicon.NounEvent}
+	if start < 0 || !c.words.Is(end, recordNouns...) && !c.words.Is(start-1, lexicon.ReminderNoun, lexicon.AlarmNoun) {
+		return
+	}
+	c.schedule.RepeatWeekday()
+	for index := range c.otherSchedules {
+		c.otherSchedules[index].RepeatWeekday()
+	}
+}
+
 // extractLeadTime moves the "15 menit sebelumnya" of a request from words to remark.
 // Without a date of its own, "an hour before my meeting" is the title.
 func (c *clause) extractLeadTime() {

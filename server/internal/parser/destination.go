@@ -52,14 +52,27 @@ func (c *clause) extractDestination() {
 			return // The words name a place: "go to the grocery store".
 		}
 	}
-	// "tambahkan Budi ke daftar tamu" is work on a list that the user keeps elsewhere.
-	isItem := startsWithAction(entry[entry.Match(0, lexicon.Determiner):]) || isProductName(entry, true)
-	if found.hasOwnName && found.listType == "" && (!isAdded || !isItem) {
+	if !found.receivesEntry(entry, isAdded) {
 		return
 	}
 	c.words, c.remark = slices.Concat(entry, after), joinText(c.remark, slices.Concat(listName, remark).String())
 	c.listType, c.hasDestination, c.isRequest, c.isPlanned = cmp.Or(found.listType, TypeTask), true, true, true
 	c.trimWords()
+}
+
+// receivesEntry separates the user's lists in Beres from those of "tambahkan Budi ke daftar tamu" and "work on the checklist".
+func (d *destination) receivesEntry(entry token.List, isAdded bool) bool {
+	entry = entry[entry.Match(0, lexicon.Determiner):]
+	isProduct := isProductName(entry[entry.Match(0, lexicon.FetchVerb, lexicon.BuyVerb):], true)
+	switch {
+	case d.listType == TypeAppointment:
+		return isAdded || !startsWithVerb(entry) || entry.Is(0, lexicon.BuyVerb) || hasEvent(entry, lexicon.NounEvent, lexicon.TimedEvent)
+	case d.listType != "":
+		return true
+	case d.hasOwnName:
+		return isAdded && (isProduct || len(entry) > 1 && startsWithAction(entry))
+	}
+	return isAdded || isProduct
 }
 
 // trimAddVerbs turns "add milk" and "milk needs to be added" into "milk".

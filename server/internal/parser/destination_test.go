@@ -51,3 +51,10 @@ func TestPronounRequestKeepsOtherWork(t *testing.T) {
 		"call the plumber; buy milk, add it to my list": "task|call the plumber; grocery|milk",
 	})
 }
+
+func TestListThatNothingIsAddedToStaysInTheTitle(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"verify the names on the list": "task|verify the names on the list",
+		"go to my appointment friday":  "appointment|go to my appointment|Jan 15",
+	})
+}

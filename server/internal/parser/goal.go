@@ -20,7 +20,8 @@ func (m *message) readSavings(c *clause) (Item, bool) {
 		return Item{}, false
 	}
 	markerStart, _ := c.words.Find(lexicon.GoalMarker, lexicon.SavingsTarget)
-	isMarked := markerStart >= 0 && !c.words.Is(markerStart-1, lexicon.Purpose) // "sepatu buat target 10K" only mentions a goal.
+	// "sepatu buat target 10K" and "setor ke target HP" only mention a goal, and "buat target" makes one.
+	isMarked := markerStart >= 0 && (!c.words.Is(markerStart-1, lexicon.Purpose, lexicon.SavingsLink) || markerStart == 1 && c.words.Is(0, lexicon.MakeVerb))
 	isTarget := c.listType == TypeSavingsGoal || c.listType == TypeGoal || isMarked ||
 		c.words.Is(0, lexicon.UntensedSaving) && !isSpent(c) && c.schedule.IsEmpty() && getAmountMinor(c.words) >= minImpliedTargetMinor
 	// "nabung 100rb buat hp dan 200rb buat motor"

@@ -18,9 +18,6 @@ func (m *message) readGroceries(c *clause) []Item {
 		verbEnd == 0 && !c.hasDestination && startsWithAction(products) && products.Match(0, lexicon.DurableGood) < len(products) {
 		return nil
 	}
-	if c.listType != TypeGrocery && products.Match(0, lexicon.ProductCategory) == len(products) {
-		return nil // "beli bahan makanan" is the shopping trip.
-	}
 	entries := splitEntries(joinRestockQuantity(products))
 	if !isList && !isShoppingList(c, entries) {
 		return nil
@@ -31,7 +28,7 @@ func (m *message) readGroceries(c *clause) []Item {
 	for index, entry := range entries {
 		items[index] = template
 		items[index].Title = entry.String()
-		if start, _ := entry.Find(lexicon.Subordinator); start > 0 && start+1 < len(entry) && !entry.Is(start, lexicon.Brand) { // "bread when I go out"
+		if start, _ := entry.Find(lexicon.Proviso); start > 0 { // "bread when I go out"
 			items[index].Title, items[index].Notes = entry[:start].String(), joinText(entry[start:].String(), template.Notes)
 		}
 		if !isList && classifyPurchase(entry) == purchaseDurable {

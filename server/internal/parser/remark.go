@@ -66,13 +66,15 @@ func foldBackgrounds(segments []segment) []segment {
 	return kept
 }
 
-// isBackground reports whether c only explains request. A statement with the only date, or about an event, is an item.
+// isBackground reports whether c only explains request. A statement about an event, or with the date or object that
+// request lacks, is an item.
 func isBackground(c, request *clause) bool {
-	if !request.followsRequest || c.isPlanned || c.listType != "" || c.hasAmount() || !c.schedule.IsEmpty() && request.schedule.IsEmpty() {
+	if !request.followsRequest || c.isPlanned || c.listType != "" || c.hasAmount() ||
+		!c.schedule.IsEmpty() && (request.schedule.IsEmpty() || lacksObject(request.words)) {
 		return false
 	}
 	copulaStart, _ := c.tokens.Find(lexicon.Copula)
 	isStatement := copulaStart > 0 && c.tokens[copulaStart].Kind == token.Word && !isQuestion(c) && !isDone(c) &&
 		!c.words.Contains(lexicon.NounEvent, lexicon.TimedEvent, lexicon.PersonalTrait, lexicon.Attribute, lexicon.OutOfStock)
-	return c.words.Is(0, lexicon.Subordinator) || isStatement && !startsWithAction(c.words)
+	return c.words.Is(0, lexicon.Proviso) || isStatement && !startsWithAction(c.words)
 }

@@ -79,7 +79,7 @@ func (c *clause) consumePrefix() int {
 	switch {
 	case length == 0:
 		return c.consumeUnlistedPrefix()
-	case words[0].IsPossessive() && words.Is(0, lexicon.TrailingFiller), // "my bro's birthday"
+	case words[0].IsPossessive() && words.Is(0, lexicon.TrailingFiller, lexicon.Self), // "my bro's birthday"
 		words.Match(0, lexicon.QuestionOpener, lexicon.BuyVerb, lexicon.Heading, lexicon.NounEvent, lexicon.Brand,
 			lexicon.IntransitiveVerb, lexicon.PostponeVerb) > length:
 		return 0
@@ -172,7 +172,7 @@ func isAddressedToOther(words token.List, requestLength int) bool {
 // startsWithCommand reports whether words starts with a request or a verb that the assistant can act on.
 func startsWithCommand(words token.List) bool {
 	words = words[skipPrefixRun(words, lexicon.LeadingFiller):]
-	return words.Is(0, lexicon.Request, lexicon.CalendarRequest, lexicon.MemoryMarker, lexicon.AddVerb, lexicon.BuyVerb, lexicon.MoneyPrefix,
+	return words.At(0).Normal == "remind" || words.Is(0, lexicon.Request, lexicon.CalendarRequest, lexicon.MemoryMarker, lexicon.AddVerb, lexicon.BuyVerb, lexicon.MoneyPrefix,
 		lexicon.ReportVerb, lexicon.LookupVerb, lexicon.ScheduleVerb, lexicon.CalendarVerb, lexicon.MoveVerb, lexicon.PostponeVerb, lexicon.CancelVerb)
 }
 

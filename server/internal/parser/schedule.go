@@ -51,7 +51,8 @@ func (m *message) belongsToTitle(tokens token.List, index int, merged *temporal.
 	isInstruction := merged.Repeat() != "" && expression.IsRelative() &&
 		tokens.Contains(lexicon.ReportVerb, lexicon.LookupVerb) && tokens[:index].Contains(lexicon.Topic, lexicon.ReportVerb)
 	return expression.IsEmpty() || expression.IsDuration() && !merged.HasClock() || expression.EndsRepeat(merged) ||
-		expression.IsPeriod() && (isAlone && merged.Repeat() == "" || !merged.Narrows(expression)) || isInstruction || isAlone && m.describesNoun(tokens, index)
+		expression.IsPeriod() && (isAlone && merged.Repeat() == "" || !merged.Narrows(expression)) || isInstruction ||
+		isAlone && m.describesNoun(tokens, index) || m.isPurposeDate(tokens, index)
 }
 
 // describesNoun reports whether the date at index says which thing is meant, and not when the item is due:
@@ -70,6 +71,19 @@ func (m *message) describesNoun(tokens token.List, index int) bool {
 	}
 	return m.expressions[tokens[index].Value].IsPast && tokens[:index].MatchSuffix(lexicon.NounEvent, lexicon.TimedEvent, lexicon.TaskNoun) > 0 &&
 		tokens.FindKind(token.Amount) < 0
+}
+
+// isPurposeDate recognizes the first date of "pack lunch for tomorrow tonight", which a later one contradicts.
+func (m *message) isPurposeDate(tokens token.List, index int) bool {
+	rest := tokens[index+1:]
+	if rest.FindKind(token.Temporal) < 0 {
+		return false
+	}
+	expression, later := &m.expressions[tokens[index].Value], m.mergeExpressions(rest)
+	// "Sabtu besok" is one day, the coming Saturday.
+	isContradicted := expression.ConflictsWith(&later) || rest[0].Kind != token.Temporal && expression.NamesOtherDay(&later)
+	return isContradicted && expression.HasDate() && !expression.HasTime() && later.HasDate() && !isScheduleSeparator(rest[:1]) &&
+		token.Tokenize(tokens[index].Text).Is(0, lexicon.Purpose)
 }
 
 // addExpression adds the expression of phrase to the latest schedule, or starts another. gap is the text since the previous phrase.

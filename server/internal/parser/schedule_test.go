@@ -100,3 +100,26 @@ func TestDatedBirthdayIsAnAppointment(t *testing.T) {
 		"birthday gift for Ana friday": "task|birthday gift for Ana|Jan 15",
 	})
 }
+
+func TestAlarmTakesACompactHourOrALength(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"set an alarm for 0545":  "task|alarm|Jan 12 05:45",
+		"set an alarm for 1720h": "task|alarm|Jan 11 17:20",
+		"set a 25 min timer":     "task|timer|Jan 11 10:25",
+	})
+}
+
+func TestOrdinalAfterAtIsADate(t *testing.T) {
+	assertPhrasings(t, map[string]string{"renew the lease at 21st of march": "task|renew the lease|Mar 21"})
+}
+
+func TestRecurringReminderRepeatsItsWeekday(t *testing.T) {
+	assertPhrasings(t, map[string]string{"set a recurring reminder for thursday to water the ferns": "task|water the ferns|Jan 14|weekly"})
+}
+
+func TestDateOfAPurposeYieldsToALaterDate(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"iron shirts for tomorrow tonight":     "task|iron shirts for tomorrow|Jan 11 19:00",
+		"siapin bahan buat Sabtu besok jam 10": "task|siapin bahan|Jan 16 10:00",
+	})
+}

@@ -30,9 +30,10 @@ func (m *message) readUpdate(c *clause) (Update, bool) {
 
 // isRecordEdit recognizes "repeat this event" and "clear my calendar", which are about a record and create none.
 func isRecordEdit(c *clause) bool {
-	_, end := c.words.Find(lexicon.OwnRecord)
-	// The record is no noun of its own in "change the alarm battery".
-	if c.isRequest || end < 0 || end < len(c.words) && !c.words.Is(end, lexicon.Preposition, lexicon.EditVerb) {
+	start, end := c.words.Find(lexicon.OwnRecord)
+	// The record only describes another noun in "change the alarm battery" and "ganti baterai alarm itu".
+	isModifier := end < len(c.words) && !c.words.Is(end, lexicon.Preposition, lexicon.EditVerb) || c.words.Is(start-1, lexicon.Product, lexicon.DurableGood)
+	if c.isRequest || start < 0 || isModifier {
 		return false
 	}
 	return c.words.Is(0, lexicon.EditVerb) || c.words.MatchSuffix(lexicon.EditVerb) > 0 || c.words.Contains(lexicon.EditVerb) && !startsWithVerb(c.words)

@@ -86,7 +86,7 @@ func (s scanner) readClock(index int) (clock, int) {
 		result.part, result.isCertain = dayPart(meridiem.Number), true
 		return result, s.Skip(suffixEnd+length, lexicon.HourSuffix)
 	}
-	if meridiem, length := s.Lookup(end, lexicon.ShortMeridiem); length > 0 && s.At(end).Separator == 0 && (result.isCertain || s.followsPhrase) {
+	if meridiem, length := s.Lookup(end, lexicon.ShortMeridiem); length > 0 && s.At(end).Separator == 0 && (result.isCertain || s.followsPhrase || s.continuedFields == fieldClock) {
 		result.part, result.isCertain = dayPart(meridiem.Number), true
 		return result, end + length
 	}
@@ -127,6 +127,9 @@ func (s scanner) readHourAndMinutes(index int) (clock, int) {
 	hour, end := s.ReadInteger(index)
 	if end == index {
 		return s.readDigitalClock(index)
+	}
+	if s.At(end).Separator == 0 && s.Is(end, lexicon.OrdinalSuffix) {
+		return clock{}, 0 // "at 22nd of August"
 	}
 	if hour > hoursPerDay {
 		return s.readCompactClock(index)

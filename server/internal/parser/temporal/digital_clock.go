@@ -8,18 +8,24 @@ import (
 	"beres/server/internal/parser/token"
 )
 
-// readCompactClock reads "630 am", "jam 0900" and "eight hundred pm".
+// readCompactClock reads "630 am", "jam 0900", "alarm for 1645h" and "eight hundred pm".
 func (s scanner) readCompactClock(index int) (clock, int) {
 	const hourFactor = 100
 	value, end := s.ReadInteger(index)
 	hour, minute := value/hourFactor, value%hourFactor
 	isAddress := s.At(end).Kind == token.Word && s.At(index-1).Normal == "at" && !s.Is(end, lexicon.RelativeDay, lexicon.Weekday, lexicon.Every, lexicon.TemporalPrefix, lexicon.HourSuffix) // "at 221 Baker Street"
-	isMarked := s.Is(end, lexicon.Meridiem) || s.At(index-1).Kind == token.Word && s.Is(index-1, lexicon.HourMarker) && !isAddress ||
-		s.hasPrefix && s.Is(end, lexicon.DayPart, lexicon.DayPartPrefix) || s.followsWeakHourMarker(index) && s.Is(end, lexicon.RelativeDay, lexicon.Weekday)
-	if !isMarked || hour < 1 || hour > hoursPerDay || minute >= minutesPerHour {
+	followsMarker := s.At(index-1).Kind == token.Word && s.Is(index-1, lexicon.HourMarker) && !isAddress
+	setsAlarm := s.List[:index].MatchSuffix(lexicon.Timer) > 0 && (s.At(end).Kind != token.Word || s.At(end).Normal == "h" ||
+		s.Is(end, lexicon.DayPart, lexicon.DayPartPrefix, lexicon.RelativeDay, lexicon.Weekday))
+	if (followsMarker || setsAlarm) && s.At(end).Normal == "h" && s.At(end).Separator == 0 {
+		end++
+	}
+	if !s.Is(end, lexicon.Meridiem) && !followsMarker && !setsAlarm || hour < 1 || hour > hoursPerDay || minute >= minutesPerHour {
 		return clock{}, 0
 	}
-	return newClock(s.At(index).Text, hour, minute), end
+	result := newClock(s.At(index).Text, hour, minute)
+	result.isCertain = setsAlarm
+	return result, end
 }
 
 func (s scanner) readDigitalClock(index int) (clock, int) {

@@ -18,8 +18,8 @@ func (s scanner) readDuration(index int) (Expression, int) {
 	namesNextHour := s.At(end).Kind == token.Number && s.Is(end-1, lexicon.HourMarker) // "kelas 3 jam 10"
 	isBesideEvent := s.Is(end, lexicon.NounEvent, lexicon.TimedEvent) || s.List[:index].MatchSuffix(lexicon.NounEvent, lexicon.TimedEvent) > 0
 	switch {
-	case s.List[:index].MatchSuffix(lexicon.Timer) > 0 && !namesNextHour:
-		return newOffset(minutes, unit), end // "alarm for 20 minutes"
+	case s.List[:index].MatchSuffix(lexicon.Timer) > 0 && !namesNextHour, length == 0 && s.Is(end, lexicon.AlarmNoun) && !s.Is(end+1, lexicon.HourMarker):
+		return newOffset(minutes, unit), end // "alarm for 20 minutes", "a 45 min alarm"
 	case length > 0, !namesNextHour && (isBesideEvent || s.followsPhrase && s.At(end).Kind != token.Word):
 		return Expression{fields: fieldDuration, duration: time.Duration(minutes) * time.Minute}, end
 	}

@@ -141,6 +141,14 @@ func (e *Expression) DayOfMonth() int {
 	return e.day
 }
 
+// RepeatWeekday makes e weekly when it names a weekday and no interval.
+func (e *Expression) RepeatWeekday() {
+	if e.has(fieldWeekday) && !e.has(fieldRepeat) {
+		e.fields |= fieldRepeat
+		e.repeat = repeatWeekly
+	}
+}
+
 // SetDefaultHour gives e a time when it has none.
 func (e *Expression) SetDefaultHour(hour int) {
 	if !e.HasTime() {

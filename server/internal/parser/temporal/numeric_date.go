@@ -20,7 +20,7 @@ func (s scanner) readNumericDate(index int, hasMarker bool) (Expression, int) {
 	} else if hasMarker && s.isDayAndMonth(index) {
 		text, end = text+"/"+s.At(index+2).Text, index+3
 	}
-	if dot := strings.LastIndexByte(text, '.'); strings.Count(text, ".") == 2 && len(text[dot+1:]) == yearDigitCount {
+	if dot := strings.LastIndexByte(text, '.'); strings.Count(text, ".") == 2 && (len(text[dot+1:]) == yearDigitCount || strings.IndexByte(text, '.') == yearDigitCount) {
 		text = strings.ReplaceAll(text, ".", "/")
 	}
 	isFraction := s.Is(index, lexicon.CommonFraction) && (s.Is(end, lexicon.Product) || s.List[:index].MatchSuffix(lexicon.Product) > 0)
