@@ -27,7 +27,7 @@ func (c *clause) extractDestination() {
 	}
 	before, after := c.words[:found.start], c.words[found.end:]
 	isAdded := before.Is(0, lexicon.AddVerb) || before.MatchSuffix(lexicon.AddVerb, lexicon.DestinationLink) > 0
-	if isQuestion(c) && !(c.isPolite && isAdded) || !isAdded && c.words.Is(0, lexicon.ReportVerb, lexicon.CancelVerb) {
+	if isQuestion(c) && (!c.isPolite || !isAdded) || !isAdded && c.words.Is(0, lexicon.ReportVerb, lexicon.CancelVerb) {
 		return
 	}
 	entry := trimAddVerbs(before)
@@ -68,7 +68,7 @@ func (d *destination) receivesEntry(entry token.List, isAdded bool) bool {
 	case d.listType == TypeAppointment:
 		return isAdded || !startsWithVerb(entry) || entry.Is(0, lexicon.BuyVerb) || hasEvent(entry, lexicon.NounEvent, lexicon.TimedEvent)
 	case d.listType != "":
-		return true
+		return isAdded || len(entry) == 0 || entry.Match(0, lexicon.AttendVerb) < len(entry) // Not "go to the grocery".
 	case d.hasOwnName:
 		return isAdded && (isProduct || len(entry) > 1 && startsWithAction(entry))
 	}

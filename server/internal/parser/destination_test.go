@@ -13,6 +13,7 @@ func TestDestinationIsRemovedWhateverItsWording(t *testing.T) {
 
 func TestDestinationMayPrecedeTheEntry(t *testing.T) {
 	assertPhrasings(t, map[string]string{
+		"on my task list, add dusting":                       "task|dusting",
 		"on my task list please add descaling":               "task|descaling",
 		"add to my calendar family dinner at 7 friday":       "appointment|family dinner|Jan 15 19:00",
 		"di daftar belanja saya tolong tambahkan daun jeruk": "grocery|daun jeruk",
@@ -55,6 +56,7 @@ func TestPronounRequestKeepsOtherWork(t *testing.T) {
 func TestListThatNothingIsAddedToStaysInTheTitle(t *testing.T) {
 	assertPhrasings(t, map[string]string{
 		"verify the names on the list": "task|verify the names on the list",
+		"go to the grocery friday":     "task|go to the grocery|Jan 15",
 		"go to my appointment friday":  "appointment|go to my appointment|Jan 15",
 	})
 }

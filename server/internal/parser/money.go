@@ -7,8 +7,11 @@ import (
 	"beres/server/internal/parser/token"
 )
 
-// maxExpenseAgeDays is how far back a date is read as past when the wording has no tense.
-const maxExpenseAgeDays = 20
+// When the wording has no tense, a date is past within maxExpenseAgeDays, or when it is minNearnessRatio times as near as the next.
+const (
+	maxExpenseAgeDays = 20
+	minNearnessRatio  = 3
+)
 
 // readMoney reads a receivable, bill or expense. Any other clause with an amount is a task.
 func (m *message) readMoney(c *clause) (Item, bool) {
@@ -107,6 +110,7 @@ func (m *message) isPaymentPlanned(c *clause) bool {
 		return next.Start.After(m.now)
 	}
 	// With "Jumat" or "tanggal 5", an obligation lies ahead and a purchase lies behind.
-	return c.words.Is(0, lexicon.PayVerb, lexicon.BillNoun) || hasEvent(c.words, lexicon.NounEvent) ||
-		today.DaysSince(c.schedule.ResolvePastDate(m.now)) > maxExpenseAgeDays
+	ageDays := today.DaysSince(c.schedule.ResolvePastDate(m.now))
+	isLongAgo := ageDays > maxExpenseAgeDays && ageDays > getDate(next).DaysSince(today)/minNearnessRatio
+	return c.words.Is(0, lexicon.PayVerb, lexicon.BillNoun) || hasEvent(c.words, lexicon.NounEvent) || isLongAgo
 }

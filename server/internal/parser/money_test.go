@@ -157,3 +157,7 @@ func TestDeadlineBeforeAMonthExcludesIt(t *testing.T) {
 func TestMentionedGoalIsNoSavingsGoal(t *testing.T) {
 	assertPhrasings(t, map[string]string{"beli sepatu lari buat target 10K besok": "task|beli sepatu lari buat target 10K|Jan 12"})
 }
+
+func TestPurchaseDatedInARecentMonthIsAnExpense(t *testing.T) {
+	assertPhrasings(t, map[string]string{"sepatu 400rb 20 November": "expense|sepatu|400000|Nov 20"})
+}

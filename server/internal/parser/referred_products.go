@@ -15,17 +15,29 @@ func (m *message) readReferredProducts(line token.List) *clause {
 	if start < 0 || line.RemovePhrases(lexicon.BuyVerb, lexicon.AddVerb, lexicon.FetchVerb, lexicon.Product, lexicon.QuestionOpener, lexicon.Heading).Contains(lexicon.Verb) {
 		return nil
 	}
-	for line.At(start-1).IsUnlisted() || line.Is(start-1, lexicon.Unit) || line.At(start-1).Kind == token.Number ||
-		line.At(start-1).Normal == "of" && line.Is(start-2, lexicon.Unit) {
-		start--
-	}
-	for next := end; ; end = next {
-		_, length := matchSeparator(line, end)
-		if next = line.Skip(skipQuantity(line, end+length), lexicon.Product, lexicon.Brand, lexicon.CompoundSuffix); next == skipQuantity(line, end+length) {
-			break
-		}
-	}
-	c := m.newClause(line[start:end])
+	c := m.newClause(line[findEntryStart(line, start):findListEnd(line, end)])
 	c.listType, c.hasDestination, c.isRequest, c.remark = TypeGrocery, true, true, line.String()
 	return c
+}
+
+// findEntryStart returns the index of the quantity and description before the product at index: "2 loaves of rye bread".
+func findEntryStart(line token.List, index int) int {
+	for line.At(index-1).IsUnlisted() || line.At(index-1).Kind == token.Number || line.Is(index-1, lexicon.Unit) ||
+		line.At(index-1).Normal == "of" && line.Is(index-2, lexicon.Unit) {
+		index--
+	}
+	return index
+}
+
+// findListEnd returns the index after the further products that follow index: "and 6 eggs".
+func findListEnd(line token.List, index int) int {
+	for {
+		_, separatorLength := matchSeparator(line, index)
+		productStart := skipQuantity(line, index+separatorLength)
+		productEnd := line.Skip(productStart, lexicon.Product, lexicon.Brand, lexicon.CompoundSuffix)
+		if productEnd == productStart {
+			return index
+		}
+		index = productEnd
+	}
 }

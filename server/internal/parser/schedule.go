@@ -67,7 +67,9 @@ func (m *message) describesNoun(tokens token.List, index int) bool {
 	}
 	if tokens[index].IsPossessive() {
 		last := len(tokens) - 1
-		return index < last && tokens[last].Kind == token.Temporal && m.expressions[tokens[last].Value].HasDate()
+		// "text Jo about next week's visit"
+		isTopic := tokens.At(index-1).Normal == "about" && tokens[:index-1].MatchSuffix(lexicon.Request, lexicon.ReminderNoun, lexicon.FrameSuffix) == 0
+		return isTopic || index < last && tokens[last].Kind == token.Temporal && m.expressions[tokens[last].Value].HasDate()
 	}
 	return m.expressions[tokens[index].Value].IsPast && tokens[:index].MatchSuffix(lexicon.NounEvent, lexicon.TimedEvent, lexicon.TaskNoun) > 0 &&
 		tokens.FindKind(token.Amount) < 0
@@ -75,7 +77,8 @@ func (m *message) describesNoun(tokens token.List, index int) bool {
 
 // isPurposeDate recognizes the first date of "pack lunch for tomorrow tonight", which a later one contradicts.
 func (m *message) isPurposeDate(tokens token.List, index int) bool {
-	rest := tokens[index+1:]
+	const maxDistance = 8 // An unbounded search for each date would be quadratic.
+	rest := tokens[index+1 : min(len(tokens), index+1+maxDistance)]
 	if rest.FindKind(token.Temporal) < 0 {
 		return false
 	}

@@ -123,3 +123,15 @@ func TestDateOfAPurposeYieldsToALaterDate(t *testing.T) {
 		"siapin bahan buat Sabtu besok jam 10": "task|siapin bahan|Jan 16 10:00",
 	})
 }
+
+func TestDateOfATopicStaysInTheTitle(t *testing.T) {
+	assertPhrasings(t, map[string]string{"email Jo about next week's visit": "task|email Jo about next week's visit"})
+}
+
+func TestNoonOutranksThePartOfTheDay(t *testing.T) {
+	assertPhrasings(t, map[string]string{"feed the fish tomorrow morning at noon": "task|feed the fish|Jan 12 12:00"})
+}
+
+func TestOnlyEndsAListOfDays(t *testing.T) {
+	assertPhrasings(t, map[string]string{"stretch at 7am on Saturday and Sunday only": "task|stretch|Jan 16 07:00; task|stretch|Jan 17 07:00"})
+}

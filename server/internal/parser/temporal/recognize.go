@@ -50,6 +50,9 @@ func Recognize(tokens token.List, buffer []Expression) (token.List, []Expression
 			index++
 			continue
 		}
+		if tokens.At(end).Normal == "only" && !tokens.At(end+1).IsAlphanumeric() {
+			end++
+		}
 		if tokens[end-1].IsPossessive() {
 			index = prefixEnd // The preposition of "for Saturday's dinner" belongs to the noun.
 		}

@@ -91,7 +91,7 @@ func (c clock) getMinutes(part dayPart) int {
 	dialMinutes := c.minutes % minutesPerHalfDay
 	dialHour := dialMinutes / minutesPerHour
 	switch {
-	case c.is24Hour && (part == partUnknown || c.minutes > minutesPerHalfDay):
+	case c.is24Hour && (part == partUnknown || c.minutes >= minutesPerHalfDay):
 		return c.minutes
 	case part == partUnknown && dialHour >= firstMorningHour,
 		part != partUnknown && part < partNoon,
