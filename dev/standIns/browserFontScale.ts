@@ -5,6 +5,13 @@ const SCALED_ATTRIBUTE = 'data-font-scaled';
 /** react-native-web sets `dir` on each outermost Text and on each TextInput. */
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
 
+const OBSERVED_CHANGES = {
+  subtree: true,
+  childList: true,
+  characterData: true,
+  attributeFilter: ['style'],
+};
+
 export const FONT_SCALE_STYLE_RULE = `[${SCALED_ATTRIBUTE}] {
   font-size: var(--scaled-font-size) !important;
   line-height: var(--scaled-line-height) !important;
@@ -68,7 +75,11 @@ function scaleText(fontScale: number): void {
  */
 export function followBrowserFontSize(): void {
   let fontScale = 1;
-  const observer = new MutationObserver(() => scaleText(fontScale));
+  const observer = new MutationObserver(() => {
+    scaleText(fontScale);
+    // Drops the records of the styles that scaleText has just written.
+    observer.takeRecords();
+  });
 
   function updateFontScale(): void {
     const { fontSize } = getComputedStyle(document.documentElement);
@@ -77,7 +88,7 @@ export function followBrowserFontSize(): void {
     Object.assign(Dimensions.get('window'), { fontScale });
     scaleText(fontScale);
     if (fontScale === 1) observer.disconnect();
-    else observer.observe(document.body, { childList: true, characterData: true, subtree: true });
+    else observer.observe(document.body, OBSERVED_CHANGES);
   }
 
   updateFontScale();

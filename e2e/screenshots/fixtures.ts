@@ -18,6 +18,13 @@ const VARIANTS = [
   { colorScheme: 'light', width: 390, height: 844 },
 ];
 
+/** Also waits for a render that blocks the page, which a timeout would not. */
+async function waitForPaint(page) {
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 50))),
+  );
+}
+
 export const test = base.extend({
   /** Translates a key such as `auth:email` into the project's language. */
   t: async ({ locale }, runTest) => {
@@ -38,7 +45,10 @@ export const test = base.extend({
           `${textPercent}%`,
         );
         await page.emulateMedia({ colorScheme });
+        // react-native-web misses a theme change that comes in the same frame as a resize.
+        await waitForPaint(page);
         await page.setViewportSize({ width, height });
+        await waitForPaint(page);
         await page.waitForTimeout(RENDER_DELAY_MS);
         await restoreScroll?.();
         const suffix = textPercent > 100 ? '-large' : '';

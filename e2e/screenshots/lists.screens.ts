@@ -58,6 +58,7 @@ test('empty lists', async ({ app, t, captureScreen }) => {
   await pressButton(page, t('form.keepEditing'));
   await pressButton(page, t('actions.save'));
   await page.getByRole('checkbox', { name: 'Bayar kos' }).click();
+  await expect(page.getByText(t('lists:task.finishedTitle'))).toBeVisible();
   await captureScreen(page, 'lists-finished');
 });
 

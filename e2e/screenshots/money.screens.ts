@@ -157,6 +157,9 @@ test('long text and large amounts', async ({ app, t, captureScreen }) => {
     await openTab(page, t(`money:segments.${segment}`));
     await captureScreen(page, `money-long-${segment}`);
   }
+  await captureScreen(page, 'money-long-chart', () =>
+    page.getByRole('checkbox').evaluate((legendRow) => legendRow.scrollIntoView()),
+  );
 });
 
 test('category rules', async ({ app, t, captureScreen }) => {

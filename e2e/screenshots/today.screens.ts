@@ -6,9 +6,12 @@ import { test } from './fixtures';
 const LONG_TITLE =
   'Tanda tangan akad KPR senilai Rp1.250.000.000 di kantor notaris Jakarta Selatan';
 
+const SCROLL_DELAY_MS = 300;
+
 async function scrollDown(page, distance) {
   await page.mouse.move(190, 500);
   await page.mouse.wheel(0, distance);
+  await page.waitForTimeout(SCROLL_DELAY_MS);
 }
 
 test('a full day', async ({ app, server, locale, t, captureScreen }) => {
@@ -26,9 +29,9 @@ test('a full day', async ({ app, server, locale, t, captureScreen }) => {
 
   await scrollDown(page, 560);
   await captureScreen(page, 'today-agenda');
-  await scrollDown(page, 2000);
-  await captureScreen(page, 'today-end');
+  await captureScreen(page, 'today-end', () => scrollDown(page, 5000));
 
+  await scrollDown(page, -5000);
   await page.getByRole('button', { expanded: false }).first().click();
   await captureScreen(page, 'today-summary');
 });
@@ -64,6 +67,7 @@ test('a finished day', async ({ app, captureScreen }) => {
   const item = [buildItem('task', 'Bayar kos', { schedule: { date: '2027-01-11' } })];
   const page = await app.openPhone({ path: '/today', records: { item } });
   await page.getByRole('checkbox', { name: 'Bayar kos' }).click();
+  await expect(page.getByRole('checkbox')).toBeHidden();
   await captureScreen(page, 'today-done');
 });
 
