@@ -29,7 +29,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElem
         paddingX={12}
         paddingY={4}
         justify="center"
-        radius="full"
+        radius="sheet"
         background={isSelected ? 'accentTint' : 'surface'}
         style={[styles.chip, { borderColor: isSelected ? colors.accent : colors.border }]}
       >

@@ -16,6 +16,7 @@ import { SwipeContext } from './SwipeableRow';
 
 /** The value wraps under the title when less than this width would remain for the title. */
 const MIN_TITLE_WIDTH = 88;
+const MAX_TITLE_LINES = 3;
 
 interface RowContentProps {
   title: string;
@@ -109,7 +110,7 @@ function RowContent({
           <Text
             weight="medium"
             color={isDone ? 'textSecondary' : titleColor}
-            numberOfLines={3}
+            numberOfLines={Math.ceil(MAX_TITLE_LINES * fontScale)}
             style={[styles.title, isDone && styles.done]}
           >
             {title}

@@ -131,12 +131,12 @@ function SheetPanel({
         </View>
       </GestureDetector>
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
-        <Column paddingX={GUTTER} paddingTop={4} paddingBottom={16}>
+        <Column paddingX={GUTTER} paddingTop={4} paddingBottom={footer ? 8 : 16}>
           {children}
         </Column>
       </ScrollView>
       {footer && (
-        <Column gap={8} paddingX={GUTTER} paddingBottom={16}>
+        <Column gap={8} paddingX={GUTTER} paddingTop={8} paddingBottom={16}>
           <FooterContext value>{footer}</FooterContext>
         </Column>
       )}

@@ -5,7 +5,16 @@ import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 
-import { GUTTER, Icon, Row, shadows, sizes, Text, transitions } from '@/design-system';
+import {
+  CHROME_MAX_FONT_SCALE,
+  GUTTER,
+  Icon,
+  Row,
+  shadows,
+  sizes,
+  Text,
+  transitions,
+} from '@/design-system';
 import { useTranslation } from '@/i18n';
 
 import { PressableScale } from '../controls/PressableScale';
@@ -93,7 +102,14 @@ function Toast({
             icon={isError ? CircleAlert : CircleCheck}
             color={isError ? 'onHero' : 'heroAccent'}
           />
-          <Text variant="small" weight="medium" color="onHero" numberOfLines={4} flex={1}>
+          <Text
+            variant="small"
+            weight="medium"
+            color="onHero"
+            numberOfLines={4}
+            flex={1}
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+          >
             {message}
           </Text>
         </Pressable>
@@ -105,7 +121,12 @@ function Toast({
             }}
             style={[touchTargetStyle, styles.undo]}
           >
-            <Text variant="small" weight="bold" color="heroAccent">
+            <Text
+              variant="small"
+              weight="bold"
+              color="heroAccent"
+              maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+            >
               {t('actions.undo')}
             </Text>
           </PressableScale>

@@ -6,6 +6,7 @@ import { StyleSheet, TextInput, type TextInputInstance } from 'react-native';
 
 import { IconButton } from '@/components';
 import {
+  CHROME_MAX_FONT_SCALE,
   Column,
   fonts,
   GUTTER,
@@ -68,7 +69,13 @@ export function Composer({ editedMessage, onSubmit, onCancelEdit }: ComposerProp
       {editedMessage && (
         <Row style={styles.editingBar}>
           <Icon icon={Pencil} size={16} color="accent" />
-          <Text variant="small" weight="semibold" color="accent" flex={1}>
+          <Text
+            variant="small"
+            weight="semibold"
+            color="accent"
+            flex={1}
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+          >
             {t('composer.editing')}
           </Text>
           <IconButton
@@ -119,11 +126,23 @@ function LengthCounter({ length }: { length: number }): ReactElement {
   return (
     <Row paddingX={16} justify="flex-end">
       {excessCount > 0 && (
-        <Text role="alert" variant="caption" weight="semibold" color="danger" flex={1}>
+        <Text
+          role="alert"
+          variant="caption"
+          weight="semibold"
+          color="danger"
+          flex={1}
+          maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+        >
           {t('composer.tooLong', { count: excessCount })}
         </Text>
       )}
-      <Text variant="caption" color={excessCount > 0 ? 'danger' : 'textSecondary'} isTabular>
+      <Text
+        variant="caption"
+        color={excessCount > 0 ? 'danger' : 'textSecondary'}
+        isTabular
+        maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+      >
         {t('composer.counter', { length, limit: MAX_LENGTH })}
       </Text>
     </Row>

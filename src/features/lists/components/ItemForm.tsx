@@ -1,5 +1,6 @@
 import { useSelector } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import {
   Banner,
@@ -39,6 +40,7 @@ export function ItemForm({
 }: ItemFormProps): ReactElement {
   const { t } = useTranslation(['lists', 'common']);
   const { formatInstant, timeZone } = useFormat();
+  const { fontScale } = useWindowDimensions();
   const chooseOption = useChoice();
   // A fixed instant keeps the form on the occurrence that it opened with.
   const [openedAt] = useState(getNow);
@@ -107,7 +109,7 @@ export function ItemForm({
             label={t('form.title')}
             placeholder={t(`${type}.placeholder`)}
             autoFocus={record.title === ''}
-            multiline={record.title.length > SINGLE_LINE_TITLE_LENGTH}
+            multiline={record.title.length * fontScale > SINGLE_LINE_TITLE_LENGTH}
             submitBehavior="blurAndSubmit"
           />
         )}

@@ -50,11 +50,11 @@ body {
   overflow-wrap: anywhere;
 }
 
-header { display: flex; align-items: center; gap: 12px; }
+header { display: flex; flex-wrap: wrap; align-items: center; gap: 0 12px; }
 
 header a { padding: 12px 0; color: var(--accent); font-size: 0.875rem; font-weight: 600; text-decoration: none; }
 
-.brand { flex: 1; font-size: 1.25rem; font-weight: 700; }
+.brand { flex: auto; font-size: 1.25rem; font-weight: 700; }
 
 main {
   display: grid;
