@@ -212,3 +212,14 @@ test('a repeated link selects its segment again', async () => {
 
   expect(screen.getByRole('tab', { name: 'Groceries' })).toBeSelected();
 });
+
+test('a task that is ticked right after it arrives stays listed until the list regroups', async () => {
+  const phone = await openApp('/lists');
+  await screen.findByText('No tasks yet');
+  await act(() => phone.receiveRecords({ item: [buildTask('Report')] }));
+
+  await pressControl('checkbox', 'Report');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(screen.getByRole('checkbox', { name: 'Report' })).toBeChecked();
+});

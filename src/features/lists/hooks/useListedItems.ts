@@ -14,12 +14,13 @@ function countDone(items: readonly Item[]): number {
  */
 export function useListedItems(): readonly Item[] {
   const items = useDeferredRecords('item');
-  const [debouncedItems, setDebouncedItems] = useState(items);
+  const [listedItems, setListedItems] = useState(items);
+  if (items !== listedItems && countDone(items) <= countDone(listedItems)) setListedItems(items);
 
   useEffect(() => {
-    const timeout = setTimeout(() => setDebouncedItems(items), durations.slow);
+    const timeout = setTimeout(() => setListedItems(items), durations.slow);
     return () => clearTimeout(timeout);
   }, [items]);
 
-  return countDone(items) > countDone(debouncedItems) ? debouncedItems : items;
+  return listedItems;
 }
