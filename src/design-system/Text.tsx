@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import type { ColorName } from './colors';
 import { getCachedStyle } from './getCachedStyle';
 import { useColors } from './theme';
-import { fonts, textStyles } from './typography';
+import { fonts, MAX_FONT_SCALES, textStyles } from './typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
@@ -29,6 +29,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         getCachedStyle({

@@ -37,7 +37,9 @@ function FirstSyncProgress(): ReactNode {
     <Screen>
       <Column flex={1} gap={20} align="center" justify="center">
         <Logo size={72} />
-        <Text color="textSecondary">{t('firstSync')}</Text>
+        <Text color="textSecondary" align="center">
+          {t('firstSync')}
+        </Text>
         <ActivityIndicator color={accent} />
       </Column>
     </Screen>
