@@ -62,6 +62,16 @@ test('the change after a failed write is stored', async () => {
   expect((await phone.launch()).account.chatDraft.getText()).toBe(TEXT);
 });
 
+test('a very long draft is stored within the size that Android can read back', async () => {
+  const phone = await startPhone();
+  const multiSet = jest.spyOn(phone.device.storage, 'multiSet');
+
+  await setDraft(phone, '字'.repeat(1_000_000));
+
+  const [[, ciphertext]] = multiSet.mock.lastCall[0];
+  expect(ciphertext.length).toBeLessThan(2 * 1024 * 1024);
+});
+
 test('signing out erases the draft', async () => {
   const phone = await startPhoneWithDraft();
 

@@ -1,6 +1,9 @@
 import type { EncryptedStorage } from '@/data/EncryptedStorage';
 import { TaskQueue } from '@/data/TaskQueue';
 
+// Android stores an entry over 2 MB but then fails to read it, so the account would never open.
+const MAX_STORED_LENGTH = 100_000;
+
 /** Unsent text that outlasts the process. It is never synced. */
 export class StoredDraft {
   private readonly writes = new TaskQueue();
@@ -34,6 +37,6 @@ export class StoredDraft {
     this.isWriteQueued = false;
     return this.text === ''
       ? this.storage.removeEntries([this.key])
-      : this.storage.writeEntries([[this.key, this.text]]);
+      : this.storage.writeEntries([[this.key, this.text.slice(0, MAX_STORED_LENGTH)]]);
   }
 }
