@@ -32,11 +32,11 @@ async function readPages(
   let since = cursor;
   let page = await fetchPage(api, since);
   for (let pageCount = 1; page.hasMore; pageCount++) {
-    // The next page downloads while this one is applied.
-    const [nextPage] = await Promise.all([
-      fetchPage(api, page.cursor),
-      onPage(page, since, pageCount % PAGES_PER_WRITE === 0),
-    ]);
+    // The next page downloads while this one is applied. A failed download also waits for this
+    // page, because the caller then reads the cursor.
+    const applying = onPage(page, since, pageCount % PAGES_PER_WRITE === 0);
+    const fetching = fetchPage(api, page.cursor).finally(() => applying);
+    const [nextPage] = await Promise.all([fetching, applying]);
     since = page.cursor;
     page = nextPage;
   }

@@ -99,6 +99,26 @@ test('a rejected edit is undone, kept for the user and does not block later edit
   });
 });
 
+test('a cursor that expires while a page is being applied is replaced by the full sync', async () => {
+  const phone = await startPhone();
+  const { database, sync } = phone.account;
+  const serverCursor = database.cursor;
+  phone.server.handlers.set('GET /sync', () => {
+    phone.server.handlers.clear();
+    // Removing a transaction reads the partition index from storage.
+    const erased = [{ entity: 'transaction', id: buildRecord({}).id }];
+    return { records: {}, erased, cursor: '999', hasMore: true };
+  });
+  jest
+    .spyOn(phone.device.storage, 'multiGet')
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 100, [])));
+
+  void sync.synchronize();
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(database.cursor).toBe(serverCursor);
+});
+
 test('records that a restored server lost are uploaded again', async () => {
   const phone = await startPhone({ item: [buildTask('in the backup')] });
   const page = { records: { item: [buildTask('lost')] }, erased: [], cursor: '999' };
