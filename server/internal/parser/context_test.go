@@ -61,6 +61,12 @@ func TestReasonAndOccasionBecomeNotes(t *testing.T) {
 	})
 }
 
+func TestSecondGoalMarkerRemovesNoWords(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"goal: naikin omzet target: 10 klien baru": "goal|naikin omzet target: 10 klien baru",
+	})
+}
+
 func TestLinkingWordsAreRemovedFromTheTitle(t *testing.T) {
 	assertPhrasings(t, map[string]string{
 		"library books are due on the 19th":     "task|library books|Jan 19",

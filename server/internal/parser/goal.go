@@ -75,14 +75,14 @@ const maxPlannedDepositDays = 7
 
 // readGoal reads "resolusi: berhenti merokok". Times and repeats describe the goal, so they stay in the title.
 func (m *message) readGoal(c *clause) (Item, bool) {
-	if c.listType != TypeGoal && !c.words.Is(0, lexicon.GoalMarker) && (c.words.At(0).Kind == token.Word || !c.words.Is(1, lexicon.GoalMarker)) ||
-		c.followsRequest && c.listType != TypeGoal && c.words.Match(0, lexicon.GoalMarker) == len(c.words) {
+	startsWithMarker := c.words.Is(0, lexicon.GoalMarker) || c.words.At(0).Kind != token.Word && c.words.Is(1, lexicon.GoalMarker)
+	if c.listType != TypeGoal && (!startsWithMarker || c.followsRequest && c.words.Match(0, lexicon.GoalMarker) == len(c.words)) {
 		return Item{}, false
 	}
 	words := slices.DeleteFunc(slices.Clone(c.tokens), func(t token.Token) bool {
 		return t.Kind == token.Temporal && c.schedule.Repeat() == "" && m.expressions[t.Value].HasDate()
 	})
-	if _, end := words.Find(lexicon.GoalMarker); end >= 0 && (c.listType != TypeGoal || words.At(end).IsSymbol(":")) {
+	if _, end := words.Find(lexicon.GoalMarker); end >= 0 && startsWithMarker && (c.listType != TypeGoal || words.At(end).IsSymbol(":")) {
 		words = words[end:]
 	}
 	words = trimPhrases(words, lexicon.Self, lexicon.Intent, lexicon.Copula, lexicon.Purpose, lexicon.RequestLink, lexicon.TrailingFiller)

@@ -77,6 +77,9 @@ func (m *message) interpretLines(lines []token.List) {
 			if c.hasAmount() && (heading.schedule.IsPast || heading.listType == TypeExpense || !isSpent(c.clause)) {
 				c.schedule.InheritDate(&heading.schedule) // "pengeluaran kemarin:" has no clause of its own.
 			}
+			if c.exclamation != "" && isSmallTalk(c.clause) {
+				m.remarks = append(m.remarks, c.exclamation) // Small talk has no notes to hold it.
+			}
 			m.interpretClause(c.clause, len(m.result.Items) == previousItemCount)
 		}
 	}

@@ -18,7 +18,9 @@ type message struct {
 	sharedDate temporal.Expression
 	// remarks are the comments around the items. They become the notes of the first.
 	remarks []string
-	result  Result
+	// hasComment is set when a clause was neither small talk nor an item, update or question.
+	hasComment bool
+	result     Result
 }
 
 // Parse returns the meaning of text. now is the time at which it was typed, in the user's location.
@@ -35,7 +37,7 @@ func Parse(text string, now time.Time) Result {
 	m.lines = splitLines(tokens, m.lines)
 	m.interpretLines(m.lines)
 	if len(m.result.Items) == 0 && len(m.result.Updates) == 0 && m.result.Report == nil {
-		m.result.SmallTalk = classifySmallTalk(token.Tokenize(text), len(m.remarks) > 0)
+		m.result.SmallTalk = classifySmallTalk(token.Tokenize(text), m.hasComment)
 	} else if len(m.result.Items) > 0 {
 		m.result.Items[0].Notes = joinText(strings.Join(m.remarks, "\n"), m.result.Items[0].Notes)
 	}

@@ -49,7 +49,7 @@ func (m *message) isComment(c *clause) bool {
 }
 
 func (m *message) addRemark(c *clause) {
-	m.remarks = append(m.remarks, joinText(c.remark, c.tokens.String()))
+	m.remarks, m.hasComment = append(m.remarks, joinText(c.remark, c.tokens.String())), true
 }
 
 // foldBackgrounds makes the statement of "school supplies are on sale, remind me to stock up" the remark of its request.
@@ -58,7 +58,7 @@ func foldBackgrounds(segments []segment) []segment {
 	kept := segments[:0]
 	for index, current := range segments {
 		if index+1 < len(segments) && isBackground(current.clause, segments[index+1].clause) {
-			segments[index+1].exclamation = current.tokens.String()
+			segments[index+1].exclamation = joinText(current.exclamation, current.tokens.String())
 		} else {
 			kept = append(kept, current)
 		}

@@ -112,6 +112,13 @@ func TestStatementBeforeARequestBecomesNotes(t *testing.T) {
 	})
 }
 
+func TestExclamationWithNoItemOfItsOwnBecomesNotes(t *testing.T) {
+	assertPhrasings(t, map[string]string{
+		"Paspor! ya\nbeli susu":                                  "grocery|susu|notes Paspor!",
+		"Bridgestone! tyres are on sale, remind me to order two": "task|order two|notes Bridgestone!\ntyres are on sale",
+	})
+}
+
 func TestConditionAfterAGroceryBecomesNotes(t *testing.T) {
 	assertPhrasings(t, map[string]string{"buy rice whenever it is cheap": "grocery|rice|notes whenever it is cheap"})
 }

@@ -6,13 +6,13 @@ import (
 )
 
 // classifySmallTalk returns the kind to report if the message turns out to hold nothing else.
-func classifySmallTalk(tokens token.List, hasRemark bool) SmallTalk {
+func classifySmallTalk(tokens token.List, hasComment bool) SmallTalk {
 	switch {
 	case tokens.Contains(lexicon.Thanks):
 		return SmallTalkThanks
 	case tokens.Contains(lexicon.Greeting, lexicon.ShortGreeting, lexicon.HelpRequest):
 		return SmallTalkGreeting
-	case !hasRemark && (tokens.FindKind(token.Word) >= 0 || tokens.FindKind(token.Emoji) >= 0):
+	case !hasComment && (tokens.FindKind(token.Word) >= 0 || tokens.FindKind(token.Emoji) >= 0):
 		return SmallTalkThanks // An acknowledgement such as "oke".
 	}
 	return ""
