@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-
 	"github.com/segmentio/encoding/json"
 
 	"beres/server/internal/domain"

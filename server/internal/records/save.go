@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/samber/lo"
-
 	"github.com/segmentio/encoding/json"
 
 	"beres/server/internal/domain"
