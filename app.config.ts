@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   name: 'Beres',
   slug: 'beres',
   scheme: 'beres',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
